@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+
+import { getLaunchOptions } from './dev/scripts/chromium';
+import { PORTS } from './dev/settings';
+
+/** E2E_APP_URL points the tests at a running `npm run dev` instead of the export in dev/dist. */
+const appUrl = process.env.E2E_APP_URL;
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  tsconfig: './tsconfig.json',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: appUrl ?? `http://localhost:${PORTS.exportedApp}`,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    colorScheme: 'dark',
+    launchOptions: getLaunchOptions(),
+  },
+  webServer: appUrl ? undefined : { command: 'tsx dev/scripts/serveExport.ts', port: PORTS.exportedApp },
+});
