@@ -1,0 +1,88 @@
+import type { LocalDate } from '../time';
+import type { CompletionReport } from './completion';
+import type { Review } from './review';
+import type { Assignees } from './task';
+import type { TaskContent } from './taskContent';
+
+export type AssignmentStatus = 'open' | 'done' | 'late' | 'missed';
+/** An excused assignment is stored as `open` and shown as `excused`. */
+export type DisplayStatus = AssignmentStatus | 'excused';
+
+/** Values computed from a report by `computeMetrics`. An unknown value is absent. */
+export interface Metrics {
+  distanceM?: number;
+  /** For a recorded interval run, the pace of its work intervals. */
+  paceSecPerKm?: number;
+  /** Actual over planned distance, intervals or sets. */
+  planRatio?: number;
+  durationSec?: number;
+  setsDone?: number;
+  setsPlanned?: number;
+  volumeKg?: number;
+  exercisesDone?: number;
+  exercisesPlanned?: number;
+  pain?: number;
+  soreness?: number;
+  /** Keyed by `getExerciseKey`. */
+  testValues?: Record<string, number>;
+  /** Seconds per km of each finished work interval; null for one without distance. */
+  intervalPaces?: (number | null)[];
+}
+
+export interface Assignment extends CompletionReport {
+  id: string;
+  teamId: string;
+  taskId: string;
+  occurrenceId: string;
+  playerId: string;
+  dueAt: number;
+  taskContent: TaskContent;
+  status: AssignmentStatus;
+  completedAt: number | null;
+  completedBy: 'player' | 'staff' | null;
+  /** When the server first received the player's current completion. */
+  uploadedAt: number | null;
+  /** Revision of the last completion applied, undone ones included; 0 if there is none. */
+  completionRevision: number;
+  metrics: Metrics;
+  /** A cancelled assignment appears in no list or metric. A completion reinstates it. */
+  cancelledAt: number | null;
+  /** `absenceId` is null when staff excused this assignment alone. */
+  excusal: { absenceId: string | null; excusedAt: number } | null;
+  staffCompletion: { completedAt: number } | null;
+  /** `isCurrent` is false when the server stored the completion's last change after the review. */
+  latestReview: (Pick<Review, 'authorId' | 'text' | 'createdAt'> & { isCurrent: boolean }) | null;
+}
+
+/** One player's entry in an occurrence, at most 1 KiB. See `createPlayerResult`. */
+export interface PlayerResult {
+  status: DisplayStatus;
+  completedAt?: number;
+  completedBy?: 'player' | 'staff';
+  uploadedAt?: number;
+  effort?: number;
+  runId?: string;
+  /** The start of the note; the assignment holds all of it. */
+  notePreview?: string;
+  /** True when a review exists that is not older than the completion's last change. */
+  reviewed?: boolean;
+  metrics?: Metrics;
+}
+
+export interface Occurrence {
+  /** See `getOccurrenceId`. */
+  id: string;
+  teamId: string;
+  taskId: string;
+  /** The date in the id. It stays when the occurrence moves, so display `dueAt`. */
+  localDate: LocalDate;
+  dueAt: number;
+  taskContent: TaskContent;
+  assignees: Assignees;
+  /** The task's `repeatDays`; null for a one-off task. */
+  repeatDays: number[] | null;
+  /** Set when the date was skipped, removed or archived and holds no result. */
+  cancelledAt: number | null;
+  /** One entry per assignment that is not cancelled. */
+  resultsByPlayerId: Record<string, PlayerResult>;
+}

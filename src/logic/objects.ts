@@ -1,0 +1,14 @@
+/** Drops the properties whose value is null or undefined. */
+export function omitNullish<Source extends object>(
+  source: Source,
+): { [Key in keyof Source]?: NonNullable<Source[Key]> } {
+  return Object.fromEntries(
+    Object.entries(source).filter(([, value]) => value !== null && value !== undefined),
+  ) as {
+    [Key in keyof Source]?: NonNullable<Source[Key]>;
+  };
+}
+
+export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
