@@ -1,0 +1,2 @@
+/** Device capabilities of the run recorder. */
+export type RunServices = object;

@@ -1,0 +1,5 @@
+import type { RunServices } from '../run';
+
+export function createRunAdapters(): RunServices {
+  return {};
+}

@@ -1,0 +1,66 @@
+import { create } from 'zustand';
+
+import { i18n } from '@/i18n';
+import { getErrorReason } from '@/logic/errors';
+import { getServices } from '@/services';
+
+export interface Toast {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => unknown };
+}
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface OverlayState {
+  toast: Toast | null;
+  confirmation: (Confirmation & { resolve(isConfirmed: boolean): void }) | null;
+  /** Mounted overlay hosts, outermost first. The last one shows the toast. */
+  hostIds: readonly string[];
+}
+
+export const useOverlayState = create<OverlayState>(() => ({ toast: null, confirmation: null, hostIds: [] }));
+
+export function showToast(toast: Toast): void {
+  useOverlayState.setState({ toast });
+}
+
+export function hideToast(): void {
+  useOverlayState.setState({ toast: null });
+}
+
+/** Reports a reversible action and offers to reverse it. */
+export function showUndoToast(message: string, onUndo: () => unknown): void {
+  showToast({ message, action: { label: i18n.t('common.undo'), onPress: onUndo } });
+}
+
+/** The text to show a user for any thrown value. */
+export function getErrorMessage(error: unknown): string {
+  return i18n.t(`errors.${getErrorReason(error)}`);
+}
+
+export function showError(error: unknown): void {
+  if (getErrorReason(error) === 'unknown') getServices().crashReporter.reportError(error);
+  showToast({ message: getErrorMessage(error), isError: true });
+}
+
+export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  useOverlayState.getState().confirmation?.resolve(false);
+  return new Promise((resolve) => {
+    useOverlayState.setState({
+      confirmation: {
+        ...confirmation,
+        resolve(isConfirmed) {
+          useOverlayState.setState({ confirmation: null });
+          resolve(isConfirmed);
+        },
+      },
+    });
+  });
+}

@@ -1,0 +1,42 @@
+import { getServices } from '@/services';
+import type { Unsubscribe } from '@/services/backend';
+
+import { readStoredValue, writeStoredValue } from './storedValues';
+
+export type DraftStore = ReturnType<typeof createDraftStore>;
+
+/** One user's unsent form values, in memory and in the key-value storage. */
+export function createDraftStore(userId: string) {
+  const keyPrefix = `draft:${userId}:`;
+  const valuesByKey = new Map<string, unknown>();
+  const listeners = new Set<() => void>();
+  let isDeleted = false;
+
+  return {
+    readDraft(draftKey: string): unknown {
+      if (!valuesByKey.has(draftKey)) valuesByKey.set(draftKey, readStoredValue(keyPrefix + draftKey));
+      return valuesByKey.get(draftKey);
+    },
+
+    writeDraft(draftKey: string, value: unknown): void {
+      // A form can save its draft while it unmounts after sign-out.
+      if (isDeleted) return;
+      valuesByKey.set(draftKey, value);
+      writeStoredValue(keyPrefix + draftKey, value);
+      listeners.forEach((listener) => listener());
+    },
+
+    observeDrafts(listener: () => void): Unsubscribe {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    deleteDrafts(): void {
+      isDeleted = true;
+      const { keyValueStorage } = getServices();
+      for (const key of keyValueStorage.listKeys()) {
+        if (key.startsWith(keyPrefix)) keyValueStorage.removeItem(key);
+      }
+    },
+  };
+}
