@@ -1,0 +1,63 @@
+import { type Href, router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { createStyles, LAYOUT, SPACING } from '@/theme';
+
+import { useHasSidebar } from './SidebarLayout';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/Button';
+import { Row } from '../ui/Flex';
+
+const LONG_TITLE_LENGTH = 18;
+
+/** Goes back, or to `fallbackHref` after a reload or a deep link. */
+export function navigateBack(fallbackHref: Href = '/'): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallbackHref);
+}
+
+interface ScreenHeaderProps {
+  title: string;
+  actions?: ReactNode;
+  onBack?: (() => unknown) | null;
+  columnStyle: StyleProp<ViewStyle>;
+}
+
+export function ScreenHeader({ title, actions, onBack = navigateBack, columnStyle }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const hasSidebar = useHasSidebar();
+  return (
+    <View style={!hasSidebar && styles.border}>
+      <Row style={[columnStyle, styles.header]}>
+        {onBack && (
+          <IconButton
+            icon={ChevronLeft}
+            color="accent"
+            label={t('common.back')}
+            onPress={onBack}
+            style={styles.backButton}
+          />
+        )}
+        <AppText
+          role="heading"
+          variant={hasSidebar || title.length <= LONG_TITLE_LENGTH ? 'title' : 'titleSmall'}
+          numberOfLines={2}
+          fill
+        >
+          {title}
+        </AppText>
+        {actions}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  border: { borderBottomWidth: 1, borderColor: colors.border },
+  header: { minHeight: LAYOUT.headerHeight - 1 },
+  backButton: { marginLeft: -SPACING.md, marginRight: -SPACING.xs },
+}));

@@ -1,0 +1,30 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+
+import type { RunPlan } from '@/logic/model/taskContent';
+import { estimateWorkSec, expandIntervals } from '@/logic/runPlan';
+import { createStyles, SPACING } from '@/theme';
+
+const DENSE_INTERVAL_COUNT = 12;
+
+/** Work and rest intervals to scale. Decorative: show `describeRunPlan` beside it. */
+export function RunPlanBar({ plan }: { plan: RunPlan }) {
+  const styles = useStyles();
+  const blocks = plan.targetMeters ? [{ workMeters: plan.targetMeters, restSec: 0 }] : expandIntervals(plan);
+  return (
+    <View aria-hidden style={[styles.bar, { gap: blocks.length > DENSE_INTERVAL_COUNT ? 1 : 3 }]}>
+      {blocks.map((block, index) => (
+        <Fragment key={index}>
+          <View style={[styles.work, { flex: estimateWorkSec(block) }]} />
+          {block.restSec > 0 && <View style={[styles.rest, { flex: block.restSec }]} />}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: { flexDirection: 'row', alignItems: 'flex-end' },
+  work: { height: SPACING.xl, borderRadius: SPACING.xs, backgroundColor: colors.run },
+  rest: { height: SPACING.sm, borderRadius: SPACING.xs, backgroundColor: colors.border },
+}));

@@ -1,0 +1,3 @@
+import type * as en from '../en/feed';
+
+export const feed: typeof en.feed = {};

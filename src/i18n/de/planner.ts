@@ -1,0 +1,3 @@
+import type * as en from '../en/planner';
+
+export const planner: typeof en.planner = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/player';
+
+export const player: typeof en.player = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/runSummary';
+
+export const runSummary: typeof en.runSummary = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/signIn';
+
+export const signIn: typeof en.signIn = {};

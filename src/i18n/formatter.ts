@@ -1,0 +1,125 @@
+import 'moment/locale/de';
+
+import type { TFunction } from 'i18next';
+
+import { formatDuration, UNKNOWN_VALUE_TEXT } from '@/logic/formatDuration';
+import type { Language } from '@/logic/model/common';
+import { type LocalDate, moment } from '@/logic/time';
+
+type OptionalNumber = number | null | undefined;
+
+const DATE_PATTERNS = {
+  en: {
+    dayMonth: 'D MMM',
+    short: 'ddd, D MMM',
+    long: 'dddd, D MMMM',
+    withYear: 'D MMM YYYY',
+    weekday: 'ddd',
+    month: 'MMMM YYYY',
+  },
+  de: {
+    dayMonth: 'D. MMM',
+    short: 'dd, D. MMM',
+    long: 'dddd, D. MMMM',
+    withYear: 'D. MMM YYYY',
+    weekday: 'dd',
+    month: 'MMMM YYYY',
+  },
+} satisfies Record<Language, Record<string, string>>;
+
+export type DateStyle = keyof typeof DATE_PATTERNS.en;
+export type Formatter = ReturnType<typeof createFormatter>;
+
+/** Times are shown in the device's time zone. Every number format shows an unknown value as "–". */
+export function createFormatter(language: Language, t: TFunction, uses24HourClock: boolean) {
+  const patterns = DATE_PATTERNS[language];
+  const timePattern = uses24HourClock || language === 'de' ? 'HH:mm' : 'h:mm A';
+  const numberFormats = new Map<string, Intl.NumberFormat>();
+  const createMoment = (value: number | LocalDate) => moment(value).locale(language);
+
+  function formatNumber(value: OptionalNumber, maximumFractionDigits = 0, minimumFractionDigits = 0): string {
+    if (value === null || value === undefined) return UNKNOWN_VALUE_TEXT;
+    const key = `${minimumFractionDigits}:${maximumFractionDigits}`;
+    const numberFormat =
+      numberFormats.get(key) ??
+      new Intl.NumberFormat(language, { minimumFractionDigits, maximumFractionDigits });
+    numberFormats.set(key, numberFormat);
+    return numberFormat.format(value);
+  }
+
+  function formatDate(value: number | LocalDate, style: DateStyle = 'short'): string {
+    return createMoment(value).format(patterns[style]);
+  }
+
+  /** "18:00", in `timeZone` if it is given. */
+  function formatTime(timeMs: number, timeZone?: string): string {
+    return (timeZone ? createMoment(timeMs).tz(timeZone) : createMoment(timeMs)).format(timePattern);
+  }
+
+  /** "Today", "Tomorrow", "Yesterday", or the short date. */
+  function formatDay(value: number | LocalDate, currentTimeMs: number): string {
+    const dayOffset = createMoment(value).startOf('day').diff(moment(currentTimeMs).startOf('day'), 'days');
+    if (dayOffset === 0) return t('common.today');
+    if (Math.abs(dayOffset) === 1) return t(dayOffset > 0 ? 'common.tomorrow' : 'common.yesterday');
+    return formatDate(value, Math.abs(dayOffset) > 300 ? 'withYear' : 'short');
+  }
+
+  /** "18:00", or "12:00 (18:00 team time)" on a device whose clock differs from the team's. */
+  function formatDueTime(dueAt: number, teamTimeZone: string): string {
+    const localTime = formatTime(dueAt);
+    const teamTime = formatTime(dueAt, teamTimeZone);
+    return localTime === teamTime ? localTime : t('common.timeWithTeamTime', { localTime, teamTime });
+  }
+
+  return {
+    language,
+    formatNumber,
+    formatDuration,
+    formatDate,
+    formatTime,
+    formatDay,
+    formatDueTime,
+    /** "Tomorrow, 18:00", with team time beside it for a traveller. */
+    formatDueAt: (dueAt: number, teamTimeZone: string, currentTimeMs: number) =>
+      `${formatDay(dueAt, currentTimeMs)}, ${formatDueTime(dueAt, teamTimeZone)}`,
+    /** "in 2 hours" or "5 minutes ago". */
+    formatRelativeTime: (timeMs: number, currentTimeMs: number) => createMoment(timeMs).from(currentTimeMs),
+    formatWeekday: (isoWeekday: number, style: 'short' | 'long' = 'short') =>
+      createMoment(0)
+        .isoWeekday(isoWeekday)
+        .format(style === 'long' ? 'dddd' : patterns.weekday),
+    /** The text of a number field: the language's decimal separator and no grouping. */
+    formatInputNumber: (value: number) =>
+      String(Number(value.toFixed(3))).replace('.', formatNumber(0.5, 1).charAt(1)),
+    /** `ratio` from 0 to 1. */
+    formatPercent: (ratio: OptionalNumber) =>
+      ratio === null || ratio === undefined
+        ? UNKNOWN_VALUE_TEXT
+        : t('units.percent', { value: formatNumber(ratio * 100) }),
+    /** The number of kilometres, without a unit: "1.62". */
+    formatKilometers: (meters: OptionalNumber, fractionDigits = 2) =>
+      formatNumber(
+        meters === null || meters === undefined ? null : meters / 1000,
+        fractionDigits,
+        fractionDigits,
+      ),
+    /** "400 m" or "7.5 km". */
+    formatDistance: (meters: number) =>
+      Math.round(meters) < 1000
+        ? t('units.m', { value: formatNumber(meters) })
+        : t('units.km', { value: formatNumber(meters / 1000, 2) }),
+    /** "45 s", "2 min" or "2:30 min". */
+    formatSeconds: (seconds: number) =>
+      seconds <= 90
+        ? t('units.sec', { value: formatNumber(seconds) })
+        : t('units.min', {
+            value:
+              seconds % 60 === 0 || seconds >= 3600 ? formatNumber(seconds / 60) : formatDuration(seconds),
+          }),
+    /** "Mia, Ada and Zoe". */
+    formatList: (items: readonly string[]) =>
+      items.length < 2
+        ? (items[0] ?? '')
+        : t('common.listEnd', { start: items.slice(0, -1).join(', '), last: items.at(-1) }),
+  };
+}
