@@ -1,0 +1,3 @@
+export function createAccountTestServices() {
+  return { crashReporter: { reportError: jest.fn() } };
+}
