@@ -53,6 +53,14 @@ export interface Task extends TaskContent, TaskSchedule {
   /** Starts at 1 and increases with every change by staff. */
   revision: number;
   overridesByLocalDate: Record<LocalDate, OccurrenceOverride>;
+  /** The last revision whose assignments are all written; 0 before the first. */
+  reconciledRevision: number;
+  /** When the reconciliation job must next look at the task; null if never. */
+  reconcileAt: number | null;
+  /** No occurrence of the task is due after this time. */
+  endsAt: number;
+  /** Shared by the tasks that one `copyWeek` call created. */
+  copyRequestId: string | null;
 }
 
 export const templateSchema = z.object({
