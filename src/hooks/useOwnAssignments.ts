@@ -15,6 +15,7 @@ import type { UploadItem } from '@/sync/uploadQueue';
 import { useActiveTeam } from './useActiveTeam';
 import { useCurrentDate } from './useCurrentTime';
 import { type QueryResult, useLiveQuery, useMappedResult } from './useLiveQuery';
+import { useIsUploadPending } from './usePendingWrites';
 
 const DEFAULT_HISTORY_DAYS = 30;
 
@@ -80,13 +81,21 @@ export function useOwnAssignment(assignmentId: string): QueryResult<Assignment |
   return isUnlisted ? documentResult : { ...listResult, data: listedAssignment };
 }
 
+function getCompletionPath({ teamId, id }: Assignment): string {
+  return getTeamDocumentPath(teamId, 'completions', id);
+}
+
+export function useIsCompletionPending(assignment: Assignment): boolean {
+  return useIsUploadPending(getCompletionPath(assignment));
+}
+
 /** The upload queue item that completes, corrects or (with a null `report`) undoes an assignment. */
 export function createCompletionUpload(
   assignment: Assignment,
   report: CompletionReport | null,
   completedAt?: number,
 ): UploadItem {
-  const path = getTeamDocumentPath(assignment.teamId, 'completions', assignment.id);
+  const path = getCompletionPath(assignment);
   const data = createCompletion(assignment, report, Date.now(), completedAt);
   return { clientId: path, label: assignment.taskContent.title, writes: [{ type: 'set', path, data }] };
 }
