@@ -1,3 +1,16 @@
-import type { Feature } from '../feature';
+import type { Feature, Trigger } from '../feature';
+import { removePost } from './removePost';
+import { syncPostStats } from './syncPostStats';
 
-export const feedFeature: Feature = {};
+const POST_PATH = 'teams/{teamId}/posts/{postId}';
+
+const handleEvent: Trigger['handleEvent'] = (context, { params }) =>
+  syncPostStats(context, params.teamId!, params.postId!);
+
+export const feedFeature: Feature = {
+  callables: { removePost },
+  triggers: {
+    onPostWritten: { document: POST_PATH, handleEvent },
+    onReactionWritten: { document: `${POST_PATH}/reactions/{userId}`, handleEvent },
+  },
+};

@@ -1,1 +1,35 @@
-export const feed = {};
+export const feed = {
+  emptyTitle: 'Nothing shared yet',
+  emptyMessagePlayer: 'Be the first: share a run, a finished task, a personal best or your streak.',
+  emptyMessageStaff: 'Runs, personal bests and streaks appear here when your players share them.',
+  postBy: 'Post by {{name}}',
+  justNow: 'Just now',
+  newBest: 'New {{distance}} best',
+  figures: { kilometers: 'km', time: 'time', pace: 'per km', gain: 'on last best', streak: 'streak' },
+  react_one: 'Thumbs up, {{count}} reaction',
+  react_other: 'Thumbs up, {{count}} reactions',
+  share: {
+    title: 'Share with your team',
+    textLabel: 'Add a few words (optional)',
+    privacyHint: 'Your team sees this card and your words. Your route and notes are never posted.',
+    submit: 'Post to feed',
+    posted: 'Posted to the feed',
+    queued: 'It will be posted as soon as you are online',
+    pickerTitle: 'What do you want to share?',
+    pickerEmpty: 'Finish a task or record a run, and you can share it here.',
+  },
+  picture: { title: 'Share as a picture', submit: 'Share picture' },
+  delete: {
+    action: 'Delete post',
+    title: 'Delete your post?',
+    message: 'It disappears from the feed with its reactions. Your result stays.',
+    success: 'Post deleted',
+  },
+  remove: {
+    action: 'Remove post',
+    title: 'Remove this post?',
+    message: 'The post by {{name}} disappears from the feed for everyone. Their result stays.',
+    success: 'Post removed',
+  },
+  uploads: { post: 'Post: {{title}}', reaction: 'Reaction to a post', removal: 'Deleted post' },
+};

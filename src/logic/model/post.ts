@@ -42,3 +42,38 @@ export const postSchema = z.object({
   createdAt: timeMsSchema,
 });
 export type Post = z.infer<typeof postSchema>;
+
+/** An achievement with the run or assignment that it comes from. */
+export type PostSubject = Pick<Post, 'achievement' | 'runId' | 'assignmentId'>;
+
+export const reactionSchema = z.object({
+  /** Equal to `userId`, so a member has one reaction per post. */
+  id: documentIdSchema,
+  teamId: documentIdSchema,
+  postId: documentIdSchema,
+  userId: documentIdSchema,
+  /** Never before the post's `postedAt`, so that a time filter finds the reactions to a page of posts. */
+  createdAt: timeMsSchema,
+});
+export type Reaction = z.infer<typeof reactionSchema>;
+
+/** What the server derives from a post and its reactions. */
+export interface PostStats {
+  /** Equal to the post's id. */
+  id: string;
+  reactions: number;
+  /** Tells a device whether `reactions` already includes its user's latest change. */
+  reactorIds: string[];
+  removed: false;
+  /** The post's `createdAt`, so that posts and their stats page in the same order. */
+  createdAt: number;
+  /** `createdAt`, capped at the time when the server stored the post. */
+  postedAt: number;
+}
+
+/** Replaces `PostStats` and keeps a replayed upload from restoring the post. */
+export interface RemovedPostStats {
+  id: string;
+  reactions: 0;
+  removed: true;
+}

@@ -1,10 +1,5 @@
-import { Screen } from '@/components/shell/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { FeedScreen } from '@/components/feed/FeedScreen';
 
 export default function FeedRoute() {
-  return (
-    <Screen isTab>
-      <Skeleton />
-    </Screen>
-  );
+  return <FeedScreen />;
 }

@@ -1,0 +1,63 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { describeAchievement } from '@/i18n/describeAchievement';
+import type { Achievement } from '@/logic/model/post';
+import { applyOpacity, getTint, SPACING, useColors } from '@/theme';
+
+import { getAchievementAppearance } from './achievementAppearance';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Figure } from '../ui/Figure';
+import { Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
+
+interface AchievementCardProps {
+  achievement: Achievement;
+  text?: string;
+  header?: ReactNode;
+  /** Shown beside the figures. */
+  action?: ReactNode;
+}
+
+export function AchievementCard({ achievement, text, header, action }: AchievementCardProps) {
+  const { t } = useTranslation();
+  const { title, figures } = describeAchievement(achievement, t, useFormatter());
+  const { icon, color } = getAchievementAppearance(achievement);
+  const hexColor = useColors()[color];
+  return (
+    <Card isPadded={false}>
+      <LinearGradient
+        colors={[getTint(hexColor), applyOpacity(hexColor, 0)]}
+        start={[0, 0]}
+        end={[0.8, 1]}
+        style={styles.content}
+      >
+        {header}
+        <Row>
+          <Icon icon={icon} color={color} />
+          <AppText variant="heading" color={color} fill>
+            {title}
+          </AppText>
+        </Row>
+        {text ? <AppText>{text}</AppText> : null}
+        <Row align="flex-end">
+          <Row fill wrap style={styles.figures}>
+            {figures.map((figure) => (
+              <Figure key={figure.label} {...figure} />
+            ))}
+          </Row>
+          {action}
+        </Row>
+      </LinearGradient>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg, gap: SPACING.sm },
+  figures: { columnGap: SPACING.xl },
+});

@@ -1,0 +1,93 @@
+import type { Assignment } from '@/logic/model/assignment';
+import { runSchema } from '@/logic/model/run';
+import { BEST_FIELD_BY_DISTANCE, type BestDistanceM } from '@/logic/statistics/personalBests';
+import type { CollectionSource, QueryFilter } from '@/services/backend';
+
+import { createCollectionQuery, createTeamCollectionQuery } from '../liveQuery';
+import { createPageQuery } from '../pageQuery';
+
+/** Enough to find the best that the current one replaced. */
+const FASTEST_RUN_COUNT = 5;
+
+/** The rules look up the membership of the reader and of each runner, and allow 10 look-ups per query. */
+const RUNNERS_PER_QUERY = 8;
+
+/** Whose runs to read. Staff must name their team; a null `teamId` reads all of the user's own runs. */
+export interface RunScope {
+  userId: string;
+  teamId: string | null;
+}
+
+function createRunsQuery(
+  { userId, teamId }: RunScope,
+  cacheName: string,
+  { filters = [], ...constraints }: Pick<CollectionSource, 'filters' | 'orderBy' | 'limit'>,
+) {
+  const teamFilters: QueryFilter[] = teamId === null ? [] : [['teamId', '==', teamId]];
+  return createCollectionQuery('runs', {
+    ...constraints,
+    schema: runSchema,
+    teamId: teamId ?? undefined,
+    filters: [...teamFilters, ['userId', '==', userId], ...filters],
+    cacheName: [teamId, userId, cacheName].join(':'),
+  });
+}
+
+export function createRunHistoryQuery(scope: RunScope, limit: number) {
+  return createPageQuery(createRunsQuery(scope, 'history', { orderBy: ['endedAt', 'desc'], limit }));
+}
+
+export function createFastestRunsQuery(scope: RunScope, distanceM: BestDistanceM) {
+  const field = BEST_FIELD_BY_DISTANCE[distanceM];
+  return createRunsQuery(scope, field, {
+    filters: [[field, '>', 0]],
+    orderBy: [field, 'asc'],
+    limit: FASTEST_RUN_COUNT,
+  });
+}
+
+/** The free runs of `playerIds`, who must be active members, that ended at or after `startMs`. */
+export function createFreeRunQueries(
+  teamId: string,
+  playerIds: readonly string[],
+  startMs: number,
+  cacheName: string,
+) {
+  const sortedIds = [...playerIds].sort();
+  return Array.from({ length: Math.ceil(sortedIds.length / RUNNERS_PER_QUERY) }, (_, queryIndex) => {
+    const runnerIds = sortedIds.slice(queryIndex * RUNNERS_PER_QUERY, (queryIndex + 1) * RUNNERS_PER_QUERY);
+    return createCollectionQuery('runs', {
+      schema: runSchema,
+      teamId,
+      filters: [
+        ['teamId', '==', teamId],
+        ['userId', 'in', runnerIds],
+        ['free', '==', true],
+        ['endedAt', '>=', startMs],
+      ],
+      orderBy: ['endedAt', 'desc'],
+      cacheName: [teamId, cacheName, queryIndex].join(':'),
+    });
+  });
+}
+
+/** A player's assignments due before `endMs` that are not cancelled, latest first. */
+export function createEarlierAssignmentsQuery(
+  teamId: string,
+  playerId: string,
+  endMs: number,
+  limit: number,
+) {
+  return createPageQuery(
+    createTeamCollectionQuery<Assignment>(teamId, 'assignments', {
+      filters: [
+        ['playerId', '==', playerId],
+        ['cancelledAt', '==', null],
+        ['dueAt', '<', endMs],
+      ],
+      orderBy: ['dueAt', 'desc'],
+      limit,
+      cacheName: `${playerId}:earlier`,
+    }),
+  );
+}

@@ -1,0 +1,18 @@
+import { sum } from 'd3-array';
+
+import { computePace } from '../metrics';
+import type { Run } from '../model/run';
+
+/** The pace is total time over total distance, so a long run weighs more than a short one. */
+export function computeRunTotals(runs: readonly Pick<Run, 'distanceM' | 'movingSec'>[]) {
+  return {
+    distanceM: sum(runs, (run) => run.distanceM),
+    paceSecPerKm: computePace(runs.map((run) => ({ sec: run.movingSec, meters: run.distanceM }))),
+  };
+}
+
+/** As in Task Results, an interval run has the pace of its finished work intervals. */
+export function computeRunPace(run: Run): number | undefined {
+  const workIntervals = run.intervals.filter(({ kind, finished }) => kind === 'work' && finished);
+  return workIntervals.length > 0 ? computePace(workIntervals) : computeRunTotals([run]).paceSecPerKm;
+}
