@@ -42,6 +42,7 @@ export function createAssignment(
     taskContent: occurrence.taskContent,
     status: 'open',
     completionRevision: 0,
+    cancelReason: null,
     cancelledAt: null,
     excusal: null,
     staffCompletion: null,
@@ -93,7 +94,7 @@ export function deriveAssignment(
   const baseAssignment = {
     ...assignment,
     ...UNCOMPLETED_FIELDS,
-    completionRevision: completion?.revision ?? 0,
+    completionRevision: completion?.revision ?? assignment.completionRevision,
   };
   if (completion && !completion.undone) {
     const uploadedAt = assignment.uploadedAt ?? receivedAt;
@@ -106,11 +107,10 @@ export function deriveAssignment(
   }
   if (assignment.staffCompletion)
     return markCompleted(baseAssignment, assignment.staffCompletion.completedAt, 'staff');
-  const isMissed =
-    assignment.cancelledAt === null &&
-    !assignment.excusal &&
-    currentTimeMs >= assignment.dueAt + MISSED_AFTER_MS;
-  return { ...baseAssignment, status: isMissed ? 'missed' : 'open' };
+  if (assignment.cancelReason)
+    return { ...baseAssignment, status: 'open', cancelledAt: assignment.cancelledAt ?? currentTimeMs };
+  const isMissed = !assignment.excusal && currentTimeMs >= assignment.dueAt + MISSED_AFTER_MS;
+  return { ...baseAssignment, status: isMissed ? 'missed' : 'open', cancelledAt: null };
 }
 
 /** The assignment's entry in `resultsByPlayerId`, or null if it is cancelled and has none. */

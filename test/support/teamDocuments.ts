@@ -58,7 +58,9 @@ export function buildTaskDocuments({
     updatedAt: 0,
     archived: false,
     revision: 1,
+    endsAt: dueAt,
     overridesByLocalDate: {},
+    localDatesByScheduledDate: {},
   };
   const occurrence = {
     ...sharedFields,

@@ -90,17 +90,20 @@ interface ScreenProps extends ScreenFrameProps {
   children: ReactNode;
   /** Centres short content vertically. */
   isCentered?: boolean;
+  /** For the duration of a drag gesture. */
+  isScrollDisabled?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
 
 /** A scrolling screen. For a list that can be long, use `ListScreen`. */
-export function Screen({ children, isCentered, scrollRef, ...frameProps }: ScreenProps) {
+export function Screen({ children, isCentered, isScrollDisabled, scrollRef, ...frameProps }: ScreenProps) {
   const styles = useStyles();
   const { columnStyle, verticalPadding } = useScreenLayout(frameProps);
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
         ref={scrollRef}
+        scrollEnabled={!isScrollDisabled}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, columnStyle, verticalPadding, isCentered && styles.centered]}
       >

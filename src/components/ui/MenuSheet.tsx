@@ -9,6 +9,7 @@ import { ListCard } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
+import { Skeleton } from './Skeleton';
 
 export interface MenuItem {
   label: string;
@@ -25,7 +26,12 @@ interface MenuProps {
   items: readonly (MenuItem | false)[];
 }
 
-export function MenuSheet({ title, items, onClose }: MenuProps & { onClose(): void }) {
+export function MenuSheet({
+  title,
+  items,
+  isLoading,
+  onClose,
+}: MenuProps & { isLoading?: boolean; onClose(): void }) {
   function selectItem(item: MenuItem): void {
     onClose();
     Promise.resolve(item.onPress()).catch(showError);
@@ -33,23 +39,27 @@ export function MenuSheet({ title, items, onClose }: MenuProps & { onClose(): vo
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <ListCard>
-        {items.map(
-          (item) =>
-            item && (
-              <ListRow
-                key={item.label}
-                accessibleName={item.label}
-                title={item.label}
-                subtitle={item.description}
-                titleColor={item.isDestructive ? 'danger' : 'text'}
-                leading={<Icon icon={item.icon} color={item.isDestructive ? 'danger' : 'accent'} />}
-                trailing={null}
-                onPress={() => selectItem(item)}
-              />
-            ),
-        )}
-      </ListCard>
+      {isLoading ? (
+        <Skeleton cardCount={1} />
+      ) : (
+        <ListCard>
+          {items.map(
+            (item) =>
+              item && (
+                <ListRow
+                  key={item.label}
+                  accessibleName={item.label}
+                  title={item.label}
+                  subtitle={item.description}
+                  titleColor={item.isDestructive ? 'danger' : 'text'}
+                  leading={<Icon icon={item.icon} color={item.isDestructive ? 'danger' : 'accent'} />}
+                  trailing={null}
+                  onPress={() => selectItem(item)}
+                />
+              ),
+          )}
+        </ListCard>
+      )}
     </Sheet>
   );
 }

@@ -45,7 +45,9 @@ export interface Assignment extends CompletionReport {
   /** Revision of the last completion applied, undone ones included; 0 if there is none. */
   completionRevision: number;
   metrics: Metrics;
-  /** A cancelled assignment appears in no list or metric. A completion reinstates it. */
+  /** Why the player is no longer asked to do it. It stays set while a completion reinstates the assignment. */
+  cancelReason: 'archived' | 'unassigned' | null;
+  /** Set while there is a `cancelReason` and no completion. The assignment then appears in no list or metric. */
   cancelledAt: number | null;
   /** `absenceId` is null when staff excused this assignment alone. */
   excusal: { absenceId: string | null; excusedAt: number } | null;

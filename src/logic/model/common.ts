@@ -7,7 +7,7 @@ const YEAR_2100_MS = Date.UTC(2100, 0, 1);
 /** Every stored point in time is epoch milliseconds. */
 export const timeMsSchema = z.int().min(0).max(YEAR_2100_MS);
 
-export const localDateSchema = z.iso.date();
+export const localDateSchema = z.iso.date().regex(/^20/, 'year must be between 2000 and 2099');
 
 export const LANGUAGES = ['en', 'de'] as const;
 export const languageSchema = z.enum(LANGUAGES);

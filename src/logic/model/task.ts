@@ -52,7 +52,10 @@ export interface Task extends TaskContent, TaskSchedule {
   archived: boolean;
   /** Starts at 1 and increases with every change by staff. */
   revision: number;
+  /** Keyed by the occurrence's `localDate`. */
   overridesByLocalDate: Record<LocalDate, OccurrenceOverride>;
+  /** A permutation from scheduled dates to the dates in occurrence ids, so that a moved date keeps its id. */
+  localDatesByScheduledDate: Record<LocalDate, LocalDate>;
   /** The last revision whose assignments are all written; 0 before the first. */
   reconciledRevision: number;
   /** When the reconciliation job must next look at the task; null if never. */

@@ -1,0 +1,99 @@
+import { greatest } from 'd3-array';
+import isEqual from 'fast-deep-equal';
+import {
+  type DocumentSnapshot,
+  FieldPath,
+  FieldValue,
+  type QueryDocumentSnapshot,
+  type Transaction,
+} from 'firebase-admin/firestore';
+
+import type { Assignment } from '@/logic/model/assignment';
+import { type Completion, completionSchema } from '@/logic/model/completion';
+import { reviewSchema } from '@/logic/model/review';
+import { createPlayerResult, deriveAssignment } from '@/logic/status';
+
+import type { ServerContext } from '../context';
+import { getTeamCollection, readDocument } from '../documents';
+
+/** Rules cannot check nested results. A completion whose results are malformed counts as a plain "Mark done". */
+function parseCompletion(data: Record<string, unknown> | undefined): Completion | null {
+  if (!data) return null;
+  return (
+    completionSchema.safeParse(data).data ??
+    completionSchema.safeParse({ ...data, exerciseResults: [], runResult: null }).data ??
+    null
+  );
+}
+
+function findLatestReview(
+  reviews: QueryDocumentSnapshot[],
+  { updateTime: completionTime }: DocumentSnapshot,
+): Assignment['latestReview'] {
+  const snapshot = greatest(reviews, ({ updateTime }) => updateTime.valueOf());
+  const review = snapshot && reviewSchema.safeParse(snapshot.data()).data;
+  if (!review) return null;
+  const isCurrent = !completionTime || snapshot.updateTime >= completionTime;
+  return { authorId: review.authorId, text: review.text, createdAt: review.createdAt, isCurrent };
+}
+
+/** Writes the assignment and the player's entry in its occurrence. */
+export function writeAssignment(
+  context: ServerContext,
+  transaction: Transaction,
+  assignment: Assignment,
+): void {
+  const { teamId } = assignment;
+  // Reading the occurrence would make all completions of one task contend for its lock.
+  const occurrenceRef = getTeamCollection(context, teamId, 'occurrences').doc(assignment.occurrenceId);
+  const entryPath = new FieldPath('resultsByPlayerId', assignment.playerId);
+  const result = createPlayerResult(assignment);
+  if (result) transaction.update(occurrenceRef, entryPath, result, 'cancelledAt', null);
+  else transaction.update(occurrenceRef, entryPath, FieldValue.delete());
+  transaction.set(getTeamCollection(context, teamId, 'assignments').doc(assignment.id), assignment);
+}
+
+type AssignmentChange = (
+  assignment: Assignment,
+  transaction: Transaction,
+) => Assignment | Promise<Assignment>;
+
+/**
+ * Applies `changeAssignment`, derives the assignment from its current completion and reviews, and
+ * updates the player's entry in the occurrence. Resolves to undefined if the assignment does not exist.
+ */
+export function syncAssignment(
+  context: ServerContext,
+  teamId: string,
+  assignmentId: string,
+  changeAssignment: AssignmentChange = (assignment) => assignment,
+): Promise<Assignment | undefined> {
+  const { firestore, currentTimeMs } = context;
+  const assignmentRef = getTeamCollection(context, teamId, 'assignments').doc(assignmentId);
+  return firestore.runTransaction(async (transaction) => {
+    const [storedAssignment, completionSnapshot, reviews] = await Promise.all([
+      readDocument(assignmentRef, transaction),
+      transaction.get(getTeamCollection(context, teamId, 'completions').doc(assignmentId)),
+      transaction.get(
+        getTeamCollection(context, teamId, 'reviews').where('assignmentId', '==', assignmentId),
+      ),
+    ]);
+    if (!storedAssignment) return undefined;
+
+    const receivedAt = Math.min(
+      Math.floor(completionSnapshot.updateTime?.toMillis() ?? Infinity),
+      currentTimeMs,
+    );
+    const assignment = {
+      ...deriveAssignment(
+        await changeAssignment(storedAssignment, transaction),
+        parseCompletion(completionSnapshot.data()),
+        currentTimeMs,
+        receivedAt,
+      ),
+      latestReview: findLatestReview(reviews.docs, completionSnapshot),
+    };
+    if (!isEqual(assignment, storedAssignment)) writeAssignment(context, transaction, assignment);
+    return assignment;
+  });
+}
