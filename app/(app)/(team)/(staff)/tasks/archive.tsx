@@ -1,0 +1,5 @@
+import { ArchiveScreen } from '@/components/planner/ArchiveScreen';
+
+export default function ArchiveRoute() {
+  return <ArchiveScreen />;
+}

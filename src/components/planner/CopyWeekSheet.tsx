@@ -1,0 +1,87 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { callFunction } from '@/hooks/callFunction';
+import { useActiveTeam } from '@/hooks/useActiveTeam';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useFormatter } from '@/hooks/useFormatter';
+import { describeDateRange, describeTeamTime } from '@/i18n/describePlan';
+import { MAX_COPIED_WEEKS } from '@/logic/api/tasks';
+import type { Occurrence } from '@/logic/model/assignment';
+import { countCopies, DAYS_PER_WEEK } from '@/logic/planner/week';
+import { addDays, type LocalDate } from '@/logic/time';
+import { showToast } from '@/store/overlays';
+
+import { KindTile } from '../task/KindLabel';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card, ListCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+import { Stepper } from '../ui/Stepper';
+
+interface CopyWeekSheetProps {
+  weekStart: LocalDate;
+  /** The week's one-off occurrences. */
+  occurrences: readonly Occurrence[];
+  onClose(): void;
+}
+
+export function CopyWeekSheet({ weekStart, occurrences, onClose }: CopyWeekSheetProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { teamId, timeZone } = useActiveTeam();
+  const [requestId] = useState(randomUUID);
+  const [weekCount, setWeekCount] = useState(1);
+  const copyCount = countCopies(occurrences, weekCount, timeZone, useCurrentTime());
+  const targetStart = addDays(weekStart, DAYS_PER_WEEK);
+  const targetEnd = addDays(targetStart, weekCount * DAYS_PER_WEEK - 1);
+
+  async function copyWeek(): Promise<void> {
+    const { taskCount } = await callFunction('copyWeek', { teamId, requestId, weekStart, weekCount });
+    onClose();
+    showToast({ message: t('planner.toasts.copied', { count: taskCount }) });
+  }
+
+  return (
+    <Sheet
+      title={t('planner.copy.title')}
+      onClose={onClose}
+      footer={
+        <Button
+          fill
+          label={t('planner.copy.submit', { count: copyCount })}
+          disabled={copyCount === 0}
+          onPress={copyWeek}
+        />
+      }
+    >
+      <Card>
+        <Stepper
+          label={t('planner.copy.weekCount')}
+          value={weekCount}
+          minimum={1}
+          maximum={MAX_COPIED_WEEKS}
+          onChange={setWeekCount}
+        />
+        <AppText variant="captionBold" color="accent">
+          {t('planner.copy.target', { dateRange: describeDateRange(targetStart, targetEnd, formatter) })}
+        </AppText>
+      </Card>
+      {copyCount < occurrences.length * weekCount && <Notice message={t('planner.copy.pastCopies')} />}
+      <AppText color="textSecondary">{t('planner.copy.message')}</AppText>
+      <ListCard>
+        {occurrences.map(({ id, dueAt, taskContent }) => (
+          <ListRow
+            key={id}
+            leading={<KindTile kind={taskContent.kind} />}
+            title={taskContent.title}
+            subtitle={describeTeamTime(dueAt, timeZone, formatter)}
+          />
+        ))}
+      </ListCard>
+    </Sheet>
+  );
+}

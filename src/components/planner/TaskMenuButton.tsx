@@ -1,0 +1,46 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOccurrenceTask } from '@/hooks/planner/useOccurrenceTask';
+import type { Occurrence } from '@/logic/model/assignment';
+
+import { MoveSheet, RescheduleSheet } from './DueTimeSheets';
+import { TaskMenuSheet } from './TaskMenuSheet';
+import { IconButton } from '../ui/Button';
+
+interface TaskMenuButtonProps {
+  occurrence: Occurrence;
+  isOutlined?: boolean;
+}
+
+/** The "more" button of an occurrence. It reads the task only while one of its sheets is open. */
+export function TaskMenuButton({ occurrence, isOutlined }: TaskMenuButtonProps) {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'move' | 'reschedule' | null>(null);
+  const taskResult = useOccurrenceTask(openSheet && occurrence);
+  const closeSheet = () => setOpenSheet(null);
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        isOutlined={isOutlined}
+        label={t('common.moreActionsFor', { name: occurrence.taskContent.title })}
+        onPress={() => setOpenSheet('menu')}
+      />
+      {openSheet === 'menu' && (
+        <TaskMenuSheet
+          occurrence={occurrence}
+          taskResult={taskResult}
+          onMove={() => setOpenSheet('move')}
+          onReschedule={() => setOpenSheet('reschedule')}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'move' && taskResult.data && (
+        <MoveSheet occurrence={occurrence} taskRevision={taskResult.data.revision} onClose={closeSheet} />
+      )}
+      {openSheet === 'reschedule' && <RescheduleSheet occurrence={occurrence} onClose={closeSheet} />}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useTranslation } from 'react-i18next';
+
+import { saveTemplate } from '@/hooks/editor/useTemplates';
+import { archiveTask, restoreDate, restoreTask, skipDate } from '@/hooks/planner/taskCommands';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import type { QueryResult } from '@/hooks/useLiveQuery';
+import type { Occurrence } from '@/logic/model/assignment';
+import type { Task } from '@/logic/model/task';
+import { countUncompleted, listTaskActions, type TaskAction } from '@/logic/planner/taskActions';
+import { showToast } from '@/store/overlays';
+import { useIsOffline } from '@/store/syncState';
+
+import { type MenuItem, MenuSheet } from '../ui/MenuSheet';
+
+interface TaskMenuSheetProps {
+  occurrence: Occurrence;
+  taskResult: QueryResult<Task | null>;
+  onMove(): void;
+  onReschedule(): void;
+  onClose(): void;
+}
+
+export function TaskMenuSheet({ occurrence, taskResult, onMove, onReschedule, onClose }: TaskMenuSheetProps) {
+  const { t } = useTranslation();
+  const currentTimeMs = useCurrentTime();
+  const isOffline = useIsOffline();
+  const { teamId, taskId, localDate, taskContent } = occurrence;
+  const { title } = taskContent;
+  const taskTitle = taskResult.data?.title ?? title;
+  const editPath = `/tasks/${taskId}/edit` as const;
+
+  async function saveAsTemplate(): Promise<void> {
+    await saveTemplate(teamId, taskContent);
+    showToast({ message: t('planner.toasts.templateSaved', { title }) });
+  }
+
+  const itemByAction: Record<TaskAction, Omit<MenuItem, 'label'>> = {
+    restoreDate: { icon: CalendarCheck, onPress: () => restoreDate(occurrence) },
+    reschedule: {
+      icon: CalendarSync,
+      description: t('planner.actionHints.reschedule', { count: countUncompleted(occurrence) }),
+      onPress: onReschedule,
+    },
+    editTask: { icon: Pencil, onPress: () => router.push(editPath) },
+    editDate: { icon: Pencil, onPress: () => router.push(`${editPath}?localDate=${localDate}`) },
+    editUpcoming: { icon: Repeat, onPress: () => router.push(editPath) },
+    move: { icon: CalendarClock, description: t('planner.actionHints.move'), onPress: onMove },
+    skip: { icon: CalendarOff, onPress: () => skipDate(occurrence) },
+    duplicate: {
+      icon: Copy,
+      onPress: () => router.push(`/tasks/new?duplicateOccurrenceId=${occurrence.id}`),
+    },
+    saveTemplate: { icon: BookmarkPlus, onPress: saveAsTemplate },
+    archive: {
+      icon: Archive,
+      description: t('planner.actionHints.archive'),
+      isDestructive: true,
+      onPress: () => archiveTask(teamId, taskId, taskTitle),
+    },
+    restoreTask: {
+      icon: ArchiveRestore,
+      description: t('planner.actionHints.restoreTask'),
+      onPress: () => restoreTask(teamId, taskId, taskTitle),
+    },
+  };
+
+  return (
+    <MenuSheet
+      title={title}
+      isLoading={taskResult.data === undefined && !taskResult.error && !isOffline}
+      items={listTaskActions(occurrence, taskResult.data ?? null, currentTimeMs).map((action) => ({
+        ...itemByAction[action],
+        label: t(`planner.actions.${action}`),
+      }))}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useOccurrenceSummary } from '@/hooks/planner/useOccurrenceSummary';
+import { useActiveTeam } from '@/hooks/useActiveTeam';
+import { useFormatter } from '@/hooks/useFormatter';
+import { joinParts } from '@/i18n/describeTask';
+import type { Occurrence } from '@/logic/model/assignment';
+import { createStyles, LAYOUT, SPACING } from '@/theme';
+
+import { TaskMenuButton } from './TaskMenuButton';
+import { ICON_BY_KIND } from '../task/kindIcons';
+import { RatioBar } from '../task/RatioBar';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
+import { Pill } from '../ui/Pill';
+import { Touchable } from '../ui/Touchable';
+
+interface WeekCardProps {
+  occurrence: Occurrence;
+  /** Stacks the content to fit one of seven columns. */
+  isNarrow?: boolean;
+}
+
+/** A compact card. A skipped date has no results to open, so only its menu is a control. */
+export function WeekCard({ occurrence, isNarrow }: WeekCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { timeZone } = useActiveTeam();
+  const { counts, isSkipped, assigneesText, ratioText, accessibleName } = useOccurrenceSummary(occurrence);
+  const { title, kind } = occurrence.taskContent;
+
+  const content = (
+    <>
+      <Column gap="xs" fill={!isNarrow}>
+        <Row gap="xs">
+          <Icon icon={ICON_BY_KIND[kind]} color={isSkipped ? 'textSecondary' : kind} size={14} />
+          <AppText variant="caption" color="textSecondary" numberOfLines={isNarrow ? undefined : 1}>
+            {joinParts([formatter.formatDueTime(occurrence.dueAt, timeZone), !isNarrow && assigneesText])}
+          </AppText>
+          {occurrence.repeatDays && <Icon icon={Repeat} size={12} />}
+        </Row>
+        <AppText
+          variant={isNarrow ? 'captionBold' : 'bodyBold'}
+          color={isSkipped ? 'textSecondary' : 'text'}
+          numberOfLines={3}
+          style={isSkipped && styles.skippedTitle}
+        >
+          {title}
+        </AppText>
+        {isNarrow && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {isSkipped ? t('planner.card.skipped') : assigneesText}
+          </AppText>
+        )}
+        {!isSkipped && <RatioBar counts={counts} />}
+      </Column>
+      <View style={styles.state}>
+        {!isSkipped && <AppText variant={isNarrow ? 'figureSmall' : 'figure'}>{ratioText}</AppText>}
+        {isSkipped && isNarrow && <Icon icon={CalendarOff} size={16} />}
+        {isSkipped && !isNarrow && <Pill label={t('planner.card.skipped')} color="textSecondary" />}
+      </View>
+    </>
+  );
+  const bodyProps = {
+    'aria-label': accessibleName,
+    style: isNarrow ? styles.narrowBody : styles.body,
+    children: content,
+  };
+
+  return (
+    <Card stripColor={isSkipped ? undefined : kind} isPadded={false} style={isSkipped && styles.skippedCard}>
+      {isSkipped ? (
+        <View accessible role="group" {...bodyProps} />
+      ) : (
+        <Touchable onPress={() => router.push(`/results/${occurrence.id}`)} {...bodyProps} />
+      )}
+      <View style={[styles.menu, !isNarrow && styles.centeredMenu]}>
+        <TaskMenuButton occurrence={occurrence} />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  body: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: LAYOUT.touchTarget + SPACING.xs,
+  },
+  narrowBody: { gap: SPACING.sm, padding: SPACING.sm, paddingLeft: SPACING.md, paddingBottom: SPACING.md },
+  state: { minHeight: LAYOUT.touchTarget - 2 * SPACING.md, justifyContent: 'center' },
+  menu: { position: 'absolute', right: 0, bottom: 0 },
+  centeredMenu: { top: 0, justifyContent: 'center' },
+  skippedCard: {
+    borderStyle: 'dashed',
+    borderColor: colors.textSecondary,
+    backgroundColor: colors.background,
+  },
+  skippedTitle: { textDecorationLine: 'line-through' },
+}));

@@ -1,0 +1,130 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useWeekOccurrences } from '@/hooks/planner/useWeekOccurrences';
+import { useActiveTeam } from '@/hooks/useActiveTeam';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { describeDateRange } from '@/i18n/describePlan';
+import { filterOccurrences, isFilterActive, type TaskFilter } from '@/logic/planner/taskFilter';
+import { DAYS_PER_WEEK, groupByDay, selectCopyableOccurrences } from '@/logic/planner/week';
+import { getGenerationEndDate } from '@/logic/schedule';
+import { addDays, getLocalDate, getWeekStart } from '@/logic/time';
+
+import { CopyWeekSheet } from './CopyWeekSheet';
+import { WeekDayColumn, WeekDayRow } from './WeekDay';
+import { AppText } from '../ui/AppText';
+import { Button, IconButton } from '../ui/Button';
+import { Column, Row } from '../ui/Flex';
+import { Notice } from '../ui/Notice';
+import { QueryBoundary } from '../ui/QueryBoundary';
+
+interface WeekViewProps {
+  filter: TaskFilter;
+  searchText: string;
+  onClearFilters(): void;
+}
+
+/** One week in team time: seven columns on wide screens, a list of days elsewhere. */
+export function WeekView({ filter, searchText, onClearFilters }: WeekViewProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const isWide = useIsWideLayout();
+  const { timeZone } = useActiveTeam();
+  const currentTimeMs = useCurrentTime();
+  const currentDate = getLocalDate(currentTimeMs, timeZone);
+  const currentWeekStart = getWeekStart(currentDate);
+  const [weekStart, setWeekStart] = useState(currentWeekStart);
+  const [isCopySheetOpen, setIsCopySheetOpen] = useState(false);
+  const weekEnd = addDays(weekStart, DAYS_PER_WEEK - 1);
+  const result = useWeekOccurrences(weekStart);
+  const copyableOccurrences = selectCopyableOccurrences(result.data ?? []);
+  const matchingOccurrences = filterOccurrences(result.data ?? [], filter, searchText);
+  const days = groupByDay(matchingOccurrences, weekStart, timeZone);
+
+  return (
+    <>
+      <Row wrap>
+        <Row style={isWide ? styles.wideNavigation : styles.navigation}>
+          <IconButton
+            isOutlined
+            icon={ChevronLeft}
+            color="accent"
+            label={t('planner.week.previous')}
+            onPress={() => setWeekStart(addDays(weekStart, -DAYS_PER_WEEK))}
+          />
+          <AppText role="heading" aria-level={2} aria-live="polite" variant="heading" align="center" fill>
+            {describeDateRange(weekStart, weekEnd, formatter)}
+          </AppText>
+          <IconButton
+            isOutlined
+            icon={ChevronRight}
+            color="accent"
+            label={t('planner.week.next')}
+            onPress={() => setWeekStart(addDays(weekStart, DAYS_PER_WEEK))}
+          />
+        </Row>
+        {weekStart !== currentWeekStart && (
+          <Button
+            variant="text"
+            label={t('planner.week.current')}
+            onPress={() => setWeekStart(currentWeekStart)}
+          />
+        )}
+        {copyableOccurrences.length > 0 && (
+          <Button
+            variant="text"
+            icon={CopyPlus}
+            label={t('planner.copy.title')}
+            onPress={() => setIsCopySheetOpen(true)}
+            style={styles.copyButton}
+          />
+        )}
+      </Row>
+      {weekEnd > getGenerationEndDate(timeZone, currentTimeMs) && (
+        <Notice message={t('planner.week.beyondGeneration')} />
+      )}
+      {result.data && matchingOccurrences.length === 0 && isFilterActive(filter, searchText) && (
+        <Notice
+          message={t('planner.empty.noMatchesInWeek')}
+          action={{ label: t('planner.empty.clearFilters'), onPress: onClearFilters }}
+        />
+      )}
+      <QueryBoundary result={result}>
+        {() =>
+          isWide ? (
+            <Row align="stretch" gap="xs">
+              {days.map((day) => (
+                <WeekDayColumn key={day.localDate} day={day} currentDate={currentDate} />
+              ))}
+            </Row>
+          ) : (
+            <Column gap="none">
+              {days.map((day) => (
+                <WeekDayRow key={day.localDate} day={day} currentDate={currentDate} />
+              ))}
+            </Column>
+          )
+        }
+      </QueryBoundary>
+      {isCopySheetOpen && (
+        <CopyWeekSheet
+          weekStart={weekStart}
+          occurrences={copyableOccurrences}
+          onClose={() => setIsCopySheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  navigation: { width: '100%' },
+  wideNavigation: { width: 300 },
+  copyButton: { marginLeft: 'auto' },
+});

@@ -1,0 +1,71 @@
+import type { Occurrence } from '@/logic/model/assignment';
+import type { Task } from '@/logic/model/task';
+import type { Membership } from '@/logic/model/team';
+
+import { createTeamCollectionQuery } from '../liveQuery';
+
+/** The occurrences due from `startMs` on that are not cancelled, earliest first. */
+export function createUpcomingOccurrencesQuery(teamId: string, startMs: number) {
+  return createTeamCollectionQuery<Occurrence>(teamId, 'occurrences', {
+    filters: [
+      ['cancelledAt', '==', null],
+      ['dueAt', '>=', startMs],
+    ],
+    orderBy: ['dueAt', 'asc'],
+    cacheName: 'planner:upcoming',
+  });
+}
+
+/** The last `limit` occurrences due before `endMs` that are not cancelled, latest first. */
+export function createPastOccurrencesQuery(teamId: string, endMs: number, limit: number) {
+  return createTeamCollectionQuery<Occurrence>(teamId, 'occurrences', {
+    filters: [
+      ['cancelledAt', '==', null],
+      ['dueAt', '<', endMs],
+    ],
+    orderBy: ['dueAt', 'desc'],
+    limit,
+    cacheName: 'planner:past',
+  });
+}
+
+/** The occurrences due in [`startMs`, `endMs`), cancelled ones included, earliest first. */
+export function createWeekOccurrencesQuery(teamId: string, startMs: number, endMs: number) {
+  return createTeamCollectionQuery<Occurrence>(teamId, 'occurrences', {
+    filters: [
+      ['dueAt', '>=', startMs],
+      ['dueAt', '<', endMs],
+    ],
+    orderBy: ['dueAt', 'asc'],
+    cacheName: `planner:week:${startMs}`,
+  });
+}
+
+/** The tasks that can have an occurrence from `startMs` on. */
+export function createUnfinishedTasksQuery(teamId: string, startMs: number) {
+  return createTeamCollectionQuery<Task>(teamId, 'tasks', {
+    filters: [['endsAt', '>=', startMs]],
+    cacheName: 'planner:unfinished',
+  });
+}
+
+/** The last `limit` archived tasks, most recently archived first. */
+export function createArchivedTasksQuery(teamId: string, limit: number) {
+  return createTeamCollectionQuery<Task>(teamId, 'tasks', {
+    filters: [['archived', '==', true]],
+    orderBy: ['updatedAt', 'desc'],
+    limit,
+    cacheName: 'planner:archived',
+  });
+}
+
+/** At most one active player, to tell whether the team has any without reading the roster. */
+export function createAnyPlayerQuery(teamId: string) {
+  return createTeamCollectionQuery<Membership>(teamId, 'memberships', {
+    filters: [
+      ['role', '==', 'player'],
+      ['active', '==', true],
+    ],
+    limit: 1,
+  });
+}

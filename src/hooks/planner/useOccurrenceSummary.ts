@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { describeAssignees } from '@/i18n/describePlan';
+import { getProgressRatio } from '@/logic/completionRate';
+import type { Occurrence } from '@/logic/model/assignment';
+import { countOccurrenceStatuses } from '@/logic/planner/taskFilter';
+
+import { useActiveTeam } from '../useActiveTeam';
+import { useCurrentTime } from '../useCurrentTime';
+import { useFormatter } from '../useFormatter';
+import { useGroups } from '../useRoster';
+
+/** The counts and texts that the cards of the list and of the week show for an occurrence. */
+export function useOccurrenceSummary(occurrence: Occurrence) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { timeZone } = useActiveTeam();
+  const currentTimeMs = useCurrentTime();
+  const { data: groups } = useGroups();
+  const { title, kind } = occurrence.taskContent;
+  const counts = countOccurrenceStatuses(occurrence);
+  const { completedCount, totalCount } = getProgressRatio(counts);
+  const isSkipped = occurrence.cancelledAt !== null;
+  const dueText = formatter.formatDueAt(occurrence.dueAt, timeZone, currentTimeMs);
+  const assigneesText = describeAssignees(occurrence.assignees, groups, t, formatter);
+  const stateText = isSkipped
+    ? t('planner.card.skipped')
+    : t('planner.card.ratio', { completedCount, totalCount });
+  return {
+    counts,
+    isSkipped,
+    dueText,
+    assigneesText,
+    ratioText: `${completedCount}/${totalCount}`,
+    accessibleName: [title, t(`task.kinds.${kind}`), dueText, assigneesText, stateText].join(', '),
+  };
+}

@@ -1,0 +1,56 @@
+import { useMemo } from 'react';
+
+import {
+  createAnyPlayerQuery,
+  createPastOccurrencesQuery,
+  createUpcomingOccurrencesQuery,
+} from '@/firebase/queries/planner';
+import { indexById } from '@/logic/objects';
+import { filterOccurrences, isFilterActive, type TaskFilter } from '@/logic/planner/taskFilter';
+import { groupOccurrences } from '@/logic/planner/taskSections';
+import { getDayStartMs, getLocalDate } from '@/logic/time';
+
+import { useActiveTeam } from '../useActiveTeam';
+import { useCurrentTime } from '../useCurrentTime';
+import { combineQueryResults, useLiveQuery } from '../useLiveQuery';
+import { usePagedQuery } from './usePagedQuery';
+
+const HISTORY_PAGE_SIZE = 18;
+/** Search and filters run on the device, so they load more history at once. */
+const FILTERED_HISTORY_PAGE_SIZE = 90;
+
+export type TaskList = ReturnType<typeof useTaskList>;
+
+/** The staff's task list. It reads occurrences only, so its reads grow with neither the team nor its history. */
+export function useTaskList(filter: TaskFilter, searchText: string) {
+  const { teamId, timeZone } = useActiveTeam();
+  const currentTimeMs = useCurrentTime();
+  const todayStartMs = getDayStartMs(getLocalDate(currentTimeMs, timeZone), timeZone);
+  const isFiltered = isFilterActive(filter, searchText);
+  const upcomingResult = useLiveQuery(createUpcomingOccurrencesQuery(teamId, todayStartMs));
+  const { result: pastResult, pagination } = usePagedQuery(
+    (limit) => createPastOccurrencesQuery(teamId, todayStartMs, limit),
+    isFiltered ? FILTERED_HISTORY_PAGE_SIZE : HISTORY_PAGE_SIZE,
+  );
+
+  const sections = useMemo(() => {
+    if (!upcomingResult.data || !pastResult.data) return [];
+    // After midnight, the previous day's copy of one query overlaps the other until it is renewed.
+    const occurrences = [...indexById([...upcomingResult.data, ...pastResult.data]).values()];
+    return groupOccurrences(filterOccurrences(occurrences, filter, searchText), timeZone, currentTimeMs);
+  }, [upcomingResult.data, pastResult.data, filter, searchText, timeZone, currentTimeMs]);
+
+  return {
+    result: combineQueryResults({ upcomingResult, pastResult }),
+    sections,
+    isFiltered,
+    pagination,
+    oldestLoadedDueAt: pastResult.data?.at(-1)?.dueAt,
+  };
+}
+
+/** Whether the team has an active player; undefined while that is unknown. */
+export function useHasPlayers(): boolean | undefined {
+  const { data } = useLiveQuery(createAnyPlayerQuery(useActiveTeam().teamId));
+  return data && data.length > 0;
+}
