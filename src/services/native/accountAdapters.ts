@@ -1,6 +1,25 @@
+import { Platform } from 'react-native';
+
 import type { AccountServices } from '../account';
 import type { AppConfig } from '../config';
+import { appleSignIn } from './appleSignIn';
+import { startCrashReporter } from './crashReporter';
+import { createNativeGoogleSignIn } from './googleSignIn';
+import { createNotificationScheduler } from './notificationScheduler';
+import { createPushGateway } from './pushGateway';
+import { getInstalledVersion } from '../shared/installedVersion';
 
-export function createAccountAdapters(_config: AppConfig): AccountServices {
-  return { crashReporter: { reportError: (error) => console.error(error) } };
+export function createAccountAdapters({ bugsnagApiKey, googleClientIds }: AppConfig): AccountServices {
+  const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+  const googleClientId = googleClientIds[platform];
+  return {
+    crashReporter: startCrashReporter(bugsnagApiKey),
+    pushGateway: createPushGateway(platform),
+    notificationScheduler: createNotificationScheduler(),
+    socialSignIn: {
+      google: googleClientId ? createNativeGoogleSignIn(googleClientId) : null,
+      apple: platform === 'ios' ? appleSignIn : null,
+    },
+    installedApp: { version: getInstalledVersion(), platform },
+  };
 }

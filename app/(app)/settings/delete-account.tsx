@@ -1,0 +1,5 @@
+import { DeleteAccountScreen } from '@/components/settings/DeleteAccountScreen';
+
+export default function DeleteAccountRoute() {
+  return <DeleteAccountScreen />;
+}

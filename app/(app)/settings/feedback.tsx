@@ -1,0 +1,5 @@
+import { FeedbackScreen } from '@/components/settings/FeedbackScreen';
+
+export default function FeedbackRoute() {
+  return <FeedbackScreen />;
+}

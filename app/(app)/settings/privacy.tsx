@@ -1,0 +1,5 @@
+import { PrivacyScreen } from '@/components/settings/PrivacyScreen';
+
+export default function PrivacyRoute() {
+  return <PrivacyScreen />;
+}

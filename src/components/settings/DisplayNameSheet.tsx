@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useAction } from '@/hooks/useAction';
+import { updateCurrentUser, useCurrentUser } from '@/hooks/useCurrentUser';
+import { useDraftAccess } from '@/hooks/useDraft';
+import { describeIssue } from '@/i18n/validation';
+import { userSchema } from '@/logic/model/user';
+
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { TextField } from '../ui/TextField';
+
+const formSchema = userSchema.pick({ displayName: true });
+
+export function DisplayNameSheet({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation();
+  const { displayName } = useCurrentUser();
+  const { readDraft, writeDraft } = useDraftAccess<string>('settingsDisplayName');
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema, { error: describeIssue }),
+    defaultValues: { displayName: readDraft() || displayName },
+  });
+  const { field, fieldState } = useController({ control, name: 'displayName' });
+  const { runAction: saveName, isPending } = useAction(() =>
+    handleSubmit(async (values) => {
+      await updateCurrentUser(values);
+      writeDraft(undefined);
+      onClose();
+    })(),
+  );
+
+  return (
+    <Sheet
+      title={t('settings.profile.edit')}
+      onClose={onClose}
+      footer={<Button fill label={t('common.save')} isPending={isPending} onPress={saveName} />}
+    >
+      <TextField
+        label={t('settings.profile.name')}
+        hint={t('settings.profile.nameHint')}
+        error={fieldState.error?.message}
+        value={field.value}
+        onChangeText={(text) => {
+          field.onChange(text);
+          writeDraft(text);
+        }}
+        onSubmitEditing={saveName}
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="name"
+        enterKeyHint="done"
+      />
+    </Sheet>
+  );
+}
