@@ -52,7 +52,7 @@ export type Run = z.infer<typeof runSchema>;
 export const RUN_DETAIL_IDS = ['chart', 'route', 'staffRoute'] as const;
 
 const MAX_ENCODED_LENGTH = 200_000;
-const MAX_SAMPLE_COUNT = 2000;
+export const MAX_SAMPLE_COUNT = 2000;
 
 /** `runs/{id}/details/route`, and `staffRoute`, which lacks the first and last 200 m. */
 export const runRouteSchema = z.object({
