@@ -8,6 +8,7 @@ import { createFirebaseBackend } from '@/firebase/firebaseBackend';
 import { parseAppConfig } from '@/services/config';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import { startApp } from '@/startApp';
+import { defineLocationTask } from '@/store/liveRun';
 
 // The bundler inlines only variables that are written out in full.
 const config = parseAppConfig({
@@ -27,4 +28,5 @@ const deviceServices = createDeviceServices(config);
 const backend = createFirebaseBackend(createFirebaseClients(config, deviceServices.authStorage));
 
 startApp({ ...deviceServices, config, backend });
+defineLocationTask();
 registerRootComponent(AppRoot);

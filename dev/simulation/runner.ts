@@ -28,7 +28,15 @@ export interface Runner extends RunnerOptions {
 
 export function createRunner(options: RunnerOptions): Runner {
   const position = { eastM: 0, northM: 0 };
-  return { ...options, elapsedSec: 0, distanceM: 0, stepCount: 0, speedMps: 0, position, positionError: position };
+  return {
+    ...options,
+    elapsedSec: 0,
+    distanceM: 0,
+    stepCount: 0,
+    speedMps: 0,
+    position,
+    positionError: position,
+  };
 }
 
 /** A uniform value between 0 and 1, exclusive, that depends only on `keys`. */
@@ -63,7 +71,8 @@ export function advanceRunner(runner: Runner, targetSpeedMps: number): Runner {
     targetSpeedMps * (1 + 0.03 * Math.sin(elapsedSec / 9 + seed) + 0.03 * Math.sin(elapsedSec / 83 + seed));
   const heading = getHeading(runner);
   const driftError = (errorM: number, channel: number) =>
-    ERROR_CORRELATION * errorM + noiseM * Math.sqrt(1 - ERROR_CORRELATION ** 2) * getNormalNoise(runner, channel);
+    ERROR_CORRELATION * errorM +
+    noiseM * Math.sqrt(1 - ERROR_CORRELATION ** 2) * getNormalNoise(runner, channel);
   return {
     ...runner,
     elapsedSec: elapsedSec + 1,

@@ -23,7 +23,8 @@ export function simulateRun(options: SimulationOptions): RunState {
   const { startedAt, paceSecPerKm, plan = null, seed = 1, noiseM = 2 } = options;
   const hasIntervals = Boolean(plan?.intervals.length);
   const distanceM = options.distanceM ?? plan?.targetMeters ?? (hasIntervals ? Infinity : DEFAULT_DISTANCE_M);
-  const courseLengthM = options.distanceM ?? ((plan && getRunPlanTotals(plan).workMeters) || DEFAULT_DISTANCE_M);
+  const courseLengthM =
+    options.distanceM ?? ((plan && getRunPlanTotals(plan).workMeters) || DEFAULT_DISTANCE_M);
   let runner = createRunner({ seed, noiseM, lapLengthM: 1.05 * courseLengthM });
   let state = createRunState(startedAt, plan);
 

@@ -15,7 +15,10 @@ function listStretchDurationsMs(segment: readonly TrackPoint[], lengthM: number)
 }
 
 /** The fastest `lengthM` within one segment, standing time included; null if no segment is that long. */
-export function findBestTimeSec(segments: readonly (readonly TrackPoint[])[], lengthM: number): number | null {
+export function findBestTimeSec(
+  segments: readonly (readonly TrackPoint[])[],
+  lengthM: number,
+): number | null {
   const bestMs = min(segments, (segment) => min(listStretchDurationsMs(segment, lengthM)));
   return bestMs === undefined ? null : convertToSec(bestMs);
 }

@@ -1,4 +1,3 @@
-import { computePace } from '../metrics';
 import type { CompletionReport } from '../model/completion';
 import type { Run, RUN_DETAIL_IDS, RunChart, RunRoute } from '../model/run';
 import type { RunPlan } from '../model/taskContent';
@@ -38,12 +37,6 @@ export function createRunDocuments(
 
 export function listFinishedWorkIntervals({ intervals }: RunMetrics): Run['intervals'] {
   return intervals.filter(({ kind, finished }) => kind === 'work' && finished);
-}
-
-/** The pace of the finished work intervals if there are any, as in Task Results; otherwise of the whole run. */
-export function computeRunPace(run: RunMetrics): number | undefined {
-  const workIntervals = listFinishedWorkIntervals(run);
-  return computePace(workIntervals.length > 0 ? workIntervals : [{ sec: run.movingSec, meters: run.distanceM }]);
 }
 
 /** What a run adds to the report that completes its assignment. */

@@ -1,5 +1,4 @@
 import { LIMITS } from '../limits';
-import type { RunPlan } from '../model/taskContent';
 import type { Announcement, GpsFix, RunEvent } from './events';
 import { createFixFilter, filterFix, type FixFilter } from './fixFilter';
 import {
@@ -12,6 +11,7 @@ import { listValues } from './linkedList';
 import { convertToSec, getUnpausedMs, type TimeRange } from './series';
 import { addStepReadings, EMPTY_STEP_LOG, type StepLog } from './steps';
 import { addAcceptedFix, EMPTY_TRACK, endSegment, findCrossingTime, flushTrack, type Track } from './track';
+import type { RunPlan } from '../model/taskContent';
 
 export interface RunState {
   status: 'recording' | 'paused' | 'finished';
@@ -116,7 +116,8 @@ function advanceBoundaries(state: RunState): RunState {
     intervalProgress,
     splits: advanceSplits(state, track),
     announcedPhaseIndex: intervalProgress.phases.length > 0 ? intervalProgress.phaseEnds.length : null,
-    isTargetReached: state.isTargetReached || findCrossingTime(track, plan?.targetMeters ?? Infinity) !== null,
+    isTargetReached:
+      state.isTargetReached || findCrossingTime(track, plan?.targetMeters ?? Infinity) !== null,
   };
 }
 
@@ -143,7 +144,8 @@ function reduceEvent(previousState: RunState, event: RunEvent): RunState {
 /** Only what is true of `state`: a phase or a kilometre that was passed in between is not announced. */
 function listAnnouncements(previousState: RunState, state: RunState): Announcement[] {
   if (state.status === 'finished') {
-    const hasReachedLimit = previousState.status === 'recording' && state.currentTimeMs === getTimeLimitMs(state);
+    const hasReachedLimit =
+      previousState.status === 'recording' && state.currentTimeMs === getTimeLimitMs(state);
     return hasReachedLimit ? [{ type: 'timeLimitReached' }] : [];
   }
   if (state.announcedPhaseIndex !== null) {

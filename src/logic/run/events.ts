@@ -1,5 +1,5 @@
-import type { IntervalBlock } from '../model/taskContent';
 import type { Position } from './geodesy';
+import type { IntervalBlock } from '../model/taskContent';
 
 export interface GpsFix extends Position {
   t: number;

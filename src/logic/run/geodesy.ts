@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { extent, sum } from 'd3-array';
 
 export interface Position {
   lat: number;
@@ -30,6 +30,18 @@ export function averagePositions(positions: readonly Position[], center: Positio
   return {
     lat: sum(positions, ({ lat }) => lat) / positions.length,
     lon: wrapLongitude(center.lon + lonOffset),
+  };
+}
+
+/** The bounding box in degrees, which can span the antimeridian. */
+export function computeBounds(positions: readonly Position[]) {
+  const referenceLon = positions[0]?.lon ?? 0;
+  const [minLat = 0, maxLat = 0] = extent(positions, ({ lat }) => lat);
+  const [minOffset = 0, maxOffset = 0] = extent(positions, ({ lon }) => wrapLongitude(lon - referenceLon));
+  return {
+    center: { lat: (minLat + maxLat) / 2, lon: wrapLongitude(referenceLon + (minOffset + maxOffset) / 2) },
+    latSpan: maxLat - minLat,
+    lonSpan: maxOffset - minOffset,
   };
 }
 

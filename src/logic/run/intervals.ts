@@ -47,7 +47,9 @@ export function getCurrentPhase({ phases, phaseEnds }: IntervalProgress): Phase 
 
 export function getPhaseTarget({ kind, block }: Phase): { unit: 'm' | 'sec'; amount: number } {
   if (kind === 'rest') return { unit: 'sec', amount: block.restSec };
-  return block.workMeters ? { unit: 'm', amount: block.workMeters } : { unit: 'sec', amount: block.workSec ?? 0 };
+  return block.workMeters
+    ? { unit: 'm', amount: block.workMeters }
+    : { unit: 'sec', amount: block.workSec ?? 0 };
 }
 
 export function getPhaseStartDistanceM(progress: IntervalProgress, track: Track): number {

@@ -1,7 +1,7 @@
 import { decode, encode } from '@googlemaps/polyline-codec';
 
-import { MAX_SAMPLE_COUNT, type RunRoute } from '../model/run';
 import type { RoutePoint, TrackPoint } from './track';
+import { MAX_SAMPLE_COUNT, type RunRoute } from '../model/run';
 
 /** Staff see a route without this much of its start and of its end. */
 export const TRIMMED_DISTANCE_M = 200;

@@ -25,7 +25,8 @@ export function addStepReadings(
     const lastSample = log.samples?.value;
     if (!lastSample) return { samples: appendValue(null, { t, count: 0 }), counterValue };
     if (t <= lastSample.t) return log;
-    const unpausedRatio = getUnpausedMs({ startMs: lastSample.t, endMs: t }, manualPauses) / (t - lastSample.t);
+    const unpausedRatio =
+      getUnpausedMs({ startMs: lastSample.t, endMs: t }, manualPauses) / (t - lastSample.t);
     const count = lastSample.count + Math.round(Math.max(0, counterValue - log.counterValue) * unpausedRatio);
     return { samples: appendValue(log.samples, { t, count }), counterValue };
   }, stepLog);

@@ -1,14 +1,21 @@
 import { pairs, range } from 'd3-array';
 
-import { MAX_SAMPLE_COUNT, type Run, type RunChart } from '../model/run';
 import { findBestTimeSec } from './bestTime';
 import type { RunState } from './engine';
 import type { StepSample } from './events';
 import { listValues } from './linkedList';
 import { type EncodedRoute, encodeRoute, trimRoute } from './route';
-import { clipRanges, convertToSec, getUnpausedMs, interpolateSeries, roundNumber, type TimeRange } from './series';
+import {
+  clipRanges,
+  convertToSec,
+  getUnpausedMs,
+  interpolateSeries,
+  roundNumber,
+  type TimeRange,
+} from './series';
 import { countSteps, getTotalSteps } from './steps';
 import { getDistanceM, splitSegments, type TrackPoint } from './track';
+import { MAX_SAMPLE_COUNT, type Run, type RunChart } from '../model/run';
 
 const MIN_BUCKET_SEC = 5;
 const MAX_BUCKET_COUNT = 720;

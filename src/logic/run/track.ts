@@ -27,7 +27,12 @@ export interface Track {
   autoPauseWindow: readonly GpsFix[];
 }
 
-export const EMPTY_TRACK: Track = { points: null, autoPauses: null, smoothingWindow: [], autoPauseWindow: [] };
+export const EMPTY_TRACK: Track = {
+  points: null,
+  autoPauses: null,
+  smoothingWindow: [],
+  autoPauseWindow: [],
+};
 
 /** Merges `pause` with the previous one if they touch, and drops the points after its start. */
 function addAutoPause(track: Track, pause: TimeRange): Track {
@@ -47,7 +52,13 @@ function addSmoothedFix(previousTrack: Track, fix: GpsFix): Track {
   const track = pause ? addAutoPause(previousTrack, pause) : previousTrack;
   const startsSegment = autoPauseWindow.length === 1;
   const stepM = track.points && !startsSegment ? computeDistanceM(track.points.value, fix) : 0;
-  const point = { t: fix.t, lat: fix.lat, lon: fix.lon, distanceM: getDistanceM(track) + stepM, startsSegment };
+  const point = {
+    t: fix.t,
+    lat: fix.lat,
+    lon: fix.lon,
+    distanceM: getDistanceM(track) + stepM,
+    startsSegment,
+  };
   return { ...track, autoPauseWindow, points: appendValue(track.points, point) };
 }
 

@@ -1,5 +1,7 @@
 import type { RunServices } from '../run';
+import { createWebLocationSource } from './locationSource';
+import { unavailableStepCounter } from '../shared/runAdapters';
 
 export function createRunAdapters(): RunServices {
-  return {};
+  return { locationSource: createWebLocationSource(), stepCounter: unavailableStepCounter, RouteMap: null };
 }

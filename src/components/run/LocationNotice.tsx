@@ -1,0 +1,36 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useTranslation } from 'react-i18next';
+
+import { getServices } from '@/services';
+import type { LocationAccess } from '@/services/run';
+
+import { Notice } from '../ui/Notice';
+
+/** Opens the system settings, where the platform has any, and then calls `onOpened`. */
+export function useSettingsAction(onOpened: () => unknown) {
+  const { t } = useTranslation();
+  const { openSettings } = getServices().locationSource;
+  return openSettings
+    ? { label: t('recorder.access.openSettings'), onPress: () => openSettings().then(onOpened) }
+    : undefined;
+}
+
+interface LocationNoticeProps {
+  access: Exclude<LocationAccess, 'granted'>;
+  onSettingsOpened(): unknown;
+}
+
+/** Says why no run can be recorded, and links to the settings. */
+export function LocationNotice({ access, onSettingsOpened }: LocationNoticeProps) {
+  const { t } = useTranslation();
+  const action = useSettingsAction(onSettingsOpened);
+  return (
+    <Notice
+      severity="error"
+      icon={MapPinOff}
+      title={t(`recorder.access.${access}.title`)}
+      message={t(action ? `recorder.access.${access}.message` : 'recorder.access.deniedInBrowser')}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import type { Assignment } from '@/logic/model/assignment';
+import type { RunEvent } from '@/logic/run/events';
+import type { SqlDatabase, SqlStatement } from '@/services/storage';
+
+export interface RunSession {
+  runId: string;
+  teamId: string | null;
+  /** As it was at the start, so that the run can be saved offline. null for a free run. */
+  assignment: Assignment | null;
+  startedAt: number;
+  isMuted: boolean;
+}
+
+export type RunStorage = ReturnType<typeof createRunStorage>;
+
+/** One user's active or unsaved run in SQLite. With a null database nothing is stored. */
+export function createRunStorage(userId: string, getDatabase: () => Promise<SqlDatabase | null>) {
+  async function runStatements(statements: SqlStatement[]): Promise<void> {
+    await (await getDatabase())?.runStatements(statements);
+  }
+
+  async function selectJson<Value>(sql: string, id: string): Promise<Value[]> {
+    const rows = await (await getDatabase())?.selectRows<{ json: string }>(sql, [id]);
+    return (rows ?? []).map(({ json }) => JSON.parse(json) as Value);
+  }
+
+  return {
+    async readRun(): Promise<{ session: RunSession; events: RunEvent[] } | null> {
+      const [session] = await selectJson<RunSession>(
+        'SELECT session_json AS json FROM run_sessions WHERE user_id = ?',
+        userId,
+      );
+      if (!session) return null;
+      const events = await selectJson<RunEvent>(
+        'SELECT event_json AS json FROM run_events WHERE run_id = ? ORDER BY sequence',
+        session.runId,
+      );
+      return { session, events };
+    },
+
+    writeSession: (session: RunSession) =>
+      runStatements([
+        {
+          sql: 'INSERT OR REPLACE INTO run_sessions (run_id, user_id, session_json) VALUES (?, ?, ?)',
+          params: [session.runId, userId, JSON.stringify(session)],
+        },
+      ]),
+
+    /** A fix is keyed on its own time, so one that is delivered twice is stored once. */
+    appendEvents: (runId: string, events: readonly RunEvent[]) =>
+      runStatements(
+        events.map((event) => ({
+          sql: 'INSERT OR IGNORE INTO run_events (user_id, run_id, type, t, event_json) VALUES (?, ?, ?, ?, ?)',
+          params: [
+            userId,
+            runId,
+            event.type,
+            event.type === 'fix' ? event.fix.t : event.t,
+            JSON.stringify(event),
+          ],
+        })),
+      ),
+
+    deleteRun: (runId: string) =>
+      runStatements(
+        ['run_events', 'run_sessions'].map((table) => ({
+          sql: `DELETE FROM ${table} WHERE run_id = ?`,
+          params: [runId],
+        })),
+      ),
+  };
+}
