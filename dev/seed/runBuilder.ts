@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { EMPTY_REPORT } from '@/logic/model/completion';
 import type { Run } from '@/logic/model/run';
 import { getRunPath } from '@/logic/paths';
 import { createRunDocuments, createRunReport, getRunDetailPath } from '@/logic/run/documents';
 import { summarizeRun } from '@/logic/run/summary';
-import { createCompletion } from '@/logic/status';
 import type { ServerContext } from '@functions/context';
 import { getTeamCollection, readDocument } from '@functions/documents';
 
+import { completeTestAssignment } from './taskBuilder';
 import { simulateRun, type SimulationOptions } from '../simulation/simulateRun';
 
 interface TestRunSpec extends SimulationOptions {
@@ -44,11 +43,7 @@ export async function saveTestRun(context: ServerContext, spec: TestRunSpec): Pr
   for (const detail of details) batch.set(context.firestore.doc(getRunDetailPath(runId, detail.id)), detail);
   await batch.commit();
 
-  if (assignment) {
-    const report = { ...EMPTY_REPORT, ...createRunReport(run, plan) };
-    await getTeamCollection(context, teamId, 'completions')
-      .doc(assignment.id)
-      .set(createCompletion(assignment, report, run.endedAt));
-  }
+  if (assignment)
+    await completeTestAssignment(context, teamId, assignment.id, createRunReport(run, plan), run.endedAt);
   return run;
 }

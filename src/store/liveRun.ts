@@ -52,6 +52,6 @@ export function defineLocationTask(): void {
 }
 
 /** True from the start of a run until it is saved or discarded. */
-export function useHasUnsavedRun(): boolean {
+export function useHasActiveRun(): boolean {
   return useLiveRunState((state) => Boolean(state.run));
 }
