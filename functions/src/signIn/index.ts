@@ -1,3 +1,4 @@
+import { requestCode, verifyCode } from './signInCodes';
 import type { Feature } from '../feature';
 
-export const signInFeature: Feature = {};
+export const signInFeature: Feature = { callables: { requestCode, verifyCode } };

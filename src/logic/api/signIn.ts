@@ -4,6 +4,7 @@ import type { CallableContracts } from './contract';
 import { languageSchema } from '../model/common';
 
 export const SIGN_IN_CODE_LENGTH = 8;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
