@@ -1,0 +1,61 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { AppError } from '@/logic/errors';
+import { HOUR_MS } from '@/logic/time';
+
+import { getInviteCollection } from './invites';
+import { assertRoleCapacity, getMembershipRef, prepareMembership, queryTeamMemberships } from './memberships';
+import type { ServerContext } from '../context';
+import { getTeamRef, readDocument } from '../documents';
+import type { CallableHandler } from '../feature';
+import { consumeRateLimit, type RateLimit } from '../rateLimit';
+import { markRosterChanged, reconcileTeam } from '../tasks/rosterChanges';
+
+const INVITE_LOOKUP_LIMIT: RateLimit = { name: 'inviteLookup', maxCount: 30, windowMs: HOUR_MS };
+
+/**
+ * Resolves `code` for `userId`. A member passes even with an expired or revoked invite. Every
+ * refusal is the same error, so that it reveals nothing about the code.
+ */
+async function resolveInvite(
+  context: ServerContext,
+  code: string,
+  userId: string,
+  transaction?: Transaction,
+) {
+  const createRefusal = () => new AppError('inviteInvalid', `code ${code} does not admit the caller`);
+  const invite = await readDocument(getInviteCollection(context).doc(code), transaction);
+  if (!invite) throw createRefusal();
+
+  const team = await readDocument(getTeamRef(context, invite.teamId), transaction);
+  const membership = await readDocument(getMembershipRef(context, invite.teamId, userId), transaction);
+  const isMember = membership?.active === true;
+  const isValid =
+    !invite.revoked &&
+    invite.expiresAt > context.currentTimeMs &&
+    invite.createdAt > (membership?.removedAt ?? -Infinity);
+  if (team?.deletedAt !== null || !(isMember || isValid)) throw createRefusal();
+  return { team, role: invite.role, isMember };
+}
+
+export const previewInvite: CallableHandler<'previewInvite'> = async (context, { code }, { userId }) => {
+  await consumeRateLimit(context, INVITE_LOOKUP_LIMIT, userId);
+  const { team, role, isMember } = await resolveInvite(context, code, userId);
+  const memberCount = (await queryTeamMemberships(context, team.id).count().get()).data().count;
+  return { teamId: team.id, teamName: team.name, sport: team.sport, memberCount, role, isMember };
+};
+
+export const joinTeam: CallableHandler<'joinTeam'> = async (context, { code }, { userId }) => {
+  await consumeRateLimit(context, INVITE_LOOKUP_LIMIT, userId);
+  const teamId = await context.firestore.runTransaction(async (transaction) => {
+    const { team, role, isMember } = await resolveInvite(context, code, userId, transaction);
+    if (isMember) return team.id;
+    const membership = await prepareMembership(context, { teamId: team.id, userId, role }, transaction);
+    await assertRoleCapacity(context, team.id, role, transaction);
+    transaction.set(getMembershipRef(context, team.id, userId), membership);
+    markRosterChanged(context, team.id, transaction);
+    return team.id;
+  });
+  await reconcileTeam(context, teamId);
+  return { teamId };
+};

@@ -1,0 +1,79 @@
+import type { Query, Transaction } from 'firebase-admin/firestore';
+
+import { AppError } from '@/logic/errors';
+import { LIMITS } from '@/logic/limits';
+import { isStaffRole, type Membership, type Role } from '@/logic/model/team';
+
+import type { TeamCaller } from '../authorization';
+import type { ServerContext } from '../context';
+import { getTeamCollection, readDocument, readUser } from '../documents';
+
+export function getMembershipRef(context: ServerContext, teamId: string, userId: string) {
+  return getTeamCollection(context, teamId, 'memberships').doc(userId);
+}
+
+export function queryTeamMemberships(context: ServerContext, teamId: string): Query<Membership> {
+  return getTeamCollection(context, teamId, 'memberships').where('active', '==', true);
+}
+
+export function queryUserMemberships({ firestore }: ServerContext, userId: string) {
+  return firestore
+    .collectionGroup('memberships')
+    .where('userId', '==', userId)
+    .where('active', '==', true) as Query<Membership>;
+}
+
+async function countDocuments(query: Query, transaction: Transaction): Promise<number> {
+  return (await transaction.get(query.count())).data().count;
+}
+
+/** Access is checked before a handler runs; this catches a role change or removal that committed since. */
+export async function assertCallerRole(
+  context: ServerContext,
+  { team, userId, role }: TeamCaller,
+  transaction: Transaction,
+): Promise<void> {
+  const membership = await readDocument(getMembershipRef(context, team.id, userId), transaction);
+  if (!membership?.active || membership.role !== role)
+    throw new AppError('forbidden', `The caller no longer has role ${role} in teamId ${team.id}`);
+}
+
+/** Throws unless the team can take one more member with `role`. */
+export async function assertRoleCapacity(
+  context: ServerContext,
+  teamId: string,
+  role: Role,
+  transaction: Transaction,
+): Promise<void> {
+  const { roles, maxCount, reason } = isStaffRole(role)
+    ? ({ roles: ['coach', 'assistant'], maxCount: LIMITS.staffPerTeam, reason: 'staffLimit' } as const)
+    : ({ roles: ['player'], maxCount: LIMITS.playersPerTeam, reason: 'playerLimit' } as const);
+  const query = queryTeamMemberships(context, teamId).where('role', 'in', roles);
+  if ((await countDocuments(query, transaction)) >= maxCount)
+    throw new AppError(
+      reason,
+      `teamId ${teamId} has maxCount ${maxCount} members with roles ${roles.join()}`,
+    );
+}
+
+/** A new membership for the caller to write. Throws if the user is in too many teams. */
+export async function prepareMembership(
+  context: ServerContext,
+  { teamId, userId, role }: Pick<Membership, 'teamId' | 'userId' | 'role'>,
+  transaction: Transaction,
+): Promise<Membership> {
+  const user = await readUser(context, userId, transaction);
+  if (!user) throw new AppError('forbidden', `userId ${userId} has no user document`);
+  if ((await countDocuments(queryUserMemberships(context, userId), transaction)) >= LIMITS.teamsPerUser)
+    throw new AppError('teamLimit', `userId ${userId} is in the maximum of ${LIMITS.teamsPerUser} teams`);
+  return {
+    id: userId,
+    teamId,
+    userId,
+    displayName: user.displayName,
+    role,
+    active: true,
+    joinedAt: context.currentTimeMs,
+    removedAt: null,
+  };
+}

@@ -1,0 +1,34 @@
+import { AppError } from '@/logic/errors';
+
+import { getMembershipRef, prepareMembership } from './memberships';
+import { getTeamRef, readDocument } from '../documents';
+import type { CallableHandler } from '../feature';
+import { changeTeamTimeZone } from '../tasks/changeTeamTimeZone';
+
+export const createTeam: CallableHandler<'createTeam'> = (context, { teamId, ...details }, { userId }) =>
+  context.firestore.runTransaction(async (transaction) => {
+    const teamRef = getTeamRef(context, teamId);
+    const existingTeam = await readDocument(teamRef, transaction);
+    const isRetry = existingTeam?.ownerId === userId && existingTeam.deletedAt === null;
+    if (isRetry) return;
+    if (existingTeam) throw new AppError('forbidden', `teamId ${teamId} is already in use`);
+
+    const membership = await prepareMembership(context, { teamId, userId, role: 'coach' }, transaction);
+    transaction.set(teamRef, {
+      ...details,
+      id: teamId,
+      ownerId: userId,
+      createdAt: context.currentTimeMs,
+      deletedAt: null,
+    });
+    transaction.set(getMembershipRef(context, teamId, userId), membership);
+  });
+
+export const updateTeam: CallableHandler<'updateTeam'> = async (
+  context,
+  { teamId, name, sport, timeZone },
+  { team },
+) => {
+  await getTeamRef(context, teamId).update({ name, sport });
+  if (timeZone !== team.timeZone) await changeTeamTimeZone(context, teamId, timeZone);
+};
