@@ -1,10 +1,5 @@
-import { Screen } from '@/components/shell/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { SignInScreen } from '@/components/signIn/SignInScreen';
 
 export default function SignInRoute() {
-  return (
-    <Screen>
-      <Skeleton />
-    </Screen>
-  );
+  return <SignInScreen />;
 }

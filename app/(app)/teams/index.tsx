@@ -1,10 +1,5 @@
-import { Screen } from '@/components/shell/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { TeamPickerScreen } from '@/components/teams/TeamPickerScreen';
 
 export default function TeamPickerRoute() {
-  return (
-    <Screen>
-      <Skeleton />
-    </Screen>
-  );
+  return <TeamPickerScreen />;
 }

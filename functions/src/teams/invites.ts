@@ -20,7 +20,8 @@ import type { CallableHandler } from '../feature';
 
 interface Invite extends InviteSummary {
   teamId: string;
-  createdBy: string;
+  /** null once the creator's account is deleted. */
+  createdBy: string | null;
   createdAt: number;
   revoked: boolean;
   /** Drives the collection's TTL policy. */

@@ -5,7 +5,7 @@ import { isStaffRole, type Role } from '@/logic/model/team';
 
 import { assertCallerRole, assertRoleCapacity, getMembershipRef } from './memberships';
 import { prepareRoleCleanup } from './roleCleanup';
-import type { TeamCaller } from '../authorization';
+import { getAccountDeletionRef, type TeamCaller } from '../authorization';
 import type { ServerContext } from '../context';
 import { getTeamRef, readDocument } from '../documents';
 import type { CallableHandler } from '../feature';
@@ -47,6 +47,8 @@ export const transferOwnership: CallableHandler<'transferOwnership'> = async (
   caller,
 ) => {
   await context.firestore.runTransaction(async (transaction) => {
+    if (await readDocument(getAccountDeletionRef(context, userId), transaction))
+      throw new AppError('notFound', `The account of userId ${userId} is being deleted`);
     const applyOwnerCleanup = await prepareRoleCleanup(context, { ...caller, teamId }, transaction);
     await writeRole(context, caller, { userId, role: 'coach' }, transaction);
     applyOwnerCleanup();

@@ -1,3 +1,25 @@
 import type * as en from '../en/signIn';
 
-export const signIn: typeof en.signIn = {};
+export const signIn: typeof en.signIn = {
+  tagline: 'Das Training deines Teams zwischen den Einheiten.',
+  pendingInviteTitle: 'Melde dich an, um beizutreten',
+  email: 'E-Mail',
+  emailPlaceholder: 'du@example.com',
+  emailInvalid: 'Gib eine E-Mail-Adresse ein, etwa du@example.com.',
+  requestCode: 'Code per E-Mail senden',
+  hasCode: 'Ich habe einen Anmeldecode',
+  codeTitle: 'Schau in dein Postfach',
+  codeMessage: 'Gib den Code ein, den wir an {{email}} geschickt haben. Er gilt {{minutes}} Minuten.',
+  code: '{{length}}-stelliger Code',
+  codeInvalid: 'Gib die {{length}} Ziffern aus der E-Mail ein.',
+  signIn: 'Anmelden',
+  resendCode: 'Neuen Code senden',
+  codeResent: 'Ein neuer Code ist unterwegs.',
+  changeEmail: 'Andere E-Mail verwenden',
+  nameTitle: 'Wie heißt du?',
+  nameMessage: 'Unter diesem Namen sieht dich dein Team. Du kannst ihn später ändern.',
+  name: 'Dein Name',
+  namePlaceholder: 'Vor- und Nachname',
+  continue: 'Weiter',
+  changeAccount: 'Anderes Konto verwenden',
+};

@@ -1,10 +1,5 @@
-import { Screen } from '@/components/shell/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { RosterScreen } from '@/components/teams/RosterScreen';
 
 export default function RosterRoute() {
-  return (
-    <Screen isTab>
-      <Skeleton />
-    </Screen>
-  );
+  return <RosterScreen />;
 }

@@ -1,0 +1,5 @@
+import { AbsencesScreen } from '@/components/teams/AbsencesScreen';
+
+export default function AbsencesRoute() {
+  return <AbsencesScreen />;
+}

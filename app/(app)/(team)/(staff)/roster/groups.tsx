@@ -1,0 +1,5 @@
+import { GroupsScreen } from '@/components/teams/GroupsScreen';
+
+export default function GroupsRoute() {
+  return <GroupsScreen />;
+}

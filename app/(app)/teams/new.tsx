@@ -1,0 +1,5 @@
+import { CreateTeamScreen } from '@/components/teams/CreateTeamScreen';
+
+export default function CreateTeamRoute() {
+  return <CreateTeamScreen />;
+}

@@ -1,0 +1,5 @@
+import { JoinCodeScreen } from '@/components/teams/JoinCodeScreen';
+
+export default function JoinCodeRoute() {
+  return <JoinCodeScreen />;
+}

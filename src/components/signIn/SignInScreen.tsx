@@ -1,0 +1,61 @@
+import { Redirect } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useUserResult } from '@/hooks/useCurrentUser';
+import { formatInviteCode } from '@/logic/teams/invite';
+import { updatePreferences, usePreferences } from '@/store/preferences';
+import { useSessionState } from '@/store/session';
+import { SPACING } from '@/theme';
+
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { NameStep } from './NameStep';
+import { Screen } from '../shell/Screen';
+import { Column } from '../ui/Flex';
+import { Notice } from '../ui/Notice';
+import { QueryFallback } from '../ui/QueryBoundary';
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const isSignedIn = useSessionState((state) => Boolean(state.session));
+  const pendingInviteCode = usePreferences((state) => state.pendingInviteCode);
+  const userResult = useUserResult();
+  const [{ email, isCodeSent }, setCodeRequest] = useState({ email: '', isCodeSent: false });
+
+  if (userResult.data) return <Redirect href={pendingInviteCode ? `/join/${pendingInviteCode}` : '/'} />;
+
+  function renderStep() {
+    if (isSignedIn) return userResult.data === null ? <NameStep /> : <QueryFallback result={userResult} />;
+    if (isCodeSent)
+      return <CodeStep email={email} onChangeEmail={() => setCodeRequest({ email, isCodeSent: false })} />;
+    return (
+      <EmailStep
+        initialEmail={email}
+        onCodeSent={(recipient) => setCodeRequest({ email: recipient, isCodeSent: true })}
+        notice={
+          pendingInviteCode !== null && (
+            <Notice
+              icon={Users}
+              title={t('signIn.pendingInviteTitle')}
+              message={t('teams.codeWithLabel', { code: formatInviteCode(pendingInviteCode) })}
+              onDismiss={() => updatePreferences({ pendingInviteCode: null })}
+            />
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen isCentered>
+      <Column style={styles.column}>{renderStep()}</Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: 400, alignSelf: 'center', paddingHorizontal: SPACING.sm },
+});
