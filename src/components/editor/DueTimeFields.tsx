@@ -54,7 +54,7 @@ export function DueTimeFields({ dueAt, onChange, error, dateLabel }: DueTimeFiel
         />
         <TimeField
           isLabelHidden
-          label={t('editor.schedule.dueTime')}
+          label={t('editor.fields.dueAt')}
           value={localTime}
           onChange={(nextTime) => onChange(getTimeMs(localDate, nextTime, timeZone))}
         />

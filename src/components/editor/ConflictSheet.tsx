@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+
+import { useActiveTeam } from '@/hooks/useActiveTeam';
+import { useFormatter } from '@/hooks/useFormatter';
+import { describeTaskVersion, type VersionRow } from '@/i18n/describeTaskVersion';
+import type { AssigneeOptions } from '@/logic/editor/assigneeValues';
+import type { EditTarget, TaskInput } from '@/logic/editor/editTarget';
+import { UNKNOWN_VALUE_TEXT } from '@/logic/formatDuration';
+
+import { EditScopeNotice } from './EditScopeNotice';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Column } from '../ui/Flex';
+import { Section } from '../ui/Section';
+import { Sheet } from '../ui/Sheet';
+import { Skeleton } from '../ui/Skeleton';
+
+function VersionCard({
+  title,
+  rows,
+  otherRows,
+}: {
+  title: string;
+  rows: VersionRow[];
+  otherRows: VersionRow[];
+}) {
+  // The first row is the task's title, which is shown even when both versions agree on it.
+  const shownRows = rows.filter((row, index) => index === 0 || row.text !== otherRows[index]?.text);
+  return (
+    <Section title={title}>
+      <Card>
+        {shownRows.map(({ label, text }) => (
+          <Column key={label} gap="none">
+            <AppText variant="caption" color="textSecondary">
+              {label}
+            </AppText>
+            <AppText>{text || UNKNOWN_VALUE_TEXT}</AppText>
+          </Column>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+interface ConflictSheetProps {
+  ownInput: TaskInput;
+  /** null until the other version has loaded. */
+  savedTarget: EditTarget | null;
+  assigneeOptions: AssigneeOptions;
+  onKeepOwn(): Promise<void>;
+  onKeepSaved(): void;
+  onClose(): void;
+}
+
+/** Shows where the user's edit differs from the version that someone else saved meanwhile. */
+export function ConflictSheet({
+  ownInput,
+  savedTarget,
+  assigneeOptions,
+  onKeepOwn,
+  onKeepSaved,
+  onClose,
+}: ConflictSheetProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const team = { ...assigneeOptions, timeZone: useActiveTeam().timeZone };
+  const ownRows = describeTaskVersion(ownInput, team, t, formatter);
+  const savedRows = savedTarget && describeTaskVersion(savedTarget.savedInput, team, t, formatter);
+  return (
+    <Sheet
+      title={t('editor.conflict.title')}
+      onClose={onClose}
+      footer={
+        <Column fill gap="sm">
+          <Button label={t('editor.conflict.keepOwn')} disabled={!savedTarget} onPress={onKeepOwn} />
+          <Button
+            variant="secondary"
+            label={t('editor.conflict.keepSaved')}
+            disabled={!savedTarget}
+            onPress={onKeepSaved}
+          />
+        </Column>
+      }
+    >
+      <AppText color="textSecondary">{t('editor.conflict.message')}</AppText>
+      {savedRows ? (
+        <>
+          <VersionCard title={t('editor.conflict.savedVersion')} rows={savedRows} otherRows={ownRows} />
+          <VersionCard title={t('editor.conflict.ownVersion')} rows={ownRows} otherRows={savedRows} />
+          {savedTarget.overriddenDates.length > 0 && <EditScopeNotice editTarget={savedTarget} />}
+        </>
+      ) : (
+        <Skeleton cardCount={2} />
+      )}
+    </Sheet>
+  );
+}

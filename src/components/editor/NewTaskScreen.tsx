@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDuplicatedOccurrence } from '@/hooks/editor/useEditorSource';
+import type { LocalDate } from '@/logic/time';
+
+import { TaskEditor } from './TaskEditor';
+import { Screen } from '../shell/Screen';
+import { QueryFallback } from '../ui/QueryBoundary';
+
+interface NewTaskScreenProps {
+  requestedDate?: LocalDate;
+  duplicateOccurrenceId?: string;
+  showsTemplatesInitially: boolean;
+}
+
+export function NewTaskScreen({
+  requestedDate,
+  duplicateOccurrenceId,
+  showsTemplatesInitially,
+}: NewTaskScreenProps) {
+  const { t } = useTranslation();
+  const occurrenceResult = useDuplicatedOccurrence(duplicateOccurrenceId);
+  const title = t('editor.newTask');
+  if (duplicateOccurrenceId && !occurrenceResult.data) {
+    return (
+      <Screen isFullWidth title={title}>
+        <QueryFallback result={occurrenceResult} />
+      </Screen>
+    );
+  }
+  return (
+    <TaskEditor
+      key={`${duplicateOccurrenceId}:${requestedDate}`}
+      title={title}
+      source={{ requestedDate, duplicatedOccurrence: occurrenceResult.data ?? undefined }}
+      showsTemplatesInitially={showsTemplatesInitially}
+    />
+  );
+}

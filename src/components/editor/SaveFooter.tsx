@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAssignmentPreview } from '@/hooks/editor/useAssignmentPreview';
+import { useTaskFormErrors } from '@/hooks/editor/useTaskForm';
+import { useFormatter } from '@/hooks/useFormatter';
+import { type AssigneeOptions, findEmptySelectionField } from '@/logic/editor/assigneeValues';
+import type { EditTarget } from '@/logic/editor/editTarget';
+import { useIsOffline } from '@/store/syncState';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Flex';
+
+/** The fields that can be invalid, in screen order. */
+const VALIDATED_FIELDS = [
+  'title',
+  'description',
+  'runPlan',
+  'circuit',
+  'exercises',
+  'dueAt',
+  'repeatDays',
+  'repeatUntil',
+  'groupIds',
+  'playerIds',
+] as const;
+
+interface SaveFooterProps {
+  assigneeOptions: AssigneeOptions;
+  editTarget?: EditTarget;
+  onSubmit(): Promise<unknown>;
+}
+
+/** The button that names the result of saving, below what still prevents it. */
+export function SaveFooter({ assigneeOptions, editTarget, onSubmit }: SaveFooterProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const isOffline = useIsOffline();
+  const errors = useTaskFormErrors();
+  const { schedule, dateCount, assignees, playerCount } = useAssignmentPreview(assigneeOptions, editTarget);
+  const errorsByField = { ...errors.taskContent, ...errors.schedule, ...errors.assignees };
+  const invalidLabels = VALIDATED_FIELDS.filter((field) => errorsByField[field]).map((field) =>
+    t(`editor.fields.${field}`),
+  );
+
+  function getButtonLabel(): string {
+    if (editTarget?.localDate) return t('editor.save.oneDate');
+    if (editTarget) {
+      return schedule.repeatDays && dateCount > 0
+        ? t('editor.save.upcomingDates', { count: dateCount })
+        : t('editor.save.changes');
+    }
+    if (playerCount > 0) return t('editor.save.assignTo', { count: playerCount });
+    if (findEmptySelectionField(assignees)) return t('editor.save.assign');
+    return t(assignees.type === 'team' ? 'editor.save.planForTeam' : 'editor.save.plan');
+  }
+
+  return (
+    <Column fill gap="sm">
+      {invalidLabels.length > 0 ? (
+        <AppText role="status" variant="caption" color="danger" align="center">
+          {t('editor.save.check', { fields: formatter.formatList(invalidLabels) })}
+        </AppText>
+      ) : (
+        isOffline && (
+          <AppText variant="caption" color="textSecondary" align="center">
+            {t('editor.save.offline')}
+          </AppText>
+        )
+      )}
+      <Button label={getButtonLabel()} onPress={onSubmit} />
+    </Column>
+  );
+}

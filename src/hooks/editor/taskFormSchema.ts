@@ -1,0 +1,74 @@
+import { z } from 'zod';
+
+import { i18n } from '@/i18n';
+import { type AssigneeOptions, buildAssignees, findEmptySelectionField } from '@/logic/editor/assigneeValues';
+import type { TaskInput } from '@/logic/editor/editTarget';
+import { hasCircuit } from '@/logic/editor/exerciseFields';
+import { type ContentValues, contentValuesSchema, type TaskFormValues } from '@/logic/editor/formValues';
+import { buildSchedule, findScheduleIssue } from '@/logic/editor/scheduleValues';
+import { KIND_DEFINITIONS } from '@/logic/kinds';
+import type { Assignees, TaskSchedule } from '@/logic/model/task';
+import { taskContentSchema } from '@/logic/model/taskContent';
+
+import {
+  circuitFieldsSchema,
+  exerciseFieldsSchema,
+  pickActiveExerciseValues,
+  runPlanFieldsSchema,
+} from './fieldSchemas';
+import { suggestTitle } from './suggestTitle';
+
+/** What the kind does not have stays in the form, but is neither validated nor saved. */
+function pickActiveContentValues(content: ContentValues): unknown {
+  const { planField } = KIND_DEFINITIONS[content.kind];
+  return {
+    ...content,
+    title: content.title ?? suggestTitle(content),
+    exercises: content.exercises.map((exercise) => pickActiveExerciseValues(exercise, content)),
+    runPlan: planField === 'runPlan' ? content.runPlan : null,
+    circuit: hasCircuit(content) ? content.circuit : null,
+    painLimit: planField === 'painLimit' ? content.painLimit : null,
+  };
+}
+
+export const contentFormSchema = contentValuesSchema.transform(pickActiveContentValues).pipe(
+  taskContentSchema.extend({
+    exercises: z.array(exerciseFieldsSchema).pipe(taskContentSchema.shape.exercises),
+    runPlan: runPlanFieldsSchema.nullable(),
+    circuit: circuitFieldsSchema.nullable(),
+  }),
+);
+
+interface TaskFormOptions extends AssigneeOptions {
+  timeZone: string;
+  isEditing: boolean;
+}
+
+export function createTaskFormSchema(options: TaskFormOptions): z.ZodType<TaskInput, TaskFormValues> {
+  return z
+    .custom<TaskFormValues>()
+    .transform(({ taskContent, schedule, assignees }) => ({
+      taskContent,
+      schedule: buildSchedule(schedule, options.timeZone),
+      assignees: buildAssignees(assignees, taskContent.kind, options),
+    }))
+    .pipe(
+      z.object({
+        taskContent: contentFormSchema,
+        schedule: z.custom<TaskSchedule>().superRefine((schedule, context) => {
+          const issue = findScheduleIssue(schedule, { ...options, currentTimeMs: Date.now() });
+          if (!issue) return;
+          context.addIssue({
+            code: 'custom',
+            path: [issue.field],
+            message: i18n.t(`editor.errors.${issue.reason}`),
+          });
+        }),
+        assignees: z.custom<Assignees>().superRefine((assignees, context) => {
+          const field = findEmptySelectionField(assignees);
+          if (!field) return;
+          context.addIssue({ code: 'custom', path: [field], message: i18n.t(`editor.errors.${field}`) });
+        }),
+      }),
+    );
+}

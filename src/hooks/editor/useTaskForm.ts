@@ -1,0 +1,19 @@
+import { type FieldPath, type FieldPathValue, useFormContext, useFormState, useWatch } from 'react-hook-form';
+
+import type { TaskInput } from '@/logic/editor/editTarget';
+import type { TaskFormValues } from '@/logic/editor/formValues';
+
+/** For components inside the Task Editor's `FormProvider`. */
+export function useTaskForm() {
+  return useFormContext<TaskFormValues, unknown, TaskInput>();
+}
+
+export function useTaskFormValue<Name extends FieldPath<TaskFormValues>>(
+  name: Name,
+): FieldPathValue<TaskFormValues, Name> {
+  return useWatch({ control: useTaskForm().control, name });
+}
+
+export function useTaskFormErrors() {
+  return useFormState({ control: useTaskForm().control }).errors;
+}
