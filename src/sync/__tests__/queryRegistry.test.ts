@@ -1,0 +1,98 @@
+import { createOccurrenceRangeQuery, createUserQuery } from '@/firebase/queries/core';
+import { AppError } from '@/logic/errors';
+import { registerServices } from '@/services';
+import { createMemoryDatabase } from '@test/support/sqlDatabase';
+
+import { getDatabase } from '../database';
+import { migrateDatabase, USER_TABLES } from '../migrations';
+import { applyPendingWrites } from '../pendingWrites';
+import { createQueryRegistry } from '../queryRegistry';
+
+const QUERY = createOccurrenceRangeQuery('u17', 0, 100, 'list');
+const DOCUMENTS = [{ id: 'a' }];
+
+beforeEach(async () => {
+  jest.useRealTimers();
+  registerServices({ openDatabase: createMemoryDatabase });
+  await getDatabase();
+  jest.useFakeTimers();
+});
+
+async function observeQuery(query = QUERY, userId = 'mia') {
+  const subscribeToQuery = jest.fn(() => () => {});
+  const registry = createQueryRegistry({ subscribeToQuery }, userId);
+  registry.observeQuery(query, () => {});
+  await jest.advanceTimersByTimeAsync(1);
+  return {
+    registry,
+    subscribeToQuery,
+    observer: subscribeToQuery.mock.calls[0][1],
+    getState: () => registry.getQueryState(query),
+  };
+}
+
+async function fillCache() {
+  const session = await observeQuery();
+  session.observer.onSnapshot(DOCUMENTS, false);
+  await jest.advanceTimersByTimeAsync(5000);
+  return session;
+}
+
+test('the cached copy is shown before any network reply, also for a later time window', async () => {
+  await fillCache();
+  const { getState } = await observeQuery(createOccurrenceRangeQuery('u17', 50, 150, 'list'));
+  expect(getState()).toEqual({ data: DOCUMENTS, error: null, isLive: false });
+});
+
+test("the SDK's empty offline snapshot replaces neither the data nor the cache", async () => {
+  const { observer, getState } = await fillCache();
+  observer.onSnapshot([], true);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(getState()).toMatchObject({ data: DOCUMENTS, isLive: false });
+  expect((await observeQuery()).getState().data).toEqual(DOCUMENTS);
+});
+
+test('another user and a user who lost the team see no cached copy', async () => {
+  const { registry } = await fillCache();
+  expect((await observeQuery(QUERY, 'ada')).getState().data).toBeUndefined();
+  await registry.retainTeams([]);
+  expect((await observeQuery()).getState().data).toBeUndefined();
+});
+
+test('screens share one listener, and a denied query drops its data', async () => {
+  const { registry, observer, subscribeToQuery, getState } = await fillCache();
+  registry.observeQuery(QUERY, () => {});
+  expect(subscribeToQuery).toHaveBeenCalledTimes(1);
+  observer.onError(new AppError('forbidden', 'denied'));
+  expect(getState()).toMatchObject({ data: undefined, error: { reason: 'forbidden' } });
+});
+
+test('a malformed client-written document is left out', async () => {
+  const { observer, getState } = await observeQuery(createUserQuery('mia'));
+  observer.onSnapshot([{ id: 'mia', displayName: 7 }], false);
+  expect(getState().data).toBeNull();
+});
+
+test('pending writes apply to their own collection only', () => {
+  const writes = [
+    { type: 'merge', path: 'runs/a', data: { note: 'new' } },
+    { type: 'delete', path: 'runs/b' },
+    { type: 'set', path: 'runs/c', data: { id: 'c' } },
+    { type: 'set', path: 'runs/c/details/chart', data: { id: 'chart' } },
+  ];
+  expect(applyPendingWrites([{ id: 'a', steps: 1 }, { id: 'b' }], 'runs', [{ writes }])).toEqual([
+    { id: 'a', steps: 1, note: 'new' },
+    { id: 'c' },
+  ]);
+});
+
+test('migrating again keeps the rows, and sign-out knows every table', async () => {
+  await fillCache();
+  const database = await getDatabase();
+  await migrateDatabase(database);
+  expect(await database.selectRows('SELECT cache_key FROM query_cache')).toHaveLength(1);
+  const tables = await database.selectRows(
+    "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
+  );
+  expect(tables.map(({ name }) => name)).toEqual(USER_TABLES);
+});
