@@ -68,6 +68,7 @@ export function buildTaskDocuments({
     taskId,
     localDate,
     taskContent,
+    cancelReason: null,
     cancelledAt: null,
   };
   const assignments = ['player', 'teammate'].map((playerId) => {

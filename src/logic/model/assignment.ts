@@ -83,6 +83,8 @@ export interface Occurrence {
   assignees: Assignees;
   /** The task's `repeatDays`; null for a one-off task. */
   repeatDays: number[] | null;
+  /** Why a date was withdrawn before it was due. It is also set while the date holds early completions. */
+  cancelReason: 'archived' | 'skipped' | 'removed' | null;
   /** Set when the date was skipped, removed or archived and holds no result. */
   cancelledAt: number | null;
   /** One entry per assignment that is not cancelled. */

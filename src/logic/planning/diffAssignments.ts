@@ -73,6 +73,7 @@ function buildUpcomingOccurrence({
     taskContent,
     assignees,
     repeatDays,
+    cancelReason: null,
     cancelledAt: null,
     resultsByPlayerId: {},
   };
@@ -90,6 +91,11 @@ function assignPlayer(
   const updatedAssignment = { ...assignment, dueAt, taskContent, cancelReason: null };
   const affectsExcusal = dueAt !== assignment.dueAt || taskContent.kind !== assignment.taskContent.kind;
   return affectsExcusal ? applyAbsences(updatedAssignment, roster, currentTimeMs) : updatedAssignment;
+}
+
+function getOccurrenceCancelReason({ task, planned }: OccurrenceState): Occurrence['cancelReason'] {
+  if (task.archived) return 'archived';
+  return planned?.skipped ? 'skipped' : 'removed';
 }
 
 /** History stays as it is. Only an overdue assignment is cancelled, or reinstated when its task is restored. */
@@ -151,6 +157,7 @@ export function diffAssignments(
   const occurrence = {
     ...baseOccurrence,
     resultsByPlayerId,
+    cancelReason: upcoming || isPast ? baseOccurrence.cancelReason : getOccurrenceCancelReason(state),
     cancelledAt: isCancelled ? (baseOccurrence.cancelledAt ?? currentTimeMs) : null,
   };
   return isEqual(occurrence, stored) ? { assignments } : { occurrence, assignments };
