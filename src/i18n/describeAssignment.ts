@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 
 import type { AssigneeOptions } from '@/logic/editor/assigneeValues';
 import type { Assignees, TaskSchedule } from '@/logic/model/task';
-import { getLocalDate } from '@/logic/time';
 
+import { describeTeamTime } from './describePlan';
 import type { Formatter } from './formatter';
 
 /** "Sat, 16 Jan, 18:00" or "Tue and Sat at 18:00 until 9 Feb", in team time. */
@@ -13,12 +13,11 @@ export function describeSchedule(
   t: TFunction,
   formatter: Formatter,
 ): string {
-  const time = formatter.formatTime(dueAt, timeZone);
-  if (!repeatDays || !repeatUntil) return `${formatter.formatDate(getLocalDate(dueAt, timeZone))}, ${time}`;
+  if (!repeatDays || !repeatUntil) return describeTeamTime(dueAt, timeZone, formatter);
   const weekdayNames = repeatDays.map((isoWeekday) => formatter.formatWeekday(isoWeekday));
   return t('editor.summary.repeat', {
     days: repeatDays.length === 7 ? t('editor.summary.daily') : formatter.formatList(weekdayNames),
-    time,
+    time: formatter.formatTime(dueAt, timeZone),
     endDate: formatter.formatDate(repeatUntil, 'dayMonth'),
   });
 }

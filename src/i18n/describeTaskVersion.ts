@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { AssigneeOptions } from '@/logic/editor/assigneeValues';
-import type { TaskInput } from '@/logic/editor/editTarget';
 import { getPlannedExercises } from '@/logic/exercises';
 import type { Exercise } from '@/logic/model/taskContent';
+import type { TaskDefinition } from '@/logic/planning/taskEdits';
 import { getLocalDate } from '@/logic/time';
 
 import { describeSchedule, getAssigneeNames } from './describeAssignment';
@@ -18,7 +18,7 @@ export interface VersionRow {
 
 /** Every value of a task as text. All versions have the same rows, so they compare by index. */
 export function describeTaskVersion(
-  { taskContent, schedule, assignees }: TaskInput,
+  { taskContent, schedule, assignees }: TaskDefinition,
   team: AssigneeOptions & { timeZone: string },
   t: TFunction,
   formatter: Formatter,

@@ -4,8 +4,9 @@ import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { describeTaskVersion, type VersionRow } from '@/i18n/describeTaskVersion';
 import type { AssigneeOptions } from '@/logic/editor/assigneeValues';
-import type { EditTarget, TaskInput } from '@/logic/editor/editTarget';
+import type { EditTarget } from '@/logic/editor/editTarget';
 import { UNKNOWN_VALUE_TEXT } from '@/logic/formatDuration';
+import type { TaskDefinition } from '@/logic/planning/taskEdits';
 
 import { EditScopeNotice } from './EditScopeNotice';
 import { AppText } from '../ui/AppText';
@@ -44,7 +45,7 @@ function VersionCard({
 }
 
 interface ConflictSheetProps {
-  ownInput: TaskInput;
+  ownDefinition: TaskDefinition;
   /** null until the other version has loaded. */
   savedTarget: EditTarget | null;
   assigneeOptions: AssigneeOptions;
@@ -55,7 +56,7 @@ interface ConflictSheetProps {
 
 /** Shows where the user's edit differs from the version that someone else saved meanwhile. */
 export function ConflictSheet({
-  ownInput,
+  ownDefinition,
   savedTarget,
   assigneeOptions,
   onKeepOwn,
@@ -65,8 +66,8 @@ export function ConflictSheet({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const team = { ...assigneeOptions, timeZone: useActiveTeam().timeZone };
-  const ownRows = describeTaskVersion(ownInput, team, t, formatter);
-  const savedRows = savedTarget && describeTaskVersion(savedTarget.savedInput, team, t, formatter);
+  const ownRows = describeTaskVersion(ownDefinition, team, t, formatter);
+  const savedRows = savedTarget && describeTaskVersion(savedTarget.savedDefinition, team, t, formatter);
   return (
     <Sheet
       title={t('editor.conflict.title')}

@@ -9,10 +9,10 @@ import { Notice } from '../ui/Notice';
 export function EditScopeNotice({ editTarget }: { editTarget: EditTarget }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { localDate, savedInput, overriddenDates } = editTarget;
+  const { localDate, savedDefinition, overriddenDates } = editTarget;
   if (localDate) return <Notice message={t('editor.scope.oneDate')} />;
-  if (!savedInput.schedule.repeatDays) return null;
+  if (!savedDefinition.schedule.repeatDays) return null;
   if (overriddenDates.length === 0) return <Notice message={t('editor.scope.allUpcoming')} />;
   const dates = formatter.formatList(overriddenDates.map((date) => formatter.formatDate(date, 'dayMonth')));
-  return <Notice severity="warning" message={t('editor.scope.overridesDropped', { dates })} />;
+  return <Notice severity="warning" message={t('editor.scope.overriddenDates', { dates })} />;
 }

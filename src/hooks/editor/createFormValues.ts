@@ -1,6 +1,5 @@
 import { formatNumberField } from '@/i18n/validation';
 import { createAssigneeValues } from '@/logic/editor/assigneeValues';
-import type { TaskInput } from '@/logic/editor/editTarget';
 import type {
   ContentValues,
   ExerciseValues,
@@ -18,6 +17,7 @@ import {
   type TaskContent,
   type TaskKind,
 } from '@/logic/model/taskContent';
+import type { TaskDefinition } from '@/logic/planning/taskEdits';
 
 import { suggestTitle } from './suggestTitle';
 
@@ -84,10 +84,12 @@ export function createContentValues(taskContent?: TaskContent): ContentValues {
   return { ...values, title: hasCustomTitle ? taskContent.title : null };
 }
 
-export function createFormValues(input: Pick<TaskInput, 'schedule'> & Partial<TaskInput>): TaskFormValues {
+export function createFormValues(
+  definition: Pick<TaskDefinition, 'schedule'> & Partial<TaskDefinition>,
+): TaskFormValues {
   return {
-    taskContent: createContentValues(input.taskContent),
-    schedule: createScheduleValues(input.schedule),
-    assignees: createAssigneeValues(input.assignees),
+    taskContent: createContentValues(definition.taskContent),
+    schedule: createScheduleValues(definition.schedule),
+    assignees: createAssigneeValues(definition.assignees),
   };
 }

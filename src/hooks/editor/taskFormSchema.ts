@@ -1,15 +1,17 @@
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import { i18n } from '@/i18n';
 import { type AssigneeOptions, buildAssignees, findEmptySelectionField } from '@/logic/editor/assigneeValues';
-import type { TaskInput } from '@/logic/editor/editTarget';
 import { hasCircuit } from '@/logic/editor/exerciseFields';
 import { type ContentValues, contentValuesSchema, type TaskFormValues } from '@/logic/editor/formValues';
 import { buildSchedule, findScheduleIssue } from '@/logic/editor/scheduleValues';
 import { KIND_DEFINITIONS } from '@/logic/kinds';
 import type { Assignees, TaskSchedule } from '@/logic/model/task';
-import { taskContentSchema } from '@/logic/model/taskContent';
+import { type TaskContent, taskContentSchema } from '@/logic/model/taskContent';
+import type { TaskDefinition } from '@/logic/planning/taskEdits';
 
+import { createContentValues } from './createFormValues';
 import {
   circuitFieldsSchema,
   exerciseFieldsSchema,
@@ -39,24 +41,39 @@ export const contentFormSchema = contentValuesSchema.transform(pickActiveContent
   }),
 );
 
-interface TaskFormOptions extends AssigneeOptions {
-  timeZone: string;
-  isEditing: boolean;
+/**
+ * The form normalizes content, for example `sets: 1` to no `sets`. Content without a change by the user
+ * must stay identical, or the server would replace the content of individually edited dates.
+ */
+function restoreUnchangedContent(taskContent: TaskContent, savedContent?: TaskContent): TaskContent {
+  const isUnchanged =
+    savedContent && isEqual(contentFormSchema.safeParse(createContentValues(savedContent)).data, taskContent);
+  return isUnchanged ? savedContent : taskContent;
 }
 
-export function createTaskFormSchema(options: TaskFormOptions): z.ZodType<TaskInput, TaskFormValues> {
+interface TaskFormOptions extends AssigneeOptions {
+  timeZone: string;
+  /** Absent for a new task. */
+  savedContent?: TaskContent;
+}
+
+export function createTaskFormSchema(options: TaskFormOptions): z.ZodType<TaskDefinition, TaskFormValues> {
+  const { timeZone, savedContent } = options;
+  const isEditing = savedContent !== undefined;
   return z
     .custom<TaskFormValues>()
     .transform(({ taskContent, schedule, assignees }) => ({
       taskContent,
-      schedule: buildSchedule(schedule, options.timeZone),
+      schedule: buildSchedule(schedule, timeZone),
       assignees: buildAssignees(assignees, taskContent.kind, options),
     }))
     .pipe(
       z.object({
-        taskContent: contentFormSchema,
+        taskContent: contentFormSchema.transform((taskContent) =>
+          restoreUnchangedContent(taskContent, savedContent),
+        ),
         schedule: z.custom<TaskSchedule>().superRefine((schedule, context) => {
-          const issue = findScheduleIssue(schedule, { ...options, currentTimeMs: Date.now() });
+          const issue = findScheduleIssue(schedule, { timeZone, isEditing, currentTimeMs: Date.now() });
           if (!issue) return;
           context.addIssue({
             code: 'custom',

@@ -35,9 +35,13 @@ export function useEditedTask(taskId: string, localDate: LocalDate | null): Quer
   const result = useConfirmedResult(useLiveQuery(createTaskQuery(teamId, taskId)));
   const task = result.data;
   if (!task) return { ...result, data: task };
-  const editTarget = getEditTarget(task, localDate, timeZone, currentTimeMs);
+  const editTarget = getEditTarget(task, localDate, { timeZone, currentTimeMs });
   if (!editTarget) return { ...result, data: null };
-  const { dates, laterDateCount } = previewSchedule(editTarget.savedInput.schedule, timeZone, currentTimeMs);
+  const { dates, laterDateCount } = previewSchedule(
+    editTarget.savedDefinition.schedule,
+    timeZone,
+    currentTimeMs,
+  );
   const pastReason = dates.length + laterDateCount === 0 ? 'past' : null;
   return { ...result, data: { editTarget, readOnlyReason: task.archived ? 'archived' : pastReason } };
 }

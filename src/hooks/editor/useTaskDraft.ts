@@ -38,7 +38,7 @@ function createPristineDraft(source: EditorSource, timeZone: string): TaskDraft 
     expectedRevision: editTarget?.revision ?? 0,
     requestedDate,
     values: createFormValues(
-      editTarget?.savedInput ?? {
+      editTarget?.savedDefinition ?? {
         ...duplicatedOccurrence,
         schedule: { dueAt, repeatDays: null, repeatUntil: null },
       },
@@ -71,7 +71,7 @@ export function useTaskDraft(source: EditorSource, assigneeOptions: AssigneeOpti
   const schema = createTaskFormSchema({
     ...assigneeOptions,
     timeZone,
-    isEditing: source.editTarget !== undefined,
+    savedContent: source.editTarget?.savedDefinition.taskContent,
   });
   const form = useForm({
     defaultValues: initialDraft.values,

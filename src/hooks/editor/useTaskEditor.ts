@@ -4,9 +4,9 @@ import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { AssigneeOptions } from '@/logic/editor/assigneeValues';
-import type { TaskInput } from '@/logic/editor/editTarget';
 import type { TaskFormValues } from '@/logic/editor/formValues';
 import { getErrorReason } from '@/logic/errors';
+import type { TaskDefinition } from '@/logic/planning/taskEdits';
 import { requestConfirmation, showToast, showUndoToast } from '@/store/overlays';
 
 import { type EditorSource, useTaskDraft } from './useTaskDraft';
@@ -24,11 +24,15 @@ export function useTaskEditor({ source, assigneeOptions, onSaved }: TaskEditorOp
   const { t } = useTranslation();
   const { teamId } = useActiveTeam();
   const draft = useTaskDraft(source, assigneeOptions);
-  const [conflictingInput, setConflictingInput] = useState<TaskInput | null>(null);
+  const [conflictingDefinition, setConflictingDefinition] = useState<TaskDefinition | null>(null);
   const { editTarget } = source;
 
-  async function saveInput(input: TaskInput, taskId: string, expectedRevision: number): Promise<void> {
-    const { schedule, ...request } = { ...input, teamId, taskId, expectedRevision };
+  async function saveDefinition(
+    definition: TaskDefinition,
+    taskId: string,
+    expectedRevision: number,
+  ): Promise<void> {
+    const { schedule, ...request } = { ...definition, teamId, taskId, expectedRevision };
     if (editTarget?.localDate) {
       await callFunction('saveOccurrence', {
         ...request,
@@ -40,32 +44,32 @@ export function useTaskEditor({ source, assigneeOptions, onSaved }: TaskEditorOp
     }
     draft.closeDraft();
     onSaved();
-    const { title } = input.taskContent;
+    const { title } = definition.taskContent;
     showToast({ message: t(editTarget ? 'editor.save.saved' : 'editor.save.assigned', { title }) });
   }
 
   /** A new task's id exists already if an earlier attempt was saved but its response was lost. */
-  async function saveUnderNewId(input: TaskInput): Promise<void> {
+  async function saveUnderNewId(definition: TaskDefinition): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('editor.alreadyAssigned.title'),
       message: t('editor.alreadyAssigned.message'),
       confirmLabel: t('editor.alreadyAssigned.confirm'),
     });
-    if (isConfirmed) await saveInput(input, randomUUID(), 0);
+    if (isConfirmed) await saveDefinition(definition, randomUUID(), 0);
   }
 
-  async function saveDraft(input: TaskInput): Promise<void> {
+  async function saveDraft(definition: TaskDefinition): Promise<void> {
     try {
-      await saveInput(input, draft.taskId, draft.expectedRevision);
+      await saveDefinition(definition, draft.taskId, draft.expectedRevision);
     } catch (error) {
       if (getErrorReason(error) !== 'staleRevision') throw error;
-      if (editTarget) setConflictingInput(input);
-      else await saveUnderNewId(input);
+      if (editTarget) setConflictingDefinition(definition);
+      else await saveUnderNewId(definition);
     }
   }
 
   function discardDraft(): void {
-    setConflictingInput(null);
+    setConflictingDefinition(null);
     showUndoToast(t('editor.draft.discarded'), draft.discardDraft());
   }
 
@@ -76,14 +80,14 @@ export function useTaskEditor({ source, assigneeOptions, onSaved }: TaskEditorOp
     submitForm: (onInvalid: (errors: FieldErrors<TaskFormValues>) => void) =>
       draft.form.handleSubmit(saveDraft, onInvalid)(),
     conflict:
-      editTarget && conflictingInput
+      editTarget && conflictingDefinition
         ? {
-            ownInput: conflictingInput,
+            ownDefinition: conflictingDefinition,
             // The refusal can arrive before the snapshot of the newer revision.
             savedTarget: editTarget.revision === draft.expectedRevision ? null : editTarget,
-            onKeepOwn: () => saveInput(conflictingInput, editTarget.taskId, editTarget.revision),
+            onKeepOwn: () => saveDefinition(conflictingDefinition, editTarget.taskId, editTarget.revision),
             onKeepSaved: discardDraft,
-            onClose: () => setConflictingInput(null),
+            onClose: () => setConflictingDefinition(null),
           }
         : null,
   };

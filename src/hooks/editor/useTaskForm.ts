@@ -1,11 +1,11 @@
 import { type FieldPath, type FieldPathValue, useFormContext, useFormState, useWatch } from 'react-hook-form';
 
-import type { TaskInput } from '@/logic/editor/editTarget';
 import type { TaskFormValues } from '@/logic/editor/formValues';
+import type { TaskDefinition } from '@/logic/planning/taskEdits';
 
 /** For components inside the Task Editor's `FormProvider`. */
 export function useTaskForm() {
-  return useFormContext<TaskFormValues, unknown, TaskInput>();
+  return useFormContext<TaskFormValues, unknown, TaskDefinition>();
 }
 
 export function useTaskFormValue<Name extends FieldPath<TaskFormValues>>(

@@ -226,8 +226,8 @@ export const editor: typeof en.editor = {
   scope: {
     oneDate: 'Nur dieser Termin ändert sich. Der Rest der Serie bleibt, wie er ist.',
     allUpcoming: 'Alle kommenden Termine ändern sich. Vergangenes und Erledigtes bleibt, wie es ist.',
-    overridesDropped:
-      'Alle kommenden Termine ändern sich. Die einzelnen Änderungen am {{dates}} werden ersetzt.',
+    overriddenDates:
+      'Alle kommenden Termine ändern sich. Neue Inhalte, Spieler oder eine neue Uhrzeit ersetzen auch, was für den {{dates}} einzeln festgelegt wurde.',
   },
   conflict: {
     title: 'Die Aufgabe wurde geändert',

@@ -221,7 +221,8 @@ export const editor = {
   scope: {
     oneDate: 'Only this date changes. The rest of the series stays as it is.',
     allUpcoming: 'All upcoming dates change. Whatever is past or completed stays as it is.',
-    overridesDropped: 'All upcoming dates change. This replaces the separate changes made to {{dates}}.',
+    overriddenDates:
+      'All upcoming dates change. New content, players or a new time also replace what was set separately for {{dates}}.',
   },
   conflict: {
     title: 'This task was changed',

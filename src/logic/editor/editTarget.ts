@@ -1,24 +1,18 @@
-import type { Assignees, Task, TaskSchedule } from '../model/task';
-import { pickTaskContent, type TaskContent } from '../model/taskContent';
-import { expandSchedule } from '../schedule';
+import type { Task } from '../model/task';
+import { pickTaskContent } from '../model/taskContent';
+import { planOccurrences } from '../planning/planOccurrences';
+import type { TaskDefinition, TeamClock } from '../planning/taskEdits';
 import type { LocalDate } from '../time';
-
-/** What the Task Editor saves. */
-export interface TaskInput {
-  taskContent: TaskContent;
-  schedule: TaskSchedule;
-  assignees: Assignees;
-}
 
 export interface EditTarget {
   taskId: string;
   revision: number;
   /** The one date of a repeat that is edited; null for the whole task. */
   localDate: LocalDate | null;
-  savedInput: TaskInput;
+  savedDefinition: TaskDefinition;
   /** Upcoming dates that stay skipped after saving. */
   skippedDates: LocalDate[];
-  /** Upcoming dates whose own edits are dropped by saving. */
+  /** Upcoming dates with their own content, assignees or due time, which saving can replace. */
   overriddenDates: LocalDate[];
 }
 
@@ -26,18 +20,10 @@ export interface EditTarget {
 export function getEditTarget(
   task: Task,
   localDate: LocalDate | null,
-  timeZone: string,
-  currentTimeMs: number,
+  { timeZone, currentTimeMs }: TeamClock,
 ): EditTarget | null {
   const { id: taskId, revision, dueAt, repeatDays, repeatUntil, assignees } = task;
-  const taskContent = pickTaskContent(task);
-  const occurrences = expandSchedule(task, timeZone, currentTimeMs).map((date) => ({
-    ...date,
-    ...task.overridesByLocalDate[date.localDate],
-    hasOverride: Object.keys(task.overridesByLocalDate[date.localDate] ?? {}).some(
-      (key) => key !== 'skipped',
-    ),
-  }));
+  const occurrences = [...planOccurrences(task, timeZone, currentTimeMs).values()];
 
   if (repeatDays && localDate === null) {
     const upcoming = occurrences.filter((occurrence) => occurrence.dueAt > currentTimeMs);
@@ -45,11 +31,18 @@ export function getEditTarget(
       taskId,
       revision,
       localDate,
-      savedInput: { taskContent, schedule: { dueAt, repeatDays, repeatUntil }, assignees },
-      skippedDates: upcoming.filter(({ skipped }) => skipped).map((occurrence) => occurrence.localDate),
+      savedDefinition: {
+        taskContent: pickTaskContent(task),
+        schedule: { dueAt, repeatDays, repeatUntil },
+        assignees,
+      },
+      skippedDates: upcoming.filter(({ skipped }) => skipped).map(({ scheduledDate }) => scheduledDate),
       overriddenDates: upcoming
-        .filter(({ skipped, hasOverride }) => hasOverride && !skipped)
-        .map((occurrence) => occurrence.localDate),
+        .filter((occurrence) => {
+          const { skipped, ...changes } = task.overridesByLocalDate[occurrence.localDate] ?? {};
+          return !skipped && Object.keys(changes).length > 0;
+        })
+        .map(({ scheduledDate }) => scheduledDate),
     };
   }
 
@@ -59,10 +52,10 @@ export function getEditTarget(
     taskId,
     revision,
     localDate: repeatDays ? localDate : null,
-    savedInput: {
-      taskContent: occurrence.taskContent ?? taskContent,
+    savedDefinition: {
+      taskContent: occurrence.taskContent,
       schedule: { dueAt: occurrence.dueAt, repeatDays: null, repeatUntil: null },
-      assignees: occurrence.assignees ?? assignees,
+      assignees: occurrence.assignees,
     },
     skippedDates: [],
     overriddenDates: [],

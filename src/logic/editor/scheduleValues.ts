@@ -2,6 +2,7 @@ import { range } from 'd3-array';
 
 import type { ScheduleValues } from './formValues';
 import type { TaskSchedule } from '../model/task';
+import type { TeamClock } from '../planning/taskEdits';
 import { expandSchedule, getGenerationEndDate, type ScheduledDate } from '../schedule';
 import {
   addDays,
@@ -89,11 +90,12 @@ export interface ScheduleIssue {
 /** With `isEditing`, a repeat may start in the past. */
 export function findScheduleIssue(
   schedule: TaskSchedule,
-  { timeZone, currentTimeMs, isEditing }: { timeZone: string; currentTimeMs: number; isEditing: boolean },
+  { timeZone, currentTimeMs, isEditing }: TeamClock & { isEditing: boolean },
 ): ScheduleIssue | null {
-  const canStartInPast = isEditing && schedule.repeatDays !== null;
-  if (schedule.dueAt <= currentTimeMs && !canStartInPast) return { field: 'dueAt', reason: 'dueInPast' };
   if (schedule.repeatDays?.length === 0) return { field: 'repeatDays', reason: 'noWeekdays' };
+  const canStartInPast = isEditing && schedule.repeatDays !== null;
+  const firstDueAt = expandSchedule(schedule, timeZone, currentTimeMs)[0]?.dueAt ?? Infinity;
+  if (firstDueAt <= currentTimeMs && !canStartInPast) return { field: 'dueAt', reason: 'dueInPast' };
   const { dates, laterDateCount } = previewSchedule(schedule, timeZone, currentTimeMs);
   return dates.length + laterDateCount === 0 ? { field: 'repeatUntil', reason: 'noDates' } : null;
 }
