@@ -3,7 +3,13 @@ import { useState } from 'react';
 import type { LiveQuery } from '@/firebase/liveQuery';
 import type { Page } from '@/firebase/pageQuery';
 
-import { useLiveQuery, useMappedResult } from './useLiveQuery';
+import { type QueryResult, useLiveQuery, useMappedResult } from './useLiveQuery';
+
+export interface PagedResult<Document> {
+  result: QueryResult<Document[]>;
+  hasMore: boolean;
+  loadMore(): void;
+}
 
 function getDocuments<Document>(page: Page<Document>): Document[] {
   return page.documents;
@@ -17,7 +23,7 @@ export function usePagedQuery<Document>(
   createQuery: (limit: number) => LiveQuery<Page<Document>> | null,
   initialLimit: number,
   needsMore?: (documents: Document[]) => boolean,
-) {
+): PagedResult<Document> & { limit: number } {
   const [limit, setLimit] = useState(initialLimit);
   const pageResult = useLiveQuery(createQuery(limit));
   const page = pageResult.data;

@@ -16,6 +16,7 @@ import type { FeedEntry } from '@/logic/feed/feedEntries';
 import { requestConfirmation, showError, showToast } from '@/store/overlays';
 
 import { PostCard } from './PostCard';
+import { ShareButton } from './ShareButton';
 import { SharePictureSheet } from './SharePictureSheet';
 import { ListScreen } from '../shell/ListScreen';
 import { AppText } from '../ui/AppText';
@@ -92,6 +93,7 @@ export function FeedScreen() {
               <AppText role="heading" variant="title" fill>
                 {t('shell.tabs.feed')}
               </AppText>
+{!isStaff && <ShareButton />}
             </Row>
             <QueryBoundary result={result}>
               {({ length }) =>

@@ -1,16 +1,29 @@
 import type { Assignment } from '@/logic/model/assignment';
 import { runSchema } from '@/logic/model/run';
 import { BEST_FIELD_BY_DISTANCE, type BestDistanceM } from '@/logic/statistics/personalBests';
+import type { Membership } from '@/logic/model/team';
+import { sortByValue } from '@/logic/sorting';
+import type { Period } from '@/logic/statistics/periods';
+import { DAY_MS } from '@/logic/time';
 import type { CollectionSource, QueryFilter } from '@/services/backend';
 
 import { createCollectionQuery, createTeamCollectionQuery } from '../liveQuery';
 import { createPageQuery } from '../pageQuery';
+import { createOccurrenceRangeQuery } from './core';
 
 /** Enough to find the best that the current one replaced. */
 const FASTEST_RUN_COUNT = 5;
 
 /** The rules look up the membership of the reader and of each runner, and allow 10 look-ups per query. */
 const RUNNERS_PER_QUERY = 8;
+
+/** A session counts in the week of its completion, which can be before or after the week it was due. */
+const COMPLETION_MARGIN_MS = 14 * DAY_MS;
+
+/** The periods of 7 and 30 days cover the same weeks, so they share their queries. */
+function getAnalysisCacheName({ dayCount }: Period): string {
+  return dayCount > 30 ? 'longAnalysis' : 'shortAnalysis';
+}
 
 /** Whose runs to read. Staff must name their team; a null `teamId` reads all of the user's own runs. */
 export interface RunScope {
@@ -46,14 +59,20 @@ export function createFastestRunsQuery(scope: RunScope, distanceM: BestDistanceM
   });
 }
 
-/** The free runs of `playerIds`, who must be active members, that ended at or after `startMs`. */
-export function createFreeRunQueries(
-  teamId: string,
-  playerIds: readonly string[],
-  startMs: number,
-  cacheName: string,
-) {
-  const sortedIds = [...playerIds].sort();
+/** The occurrences behind Team Analysis. Their number does not depend on the size of the team. */
+export function createAnalysisOccurrencesQuery(teamId: string, period: Period) {
+  return createOccurrenceRangeQuery(
+    teamId,
+    period.weeksStartMs - COMPLETION_MARGIN_MS,
+    period.endMs + COMPLETION_MARGIN_MS,
+    getAnalysisCacheName(period),
+  );
+}
+
+/** The free runs of `players`, who must be active, in the weeks of `period`. */
+export function createFreeRunQueries(teamId: string, players: readonly Membership[], period: Period) {
+  // In order of joining, a new player changes the last query only.
+  const sortedIds = sortByValue(players, ({ joinedAt }) => joinedAt).map(({ userId }) => userId);
   return Array.from({ length: Math.ceil(sortedIds.length / RUNNERS_PER_QUERY) }, (_, queryIndex) => {
     const runnerIds = sortedIds.slice(queryIndex * RUNNERS_PER_QUERY, (queryIndex + 1) * RUNNERS_PER_QUERY);
     return createCollectionQuery('runs', {
@@ -63,10 +82,10 @@ export function createFreeRunQueries(
         ['teamId', '==', teamId],
         ['userId', 'in', runnerIds],
         ['free', '==', true],
-        ['endedAt', '>=', startMs],
+        ['endedAt', '>=', period.weeksStartMs],
       ],
       orderBy: ['endedAt', 'desc'],
-      cacheName: [teamId, cacheName, queryIndex].join(':'),
+      cacheName: [teamId, getAnalysisCacheName(period), queryIndex].join(':'),
     });
   });
 }

@@ -6,20 +6,22 @@ import { useSyncState } from '@/store/syncState';
 import { applyPendingWrites } from '@/sync/pendingWrites';
 
 import { combineQueryResults, type QueryResult, useLiveQuery } from '../useLiveQuery';
+import { useOfflineFallback } from '../useOfflineFallback';
 
-/** Runs that await upload count too. */
-export function usePersonalBests(scope: RunScope): QueryResult<PersonalBest[]> {
-  const { userId } = scope;
+/** Runs that await upload count too. There are none for a null `scope`, or offline without a cached copy. */
+export function usePersonalBests(scope: RunScope | null): QueryResult<PersonalBest[]> {
+  const userId = scope?.userId;
   const pendingItems = useSyncState((state) => state.pendingItems);
   const result = combineQueryResults({
-    fastestOver1Km: useLiveQuery(createFastestRunsQuery(scope, 1000)),
-    fastestOver5Km: useLiveQuery(createFastestRunsQuery(scope, 5000)),
+    fastestOver1Km: useLiveQuery(scope && createFastestRunsQuery(scope, 1000)),
+    fastestOver5Km: useLiveQuery(scope && createFastestRunsQuery(scope, 5000)),
   });
   const { fastestOver1Km, fastestOver5Km } = result.data ?? {};
   const data = useMemo(() => {
+    if (userId === undefined) return [];
     if (!fastestOver1Km || !fastestOver5Km) return undefined;
     const runs = applyPendingWrites([...fastestOver1Km, ...fastestOver5Km], 'runs', pendingItems);
     return findPersonalBests(runs.filter((run) => run.userId === userId));
   }, [fastestOver1Km, fastestOver5Km, pendingItems, userId]);
-  return { ...result, data };
+  return useOfflineFallback({ ...result, data });
 }

@@ -1,10 +1,7 @@
-import { Screen } from '@/components/shell/Screen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { TeamAnalysisScreen } from '@/components/analysis/TeamAnalysisScreen';
+import { MyProgressScreen } from '@/components/progress/MyProgressScreen';
+import { useActiveTeam } from '@/hooks/useActiveTeam';
 
 export default function ProgressRoute() {
-  return (
-    <Screen isTab>
-      <Skeleton />
-    </Screen>
-  );
+  return useActiveTeam().isStaff ? <TeamAnalysisScreen /> : <MyProgressScreen />;
 }

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import type { Assignment } from '@/logic/model/assignment';
+import { listPainSamples } from '@/logic/statistics/painSamples';
+
+import { BarChartCard, type ChartBar } from '../charts/BarChartCard';
+import { Section } from '../ui/Section';
+
+const MAX_SAMPLE_COUNT = 14;
+const PAIN_TICKS = [0, 5, 10];
+
+export function PainTrendSection({ assignments }: { assignments: readonly Assignment[] }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const bars = listPainSamples(assignments)
+    .slice(-MAX_SAMPLE_COUNT)
+    .map(({ completedAt, pain, isAboveLimit }): ChartBar => {
+      const date = formatDate(completedAt, 'dayMonth');
+      return {
+        label: date,
+        value: pain,
+        description: isAboveLimit ? t('analysis.pain.aboveLimit', { date, pain }) : `${date}: ${pain}`,
+        color: isAboveLimit ? 'danger' : 'excused',
+      };
+    });
+  return (
+    <Section title={t('analysis.pain.title')}>
+      <BarChartCard caption={t('analysis.pain.caption')} bars={bars} axisTicks={PAIN_TICKS} emptyMessage={t('analysis.pain.empty')} />
+    </Section>
+  );
+}

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { joinParts } from '@/i18n/describeTask';
+import { groupByRange, type Period } from '@/logic/statistics/periods';
+import type { PlayerAnalysis } from '@/logic/statistics/teamAnalysis';
+import { LAYOUT, SPACING } from '@/theme';
+
+import { GridCell } from './GridCell';
+import type { GridLayout } from './gridLayout';
+import { GridRow } from './GridRow';
+import { AppText } from '../ui/AppText';
+import { Column } from '../ui/Flex';
+import { Touchable } from '../ui/Touchable';
+
+interface PlayerGridRowProps {
+  player: PlayerAnalysis;
+  period: Period;
+  layout: GridLayout;
+  currentTimeMs: number;
+}
+
+export const PlayerGridRow = memo(function PlayerGridRow({ player, period, layout, currentTimeMs }: PlayerGridRowProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatPercent } = useFormatter();
+  const { playerId, displayName, isFormerPlayer, loadSpike, results } = player;
+  const { rate, completedCount, totalCount } = player.ratio;
+  const name = displayName ?? t('common.formerPlayer');
+  const flag = loadSpike ? t('analysis.loadSpike.flag') : isFormerPlayer && displayName !== null && t('common.formerPlayer');
+  const cells = groupByRange(results, period.columns, ({ dueAt }) => dueAt).map(({ dateRange, items }) => {
+    const date = formatDate(dateRange.startDate);
+    return (
+      <GridCell
+        key={date}
+        results={items}
+        unit={period.columnUnit}
+        columnName={period.columnUnit === 'day' ? date : t('progress.weekOf', { date })}
+        width={layout.cellWidth}
+        currentTimeMs={currentTimeMs}
+      />
+    );
+  });
+  return (
+    <Touchable
+      aria-label={joinParts([name, formatPercent(rate), t('analysis.taskRatio', { completedCount, count: totalCount }), flag])}
+      onPress={() => router.push(`/players/${playerId}?days=${period.dayCount}`)}
+    >
+      <GridRow
+        layout={layout}
+        cells={cells}
+        name={
+          <Column gap="none" justify="center" style={styles.text}>
+            <AppText variant="bodyBold" numberOfLines={2}>
+              {name}
+            </AppText>
+            {flag && (
+              <AppText variant="caption" color={loadSpike ? 'late' : 'textSecondary'}>
+                {flag}
+              </AppText>
+            )}
+          </Column>
+        }
+        rate={
+          <Column gap="none" justify="center" align="flex-end" style={styles.text}>
+            <AppText variant="figure">{formatPercent(rate)}</AppText>
+            <AppText variant="figureSmall" color="textSecondary">
+              {completedCount}/{totalCount}
+            </AppText>
+          </Column>
+        }
+      />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({ text: { minHeight: LAYOUT.inputHeight, paddingVertical: SPACING.xs } });

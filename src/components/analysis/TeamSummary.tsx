@@ -1,0 +1,63 @@
+import { sum } from 'd3-array';
+import MoveRight from 'lucide-react-native/icons/move-right';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import type { RateTrend } from '@/logic/statistics/rates';
+import type { TeamAnalysis } from '@/logic/statistics/teamAnalysis';
+import { SPACING } from '@/theme';
+
+import { RatioBar } from '../task/RatioBar';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Figure } from '../ui/Figure';
+import { Row } from '../ui/Flex';
+import { Pill } from '../ui/Pill';
+
+const APPEARANCE_BY_DIRECTION = {
+  up: { icon: TrendingUp, color: 'done' },
+  down: { icon: TrendingDown, color: 'missed' },
+  unchanged: { icon: MoveRight, color: 'textSecondary' },
+} as const;
+
+/** From this distance on, tenths of a kilometre are left out. */
+const LONG_DISTANCE_M = 100_000;
+
+function TrendLine({ trend: { pointChange, dayCount } }: { trend: RateTrend }) {
+  const { t } = useTranslation();
+  const direction = pointChange === 0 ? 'unchanged' : pointChange > 0 ? 'up' : 'down';
+  return (
+    <Row wrap>
+      <Pill {...APPEARANCE_BY_DIRECTION[direction]} label={t(`analysis.trend.${direction}`, { count: Math.abs(pointChange) })} />
+      <AppText variant="caption" color="textSecondary">
+        {t('analysis.trend.caption', { dayCount })}
+      </AppText>
+    </Row>
+  );
+}
+
+export function TeamSummary({ analysis: { ratio, trend, volume, players } }: { analysis: TeamAnalysis }) {
+  const { t } = useTranslation();
+  const { formatNumber, formatPercent } = useFormatter();
+  const isWide = useIsWideLayout();
+  const freeRunCount = sum(players, ({ freeRuns }) => freeRuns.length);
+  const kilometers = formatNumber(volume.distanceM / 1000, volume.distanceM < LONG_DISTANCE_M ? 1 : 0);
+  return (
+    <Card style={styles.card}>
+      <Row wrap gap="md" align="flex-end" justify="space-between">
+        <Figure isLarge color="accent" value={formatPercent(ratio.rate)} label={t('analysis.taskRatio', { completedCount: ratio.completedCount, count: ratio.totalCount })} />
+        <Figure value={t('units.km', { value: kilometers })} label={t('analysis.summary.distance')} />
+        {isWide && <Figure value={formatNumber(volume.sessionCount)} label={t('analysis.summary.sessions', { count: volume.sessionCount })} />}
+        <Figure value={formatNumber(freeRunCount)} label={t('analysis.summary.freeRuns', { count: freeRunCount })} />
+      </Row>
+      <RatioBar counts={ratio.counts} />
+      {trend && <TrendLine trend={trend} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACING.md } });

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { Assignment } from '@/logic/model/assignment';
+import type { Period } from '@/logic/statistics/periods';
+import { summarizeRate } from '@/logic/statistics/rates';
+import { computeStreakLength } from '@/logic/statistics/streak';
+
+import { STREAK_APPEARANCE } from '../feed/achievementAppearance';
+import { Card } from '../ui/Card';
+import { Figure } from '../ui/Figure';
+import { Row } from '../ui/Flex';
+
+export function ProgressSummary({ assignments, period }: { assignments: readonly Assignment[]; period: Period }) {
+  const { t } = useTranslation();
+  const { formatNumber, formatPercent } = useFormatter();
+  const streakLength = computeStreakLength(assignments);
+  const { rate, completedCount, totalCount } = summarizeRate(assignments, period, useCurrentTime());
+  return (
+    <Card>
+      <Row align="flex-start">
+        <Figure fill isLarge color={STREAK_APPEARANCE.color} value={formatNumber(streakLength)} label={t('progress.streakCaption', { count: streakLength })} />
+        <Figure fill isLarge color="accent" value={formatPercent(rate)} label={t('progress.rateCaption', { completedCount, totalCount, dayCount: period.dayCount })} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { useIsUploadPending } from '@/hooks/usePendingWrites';
+import { joinParts } from '@/i18n/describeTask';
+import type { Run } from '@/logic/model/run';
+import { getRunPath } from '@/logic/paths';
+import { computeRunPace } from '@/logic/statistics/runTotals';
+
+import { KindTile } from '../task/KindLabel';
+import { AppText } from '../ui/AppText';
+import { Column } from '../ui/Flex';
+import { ListRow } from '../ui/ListRow';
+import { Pill } from '../ui/Pill';
+
+export function RunRow({ run, currentTimeMs }: { run: Run; currentTimeMs: number }) {
+  const { t } = useTranslation();
+  const { formatDay, formatDistance, formatDuration } = useFormatter();
+  const isUploadPending = useIsUploadPending(getRunPath(run.id));
+  const paceSecPerKm = computeRunPace(run);
+  return (
+    <ListRow
+      title={run.taskTitle ?? t('progress.freeRun')}
+      leading={<KindTile kind="run" />}
+      subtitle={
+        <Column gap="xs" align="flex-start">
+          <AppText variant="caption" color="textSecondary">
+            {joinParts([
+              formatDay(run.startedAt, currentTimeMs),
+              formatDistance(run.distanceM),
+              paceSecPerKm && t('units.pace', { value: formatDuration(paceSecPerKm) }),
+            ])}
+          </AppText>
+          {isUploadPending && <Pill icon={CloudUpload} color="excused" label={t('common.waitingForUpload')} />}
+        </Column>
+      }
+      onPress={() => router.push(`/runs/${run.id}`)}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { createBestSubject, createRunSubject, createStreakSubject, createTaskSubject } from '@/logic/feed/postSubjects';
+import type { PostSubject } from '@/logic/model/post';
+import { sortByValue } from '@/logic/sorting';
+import { computeStreakLength } from '@/logic/statistics/streak';
+
+import { useOwnAssignmentHistory } from '../progress/useAssignmentHistory';
+import { usePersonalBests } from '../progress/usePersonalBests';
+import { useRunHistory } from '../progress/useRunHistory';
+import { useActiveTeam } from '../useActiveTeam';
+import { combineQueryResults, type QueryResult } from '../useLiveQuery';
+
+const MIN_STREAK_LENGTH = 2;
+
+interface ShareableSubject {
+  subject: PostSubject;
+  /** null for the streak, which is ongoing. */
+  reachedAt: number | null;
+}
+
+/** The player's streak and personal bests, then their runs and completed tasks, latest first. */
+export function useShareableSubjects(): QueryResult<ShareableSubject[]> {
+  const scope = { userId: useActiveTeam().userId, teamId: null };
+  const result = combineQueryResults({
+    assignments: useOwnAssignmentHistory().result,
+    runs: useRunHistory(scope).result,
+    bests: usePersonalBests(scope),
+  });
+  if (!result.data) return { ...result, data: undefined };
+
+  const { assignments, runs, bests } = result.data;
+  const streakLength = computeStreakLength(assignments);
+  const sessions = [
+    ...runs.map((run) => ({ subject: createRunSubject(run), reachedAt: run.endedAt })),
+    ...assignments.flatMap((assignment) => {
+      const subject = assignment.runId === null && createTaskSubject(assignment);
+      return subject ? { subject, reachedAt: assignment.completedAt } : [];
+    }),
+  ];
+  const data = [
+    ...(streakLength >= MIN_STREAK_LENGTH ? [{ subject: createStreakSubject(streakLength), reachedAt: null }] : []),
+    ...bests.map((best) => ({ subject: createBestSubject(best), reachedAt: best.run.endedAt })),
+    ...sortByValue(sessions, ({ reachedAt }) => reachedAt, 'descending'),
+  ];
+  return { ...result, data };
+}

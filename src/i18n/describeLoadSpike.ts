@@ -1,0 +1,14 @@
+import type { TFunction } from 'i18next';
+
+import type { LoadSpike } from '@/logic/statistics/volume';
+
+import type { Formatter } from './formatter';
+
+/** "Load this week is 900, 1.8 times the usual 500". */
+export function describeLoadSpike({ week, load, baselineLoad }: LoadSpike, t: TFunction, { formatNumber }: Formatter): string {
+  return t(`analysis.loadSpike.${week}`, {
+    load: formatNumber(load),
+    baselineLoad: formatNumber(baselineLoad),
+    ratio: formatNumber(load / baselineLoad, 1),
+  });
+}

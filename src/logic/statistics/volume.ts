@@ -1,0 +1,97 @@
+import { count, mean, sum } from 'd3-array';
+
+import type { DisplayStatus, Metrics } from '../model/assignment';
+import type { Run } from '../model/run';
+import { isCompletedStatus } from '../status';
+import { type DateRange, groupByRange } from './periods';
+
+const LOAD_SPIKE_RATIO = 1.5;
+const BASELINE_WEEK_COUNT = 4;
+
+export const VOLUME_METRICS = ['distanceM', 'sessionCount', 'load'] as const;
+export type VolumeMetric = (typeof VOLUME_METRICS)[number];
+
+/** A completed assignment or a recorded run. */
+export interface TrainingSession {
+  endedAt: number;
+  distanceM: number;
+  load: number | null;
+}
+
+export interface Volume {
+  distanceM: number;
+  sessionCount: number;
+  /** The sum of the known loads; null if there are sessions and none has one. */
+  load: number | null;
+}
+
+export type WeeklyVolume = DateRange & Volume;
+
+/** The fields that `Assignment` and `PlayerResult` share. */
+interface SessionResult {
+  status: DisplayStatus;
+  completedAt?: number | null;
+  effort?: number | null;
+  runId?: string | null;
+  metrics?: Metrics;
+}
+
+/** Effort × minutes; null if either is unknown. */
+function computeLoad(effort: number | null | undefined, durationSec: number | undefined): number | null {
+  return effort && durationSec ? (effort * durationSec) / 60 : null;
+}
+
+/** A run that completed one of `results` is counted once, through that result. */
+export function listSessions(results: readonly SessionResult[], runs: readonly Run[]): TrainingSession[] {
+  const completedResults = results.filter(({ status }) => isCompletedStatus(status));
+  const countedRunIds = new Set(completedResults.map(({ runId }) => runId));
+  return [
+    ...completedResults.map(({ completedAt, effort, metrics }) => ({
+      endedAt: completedAt ?? 0,
+      distanceM: metrics?.distanceM ?? 0,
+      load: computeLoad(effort, metrics?.durationSec),
+    })),
+    ...runs
+      .filter(({ id }) => !countedRunIds.has(id))
+      .map(({ endedAt, distanceM, effort, movingSec }) => ({ endedAt, distanceM, load: computeLoad(effort, movingSec) })),
+  ];
+}
+
+export function computeVolume(sessions: readonly TrainingSession[]): Volume {
+  const isLoadUnknown = sessions.length > 0 && count(sessions, ({ load }) => load) === 0;
+  return {
+    distanceM: sum(sessions, ({ distanceM }) => distanceM),
+    sessionCount: sessions.length,
+    load: isLoadUnknown ? null : sum(sessions, ({ load }) => load),
+  };
+}
+
+export function computeWeeklyVolumes(sessions: readonly TrainingSession[], weeks: readonly DateRange[]): WeeklyVolume[] {
+  return groupByRange(sessions, weeks, ({ endedAt }) => endedAt).map(({ dateRange, items }) => ({
+    ...dateRange,
+    ...computeVolume(items),
+  }));
+}
+
+export interface LoadSpike {
+  week: 'current' | 'previous';
+  load: number;
+  /** The mean of the four weeks before. */
+  baselineLoad: number;
+}
+
+/**
+ * A load over 1.5 times the mean of the previous four weeks, in the last of `volumes` or else in the one
+ * before it. Weeks of unknown load, and empty weeks before `joinedAt`, are no part of the mean.
+ */
+export function findLoadSpike(volumes: readonly WeeklyVolume[], joinedAt: number): LoadSpike | null {
+  function checkWeek(week: LoadSpike['week'], weekIndex: number): LoadSpike | null {
+    const load = volumes[weekIndex]?.load;
+    const baselineWeeks = volumes
+      .slice(Math.max(0, weekIndex - BASELINE_WEEK_COUNT), weekIndex)
+      .filter(({ sessionCount, startMs }) => sessionCount > 0 || startMs >= joinedAt);
+    const baselineLoad = mean(baselineWeeks, (volume) => volume.load);
+    return load && baselineLoad && load > LOAD_SPIKE_RATIO * baselineLoad ? { week, load, baselineLoad } : null;
+  }
+  return checkWeek('current', volumes.length - 1) ?? checkWeek('previous', volumes.length - 2);
+}
