@@ -7,7 +7,10 @@ import { getQueryKey, INITIAL_QUERY_STATE, type QueryRegistry, type QueryState }
 
 import type { QueryResult } from './useLiveQuery';
 
-function bindQueries<Document extends { id: string }>(registry: QueryRegistry | undefined, queries: readonly LiveQuery<Document[]>[]) {
+function bindQueries<Document extends { id: string }>(
+  registry: QueryRegistry | undefined,
+  queries: readonly LiveQuery<Document[]>[],
+) {
   let snapshot: { states: QueryState<Document[]>[]; result: QueryResult<Document[]> } | undefined;
 
   function mergeStates(states: QueryState<Document[]>[]): QueryResult<Document[]> {
@@ -17,7 +20,8 @@ function bindQueries<Document extends { id: string }>(registry: QueryRegistry | 
       data: states.every(({ data }) => data) ? [...documentsById.values()] : undefined,
       error: states.find(({ error }) => error)?.error ?? null,
       isLive: states.every(({ isLive }) => isLive),
-      retryQuery: () => queries.forEach((query, index) => states[index]?.isLive || registry?.retryQuery(query)),
+      retryQuery: () =>
+        queries.forEach((query, index) => states[index]?.isLive || registry?.retryQuery(query)),
     };
   }
 
@@ -36,7 +40,9 @@ function bindQueries<Document extends { id: string }>(registry: QueryRegistry | 
 }
 
 /** `useLiveQuery` for a varying number of queries. It has their concatenated documents once all have loaded. */
-export function useMergedQueries<Document extends { id: string }>(queries: readonly LiveQuery<Document[]>[]): QueryResult<Document[]> {
+export function useMergedQueries<Document extends { id: string }>(
+  queries: readonly LiveQuery<Document[]>[],
+): QueryResult<Document[]> {
   const registry = useSessionState((state) => state.session?.queryRegistry);
   const queriesKey = queries.map(getQueryKey).join();
   // eslint-disable-next-line react-hooks/exhaustive-deps -- queriesKey is the identity of queries

@@ -16,7 +16,10 @@ interface TableContext {
   formatter: Formatter;
 }
 
-function describeScope({ analysis: { period, filter }, teamName, t, formatter }: TableContext, startDate: LocalDate): string {
+function describeScope(
+  { analysis: { period, filter }, teamName, t, formatter }: TableContext,
+  startDate: LocalDate,
+): string {
   return joinParts([
     teamName,
     filter.group?.name,
@@ -40,8 +43,19 @@ function listMetricColumns(t: TFunction): ExportColumn[] {
   ];
 }
 
-function listMetricCells({ rate, counts }: RateSummary, { distanceM, sessionCount, load }: Volume): ExportCell[] {
-  return [rate, counts.done, counts.late, counts.missed, distanceM / 1000, sessionCount, load && Math.round(load)];
+function listMetricCells(
+  { rate, counts }: RateSummary,
+  { distanceM, sessionCount, load }: Volume,
+): ExportCell[] {
+  return [
+    rate,
+    counts.done,
+    counts.late,
+    counts.missed,
+    distanceM / 1000,
+    sessionCount,
+    load && Math.round(load),
+  ];
 }
 
 export function buildPlayerTable(context: TableContext): ExportTable {
@@ -51,9 +65,15 @@ export function buildPlayerTable(context: TableContext): ExportTable {
     title: t('analysis.title'),
     subtitle: describeScope(context, period.startDate),
     summary: [
-      { label: t('analysis.taskRatio', { completedCount: ratio.completedCount, count: ratio.totalCount }), value: formatter.formatPercent(ratio.rate) },
+      {
+        label: t('analysis.taskRatio', { completedCount: ratio.completedCount, count: ratio.totalCount }),
+        value: formatter.formatPercent(ratio.rate),
+      },
       { label: t('analysis.summary.distance'), value: formatter.formatDistance(volume.distanceM) },
-      { label: t('analysis.summary.sessions', { count: volume.sessionCount }), value: formatter.formatNumber(volume.sessionCount) },
+      {
+        label: t('analysis.summary.sessions', { count: volume.sessionCount }),
+        value: formatter.formatNumber(volume.sessionCount),
+      },
     ],
     footnote: t('analysis.export.footnote'),
     columns: [
@@ -66,7 +86,10 @@ export function buildPlayerTable(context: TableContext): ExportTable {
       player.displayName ?? t('common.formerPlayer'),
       ...listMetricCells(player.ratio, player.volume),
       player.freeRuns.length,
-      joinParts([player.isFormerPlayer && t('common.formerPlayer'), player.loadSpike && t('analysis.loadSpike.flag')]),
+      joinParts([
+        player.isFormerPlayer && t('common.formerPlayer'),
+        player.loadSpike && t('analysis.loadSpike.flag'),
+      ]),
     ]),
   };
 }
@@ -79,6 +102,9 @@ export function buildWeekTable(context: TableContext): ExportTable {
     subtitle: describeScope(context, period.weeks[0]!.startDate),
     footnote: t('analysis.export.footnote'),
     columns: [{ label: t('analysis.export.weekStart') }, ...listMetricColumns(t)],
-    rows: weeklyVolumes.map((volume, index) => [volume.startDate, ...listMetricCells(weeklyRates[index]!, volume)]),
+    rows: weeklyVolumes.map((volume, index) => [
+      volume.startDate,
+      ...listMetricCells(weeklyRates[index]!, volume),
+    ]),
   };
 }

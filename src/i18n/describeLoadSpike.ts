@@ -5,7 +5,11 @@ import type { LoadSpike } from '@/logic/statistics/volume';
 import type { Formatter } from './formatter';
 
 /** "Load this week is 900, 1.8 times the usual 500". */
-export function describeLoadSpike({ week, load, baselineLoad }: LoadSpike, t: TFunction, { formatNumber }: Formatter): string {
+export function describeLoadSpike(
+  { week, load, baselineLoad }: LoadSpike,
+  t: TFunction,
+  { formatNumber }: Formatter,
+): string {
   return t(`analysis.loadSpike.${week}`, {
     load: formatNumber(load),
     baselineLoad: formatNumber(baselineLoad),

@@ -34,7 +34,10 @@ function AbsenceList({ absences }: { absences: readonly Absence[] }) {
           title={[...new Set([startDate, endDate])].map((date) => formatDate(date, 'dayMonth')).join(' – ')}
           subtitle={t('analysis.absences.dayCount', { count: countDaysBetween(startDate, endDate) + 1 })}
           leading={<IconTile icon={CalendarOff} color="excused" />}
-          trailing={startDate <= currentDate && currentDate <= endDate && <Pill color="excused" label={t('analysis.absences.current')} />}
+          trailing={
+            startDate <= currentDate &&
+            currentDate <= endDate && <Pill color="excused" label={t('analysis.absences.current')} />
+          }
         />
       )}
     />
@@ -49,7 +52,12 @@ export function AbsencesSection({ playerId }: { playerId: string }) {
       <QueryBoundary result={useAbsences()}>
         {(absences) => <AbsenceList absences={absences.filter((absence) => absence.playerId === playerId)} />}
       </QueryBoundary>
-      <Button variant="secondary" isCompact label={t('analysis.absences.manage')} onPress={() => setIsSheetOpen(true)} />
+      <Button
+        variant="secondary"
+        isCompact
+        label={t('analysis.absences.manage')}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && <AbsenceSheet playerId={playerId} onClose={() => setIsSheetOpen(false)} />}
     </Section>
   );

@@ -17,7 +17,12 @@ interface AnalysisFilterFieldsProps {
   onKindChange(kind: TaskKind | null): void;
 }
 
-export function AnalysisFilterFields({ groups, filter, onGroupChange, onKindChange }: AnalysisFilterFieldsProps) {
+export function AnalysisFilterFields({
+  groups,
+  filter,
+  onGroupChange,
+  onKindChange,
+}: AnalysisFilterFieldsProps) {
   const { t } = useTranslation();
   return (
     <Row wrap>
@@ -25,7 +30,10 @@ export function AnalysisFilterFields({ groups, filter, onGroupChange, onKindChan
         <PickerField
           isLabelHidden
           label={t('analysis.filter.group')}
-          options={[{ value: NO_FILTER, label: t('analysis.filter.allGroups') }, ...groups.map(({ id, name }) => ({ value: id, label: name }))]}
+          options={[
+            { value: NO_FILTER, label: t('analysis.filter.allGroups') },
+            ...groups.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
           value={filter.group?.id ?? NO_FILTER}
           onChange={(groupId) => onGroupChange(groupId || null)}
           containerStyle={styles.field}
@@ -34,7 +42,10 @@ export function AnalysisFilterFields({ groups, filter, onGroupChange, onKindChan
       <PickerField<TaskKind | typeof NO_FILTER>
         isLabelHidden
         label={t('analysis.filter.kind')}
-        options={[{ value: NO_FILTER, label: t('analysis.filter.allKinds') }, ...TASK_KINDS.map((value) => ({ value, label: t(`task.kinds.${value}`) }))]}
+        options={[
+          { value: NO_FILTER, label: t('analysis.filter.allKinds') },
+          ...TASK_KINDS.map((value) => ({ value, label: t(`task.kinds.${value}`) })),
+        ]}
         value={filter.kind ?? NO_FILTER}
         onChange={(kind) => onKindChange(kind || null)}
         containerStyle={styles.field}

@@ -49,7 +49,9 @@ function GridHeader({ period: { columns, columnUnit }, layout, ...sortProps }: G
       rate={<SortableHeader {...sortProps} columnId="rate" label={t('analysis.grid.rate')} align="right" />}
       cells={labels.map(
         (label, index) =>
-          index % labelStep === Math.floor(labelStep / 2) && <ChartLabel key={label} text={label} width={labelWidth} color="textSecondary" />,
+          index % labelStep === Math.floor(labelStep / 2) && (
+            <ChartLabel key={label} text={label} width={labelWidth} color="textSecondary" />
+          ),
       )}
     />
   );
@@ -58,7 +60,9 @@ function GridHeader({ period: { columns, columnUnit }, layout, ...sortProps }: G
 /** Each player's completion rate and its days or weeks, lowest rate first. */
 export function CompletionGrid({ analysis: { players, period, currentTimeMs } }: { analysis: TeamAnalysis }) {
   const { t } = useTranslation();
-  const { width, onLayout } = useMeasuredWidth(Math.min(useWindowDimensions().width, LAYOUT.columnWidth) - 2 * SPACING.lg);
+  const { width, onLayout } = useMeasuredWidth(
+    Math.min(useWindowDimensions().width, LAYOUT.columnWidth) - 2 * SPACING.lg,
+  );
   const layout = useMemo(() => computeGridLayout(width, period), [width, period]);
   const [sortOrder, setSortOrder] = useState<GridSortOrder>({ columnId: 'rate', direction: 'ascending' });
   const [searchText, setSearchText] = useState('');
@@ -69,7 +73,9 @@ export function CompletionGrid({ analysis: { players, period, currentTimeMs } }:
   );
   return (
     <Section title={t('analysis.grid.title')}>
-      {(players.length > INITIAL_ROW_COUNT || searchText !== '') && <SearchField label={t('analysis.grid.search')} onSearch={setSearchText} />}
+      {(players.length > INITIAL_ROW_COUNT || searchText !== '') && (
+        <SearchField label={t('analysis.grid.search')} onSearch={setSearchText} />
+      )}
       <View onLayout={onLayout}>
         {rows.length === 0 ? (
           <EmptyCard icon={SearchX} message={t('analysis.grid.noMatches')} />
@@ -77,8 +83,12 @@ export function CompletionGrid({ analysis: { players, period, currentTimeMs } }:
           <PagedList
             items={rows}
             initialCount={INITIAL_ROW_COUNT}
-            header={<GridHeader period={period} layout={layout} sortOrder={sortOrder} onSort={setSortOrder} />}
-            renderItem={(player) => <PlayerGridRow key={player.playerId} {...{ player, period, layout, currentTimeMs }} />}
+            header={
+              <GridHeader period={period} layout={layout} sortOrder={sortOrder} onSort={setSortOrder} />
+            }
+            renderItem={(player) => (
+              <PlayerGridRow key={player.playerId} {...{ player, period, layout, currentTimeMs }} />
+            )}
           />
         )}
       </View>

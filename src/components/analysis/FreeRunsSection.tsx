@@ -22,7 +22,13 @@ import { Section } from '../ui/Section';
 
 const COLLAPSED_RUN_COUNT = 1;
 
-function PlayerFreeRuns({ player: { displayName, freeRuns }, currentTimeMs }: { player: PlayerAnalysis; currentTimeMs: number }) {
+function PlayerFreeRuns({
+  player: { displayName, freeRuns },
+  currentTimeMs,
+}: {
+  player: PlayerAnalysis;
+  currentTimeMs: number;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDistance, formatDuration } = useFormatter();
@@ -70,7 +76,9 @@ export function FreeRunsSection({ analysis: { players, currentTimeMs } }: { anal
         <PagedList
           items={sortByValue(runners, ({ freeRuns }) => freeRuns[0]?.endedAt, 'descending')}
           initialCount={4}
-          renderItem={(player) => <PlayerFreeRuns key={player.playerId} player={player} currentTimeMs={currentTimeMs} />}
+          renderItem={(player) => (
+            <PlayerFreeRuns key={player.playerId} player={player} currentTimeMs={currentTimeMs} />
+          )}
         />
       )}
     </Section>

@@ -39,9 +39,12 @@ export function GridCell({ results, unit, columnName, width, currentTimeMs }: Gr
   const height = Math.min(width, MAX_HEIGHT);
   const counts = countStatuses(results);
   const statuses = STATUSES.filter((status) => counts[status] > 0);
-  const description = statuses.map((status) => `${counts[status]} ${t(`common.statuses.${status}`)}`).join(', ');
+  const description = statuses
+    .map((status) => `${counts[status]} ${t(`common.statuses.${status}`)}`)
+    .join(', ');
   const accessibleName = `${columnName}: ${description || t('results.notAssigned')}`;
-  const { rate, completedCount, totalCount } = unit === 'day' ? getProgressRatio(counts) : computeCompletionRate(results, currentTimeMs);
+  const { rate, completedCount, totalCount } =
+    unit === 'day' ? getProgressRatio(counts) : computeCompletionRate(results, currentTimeMs);
   if (rate === null || (unit === 'day' && statuses.length === 1))
     return <StatusCell status={statuses[0]} size={height} accessibleName={accessibleName} />;
 
@@ -63,7 +66,9 @@ export function GridCell({ results, unit, columnName, width, currentTimeMs }: Gr
           {completedCount}/{totalCount}
         </AppText>
       ) : (
-        <View style={{ height: Math.max(2, rate * height), backgroundColor: applyOpacity(colors[color], 0.75) }} />
+        <View
+          style={{ height: Math.max(2, rate * height), backgroundColor: applyOpacity(colors[color], 0.75) }}
+        />
       )}
     </View>
   );

@@ -15,7 +15,13 @@ import { EmptyCard } from '../ui/EmptyCard';
 import { Column, Row } from '../ui/Flex';
 import { Section } from '../ui/Section';
 
-export function KindRatesSection({ assignments, period }: { assignments: readonly Assignment[]; period: Period }) {
+export function KindRatesSection({
+  assignments,
+  period,
+}: {
+  assignments: readonly Assignment[];
+  period: Period;
+}) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatter();
   const kindRates = summarizeRatesByKind(assignments, period, useCurrentTime());

@@ -26,7 +26,12 @@ export function PainTrendSection({ assignments }: { assignments: readonly Assign
     });
   return (
     <Section title={t('analysis.pain.title')}>
-      <BarChartCard caption={t('analysis.pain.caption')} bars={bars} axisTicks={PAIN_TICKS} emptyMessage={t('analysis.pain.empty')} />
+      <BarChartCard
+        caption={t('analysis.pain.caption')}
+        bars={bars}
+        axisTicks={PAIN_TICKS}
+        emptyMessage={t('analysis.pain.empty')}
+      />
     </Section>
   );
 }

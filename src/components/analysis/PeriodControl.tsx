@@ -6,6 +6,9 @@ import { SegmentedControl } from '../ui/Chip';
 
 export function PeriodControl(props: { value: PeriodDayCount; onChange(dayCount: PeriodDayCount): void }) {
   const { t } = useTranslation();
-  const options = PERIOD_DAY_COUNTS.map((value) => ({ value, label: t('analysis.periodDays', { dayCount: value }) }));
+  const options = PERIOD_DAY_COUNTS.map((value) => ({
+    value,
+    label: t('analysis.periodDays', { dayCount: value }),
+  }));
   return <SegmentedControl {...props} label={t('analysis.period')} options={options} />;
 }

@@ -23,13 +23,20 @@ interface PlayerGridRowProps {
   currentTimeMs: number;
 }
 
-export const PlayerGridRow = memo(function PlayerGridRow({ player, period, layout, currentTimeMs }: PlayerGridRowProps) {
+export const PlayerGridRow = memo(function PlayerGridRow({
+  player,
+  period,
+  layout,
+  currentTimeMs,
+}: PlayerGridRowProps) {
   const { t } = useTranslation();
   const { formatDate, formatPercent } = useFormatter();
   const { playerId, displayName, isFormerPlayer, loadSpike, results } = player;
   const { rate, completedCount, totalCount } = player.ratio;
   const name = displayName ?? t('common.formerPlayer');
-  const flag = loadSpike ? t('analysis.loadSpike.flag') : isFormerPlayer && displayName !== null && t('common.formerPlayer');
+  const flag = loadSpike
+    ? t('analysis.loadSpike.flag')
+    : isFormerPlayer && displayName !== null && t('common.formerPlayer');
   const cells = groupByRange(results, period.columns, ({ dueAt }) => dueAt).map(({ dateRange, items }) => {
     const date = formatDate(dateRange.startDate);
     return (
@@ -45,7 +52,12 @@ export const PlayerGridRow = memo(function PlayerGridRow({ player, period, layou
   });
   return (
     <Touchable
-      aria-label={joinParts([name, formatPercent(rate), t('analysis.taskRatio', { completedCount, count: totalCount }), flag])}
+      aria-label={joinParts([
+        name,
+        formatPercent(rate),
+        t('analysis.taskRatio', { completedCount, count: totalCount }),
+        flag,
+      ])}
       onPress={() => router.push(`/players/${playerId}?days=${period.dayCount}`)}
     >
       <GridRow

@@ -31,7 +31,13 @@ import { Avatar } from '../ui/Avatar';
 import { Notice } from '../ui/Notice';
 import { QueryBoundary, QueryFallback } from '../ui/QueryBoundary';
 
-function PlayerSections({ membership, initialDayCount }: { membership: Membership; initialDayCount: PeriodDayCount }) {
+function PlayerSections({
+  membership,
+  initialDayCount,
+}: {
+  membership: Membership;
+  initialDayCount: PeriodDayCount;
+}) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { userId, teamId, joinedAt } = membership;
@@ -56,7 +62,9 @@ function PlayerSections({ membership, initialDayCount }: { membership: Membershi
   return (
     <>
       {!isActive && <Notice title={t('common.formerPlayer')} message={t('analysis.player.formerPlayer')} />}
-      {loadSpike && <Notice severity="warning" icon={TrendingUp} message={describeLoadSpike(loadSpike, t, formatter)} />}
+      {loadSpike && (
+        <Notice severity="warning" icon={TrendingUp} message={describeLoadSpike(loadSpike, t, formatter)} />
+      )}
       <SectionColumns
         primary={
           <>
@@ -70,7 +78,10 @@ function PlayerSections({ membership, initialDayCount }: { membership: Membershi
         }
         secondary={
           <>
-            <TaskHistorySection history={assignmentHistory} getHref={({ occurrenceId }) => `/results/${occurrenceId}?playerId=${userId}`} />
+            <TaskHistorySection
+              history={assignmentHistory}
+              getHref={({ occurrenceId }) => `/results/${occurrenceId}?playerId=${userId}`}
+            />
             {isActive && <PersonalBestsSection bests={bests} />}
             {isActive && <RunHistorySection history={runHistory} />}
             <ExerciseProgressSection assignments={assignments} />
@@ -82,7 +93,13 @@ function PlayerSections({ membership, initialDayCount }: { membership: Membershi
 }
 
 /** One player's training, for staff. */
-export function PlayerScreen({ playerId, initialDayCount }: { playerId: string; initialDayCount: PeriodDayCount }) {
+export function PlayerScreen({
+  playerId,
+  initialDayCount,
+}: {
+  playerId: string;
+  initialDayCount: PeriodDayCount;
+}) {
   const { t } = useTranslation();
   const rosterResult = useRoster();
   const data = rosterResult.data && (rosterResult.data.membershipsByUserId.get(playerId) ?? null);

@@ -53,7 +53,10 @@ function AnalysisSections({ analysis }: { analysis: TeamAnalysis }) {
     const textKey = filter.group ? 'analysis.emptyGroup' : 'analysis.emptyTeam';
     return (
       <EmptyState icon={Users} title={t(`${textKey}.title`)} message={t(`${textKey}.message`)}>
-        <Button label={t(`${textKey}.action`)} onPress={() => router.navigate(filter.group ? '/team' : '/roster/invite')} />
+        <Button
+          label={t(`${textKey}.action`)}
+          onPress={() => router.navigate(filter.group ? '/team' : '/roster/invite')}
+        />
       </EmptyState>
     );
   }
@@ -98,7 +101,14 @@ export function TeamAnalysisScreen() {
       <SectionColumns
         widthRatio={COLUMN_WIDTH_RATIO}
         primary={<PeriodControl value={dayCount} onChange={setDayCount} />}
-        secondary={<AnalysisFilterFields groups={groups} filter={filter} onGroupChange={setGroupId} onKindChange={setKind} />}
+        secondary={
+          <AnalysisFilterFields
+            groups={groups}
+            filter={filter}
+            onGroupChange={setGroupId}
+            onKindChange={setKind}
+          />
+        }
       />
       <QueryBoundary result={result}>{(analysis) => <AnalysisSections analysis={analysis} />}</QueryBoundary>
     </Screen>

@@ -32,7 +32,10 @@ function TrendLine({ trend: { pointChange, dayCount } }: { trend: RateTrend }) {
   const direction = pointChange === 0 ? 'unchanged' : pointChange > 0 ? 'up' : 'down';
   return (
     <Row wrap>
-      <Pill {...APPEARANCE_BY_DIRECTION[direction]} label={t(`analysis.trend.${direction}`, { count: Math.abs(pointChange) })} />
+      <Pill
+        {...APPEARANCE_BY_DIRECTION[direction]}
+        label={t(`analysis.trend.${direction}`, { count: Math.abs(pointChange) })}
+      />
       <AppText variant="caption" color="textSecondary">
         {t('analysis.trend.caption', { dayCount })}
       </AppText>
@@ -49,10 +52,23 @@ export function TeamSummary({ analysis: { ratio, trend, volume, players } }: { a
   return (
     <Card style={styles.card}>
       <Row wrap gap="md" align="flex-end" justify="space-between">
-        <Figure isLarge color="accent" value={formatPercent(ratio.rate)} label={t('analysis.taskRatio', { completedCount: ratio.completedCount, count: ratio.totalCount })} />
+        <Figure
+          isLarge
+          color="accent"
+          value={formatPercent(ratio.rate)}
+          label={t('analysis.taskRatio', { completedCount: ratio.completedCount, count: ratio.totalCount })}
+        />
         <Figure value={t('units.km', { value: kilometers })} label={t('analysis.summary.distance')} />
-        {isWide && <Figure value={formatNumber(volume.sessionCount)} label={t('analysis.summary.sessions', { count: volume.sessionCount })} />}
-        <Figure value={formatNumber(freeRunCount)} label={t('analysis.summary.freeRuns', { count: freeRunCount })} />
+        {isWide && (
+          <Figure
+            value={formatNumber(volume.sessionCount)}
+            label={t('analysis.summary.sessions', { count: volume.sessionCount })}
+          />
+        )}
+        <Figure
+          value={formatNumber(freeRunCount)}
+          label={t('analysis.summary.freeRuns', { count: freeRunCount })}
+        />
       </Row>
       <RatioBar counts={ratio.counts} />
       {trend && <TrendLine trend={trend} />}

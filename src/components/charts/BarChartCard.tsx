@@ -48,14 +48,18 @@ function Plot({ bars, fractionDigits = 0, axisTicks, width }: BarChartCardProps 
   const tickLabels = ticks.map((tick) => formatNumber(tick));
   const axisWidth = estimateLabelWidth(tickLabels) + SPACING.sm;
   const plotWidth = width - axisWidth;
-  const { slotWidth, barWidth, labelWidth, labeledIndexes } = computeBarLayout(bars.map(({ label }) => label), plotWidth);
+  const { slotWidth, barWidth, labelWidth, labeledIndexes } = computeBarLayout(
+    bars.map(({ label }) => label),
+    plotWidth,
+  );
   const valueWidth = estimateLabelWidth(bars.map(({ value }) => formatNumber(value, fractionDigits)));
 
   const data = bars.map(({ label, value, color = 'accent' }, index): barDataItem => {
     const isLabeled = labeledIndexes.includes(index);
     return {
       value: value ?? 0,
-      frontColor: index === bars.length - 1 ? colors[color] : applyOpacity(colors[color], EARLIER_BAR_OPACITY),
+      frontColor:
+        index === bars.length - 1 ? colors[color] : applyOpacity(colors[color], EARLIER_BAR_OPACITY),
       labelComponent: () => isLabeled && <ChartLabel text={label} width={labelWidth} color="textSecondary" />,
       topLabelComponent: () =>
         (isLabeled || valueWidth <= slotWidth) && (

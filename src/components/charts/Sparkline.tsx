@@ -10,7 +10,10 @@ const STROKE_WIDTH = 2;
 /** The shape of a series. Decorative: state its change as text beside it. */
 export function Sparkline({ values, color }: { values: readonly number[]; color: ColorName }) {
   const scaleX = scaleLinear([0, values.length - 1], [STROKE_WIDTH, SIZE.width - STROKE_WIDTH]);
-  const scaleY = scaleLinear([Math.min(...values), Math.max(...values)], [SIZE.height - STROKE_WIDTH, STROKE_WIDTH]);
+  const scaleY = scaleLinear(
+    [Math.min(...values), Math.max(...values)],
+    [SIZE.height - STROKE_WIDTH, STROKE_WIDTH],
+  );
   return (
     <View aria-hidden>
       <Svg {...SIZE}>

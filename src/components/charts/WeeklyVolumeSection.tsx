@@ -8,7 +8,13 @@ import { BarChartCard } from './BarChartCard';
 import { SegmentedControl } from '../ui/Chip';
 import { Section } from '../ui/Section';
 
-export function WeeklyVolumeSection({ volumes, children }: { volumes: readonly WeeklyVolume[]; children?: ReactNode }) {
+export function WeeklyVolumeSection({
+  volumes,
+  children,
+}: {
+  volumes: readonly WeeklyVolume[];
+  children?: ReactNode;
+}) {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
   const [metric, setMetric] = useState<VolumeMetric>('distanceM');
@@ -16,7 +22,11 @@ export function WeeklyVolumeSection({ volumes, children }: { volumes: readonly W
   const bars = volumes.map((volume) => {
     const label = formatDate(volume.startDate, 'dayMonth');
     const value = metric === 'distanceM' ? volume.distanceM / 1000 : volume[metric];
-    return { label, value, description: `${t('progress.weekOf', { date: label })}: ${formatNumber(value, fractionDigits)}` };
+    return {
+      label,
+      value,
+      description: `${t('progress.weekOf', { date: label })}: ${formatNumber(value, fractionDigits)}`,
+    };
   });
   return (
     <Section title={t('progress.volume.title')}>

@@ -93,7 +93,7 @@ export function FeedScreen() {
               <AppText role="heading" variant="title" fill>
                 {t('shell.tabs.feed')}
               </AppText>
-{!isStaff && <ShareButton />}
+              {!isStaff && <ShareButton />}
             </Row>
             <QueryBoundary result={result}>
               {({ length }) =>

@@ -64,7 +64,13 @@ export function ShareButton() {
 
   return (
     <>
-      <Button variant="secondary" isCompact icon={Send} label={t('common.share')} onPress={() => setIsPickerOpen(true)} />
+      <Button
+        variant="secondary"
+        isCompact
+        icon={Send}
+        label={t('common.share')}
+        onPress={() => setIsPickerOpen(true)}
+      />
       {isPickerOpen && (
         <Sheet title={t('feed.share.pickerTitle')} onClose={() => setIsPickerOpen(false)}>
           <SubjectList onSelect={selectSubject} />

@@ -9,17 +9,23 @@ import { computeMetricChange } from '@/logic/results/resultMetrics';
 import { type ExerciseProgress, listExerciseProgress } from '@/logic/statistics/exerciseProgress';
 
 import { BarChartCard } from '../charts/BarChartCard';
+import { Sparkline } from '../charts/Sparkline';
 import { AppText } from '../ui/AppText';
 import { EmptyCard } from '../ui/EmptyCard';
 import { ListRow } from '../ui/ListRow';
 import { PagedList } from '../ui/PagedList';
 import { Section } from '../ui/Section';
 import { Sheet } from '../ui/Sheet';
-import { Sparkline } from '../charts/Sparkline';
 
 const MAX_SAMPLE_COUNT = 12;
 
-function ExerciseRow({ progress: { metric, samples }, onPress }: { progress: ExerciseProgress; onPress(): void }) {
+function ExerciseRow({
+  progress: { metric, samples },
+  onPress,
+}: {
+  progress: ExerciseProgress;
+  onPress(): void;
+}) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const firstSample = samples[0]!;
@@ -32,7 +38,12 @@ function ExerciseRow({ progress: { metric, samples }, onPress }: { progress: Exe
       title={describeMetricName(metric, t)}
       subtitle={
         <AppText variant="caption" color={color}>
-          {change ? t('progress.exercises.changeSince', { change: describeMetricChange(metric, change, t, formatter), date }) : date}
+          {change
+            ? t('progress.exercises.changeSince', {
+                change: describeMetricChange(metric, change, t, formatter),
+                date,
+              })
+            : date}
         </AppText>
       }
       trailing={
@@ -46,16 +57,25 @@ function ExerciseRow({ progress: { metric, samples }, onPress }: { progress: Exe
   );
 }
 
-function ExerciseSheet({ progress: { metric, samples }, onClose }: { progress: ExerciseProgress; onClose(): void }) {
+function ExerciseSheet({
+  progress: { metric, samples },
+  onClose,
+}: {
+  progress: ExerciseProgress;
+  onClose(): void;
+}) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const bars = samples.map(({ completedAt, value }) => {
     const label = formatter.formatDate(completedAt, 'dayMonth');
     return { label, value, description: `${label}: ${describeMetricValue(metric, value, t, formatter)}` };
   });
-  const caption = t(metric.exercise.test ? 'progress.exercises.testCaption' : 'progress.exercises.weightCaption', {
-    unit: t(`task.testUnits.${metric.unit}`),
-  });
+  const caption = t(
+    metric.exercise.test ? 'progress.exercises.testCaption' : 'progress.exercises.weightCaption',
+    {
+      unit: t(`task.testUnits.${metric.unit}`),
+    },
+  );
   return (
     <Sheet title={describeMetricName(metric, t)} onClose={onClose}>
       <BarChartCard caption={caption} bars={bars} fractionDigits={2} />
@@ -75,10 +95,18 @@ export function ExerciseProgressSection({ assignments }: { assignments: readonly
         <PagedList
           items={exercises}
           initialCount={4}
-          renderItem={(progress) => <ExerciseRow key={progress.metric.id} progress={progress} onPress={() => setSelectedProgress(progress)} />}
+          renderItem={(progress) => (
+            <ExerciseRow
+              key={progress.metric.id}
+              progress={progress}
+              onPress={() => setSelectedProgress(progress)}
+            />
+          )}
         />
       )}
-      {selectedProgress && <ExerciseSheet progress={selectedProgress} onClose={() => setSelectedProgress(null)} />}
+      {selectedProgress && (
+        <ExerciseSheet progress={selectedProgress} onClose={() => setSelectedProgress(null)} />
+      )}
     </Section>
   );
 }

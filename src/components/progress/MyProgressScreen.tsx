@@ -49,7 +49,9 @@ export function MyProgressScreen() {
               <>
                 <ProgressSummary assignments={assignments} period={period} />
                 <AchievementOffer />
-                <WeeklyVolumeSection volumes={computeWeeklyVolumes(listSessions(assignments, runs), period.weeks)} />
+                <WeeklyVolumeSection
+                  volumes={computeWeeklyVolumes(listSessions(assignments, runs), period.weeks)}
+                />
                 <PersonalBestsSection bests={bests} />
                 <ExerciseProgressSection assignments={assignments} />
               </>

@@ -61,7 +61,11 @@ export function PersonalBestsSection({ bests }: { bests: readonly PersonalBest[]
     <Section title={t('progress.bests.title')}>
       <Row align="stretch">
         {BEST_DISTANCES_M.map((distanceM) => (
-          <PersonalBestCard key={distanceM} distanceM={distanceM} best={bests.find((best) => best.distanceM === distanceM)} />
+          <PersonalBestCard
+            key={distanceM}
+            distanceM={distanceM}
+            best={bests.find((best) => best.distanceM === distanceM)}
+          />
         ))}
       </Row>
     </Section>

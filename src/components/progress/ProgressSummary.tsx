@@ -12,7 +12,13 @@ import { Card } from '../ui/Card';
 import { Figure } from '../ui/Figure';
 import { Row } from '../ui/Flex';
 
-export function ProgressSummary({ assignments, period }: { assignments: readonly Assignment[]; period: Period }) {
+export function ProgressSummary({
+  assignments,
+  period,
+}: {
+  assignments: readonly Assignment[];
+  period: Period;
+}) {
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatter();
   const streakLength = computeStreakLength(assignments);
@@ -20,8 +26,20 @@ export function ProgressSummary({ assignments, period }: { assignments: readonly
   return (
     <Card>
       <Row align="flex-start">
-        <Figure fill isLarge color={STREAK_APPEARANCE.color} value={formatNumber(streakLength)} label={t('progress.streakCaption', { count: streakLength })} />
-        <Figure fill isLarge color="accent" value={formatPercent(rate)} label={t('progress.rateCaption', { completedCount, totalCount, dayCount: period.dayCount })} />
+        <Figure
+          fill
+          isLarge
+          color={STREAK_APPEARANCE.color}
+          value={formatNumber(streakLength)}
+          label={t('progress.streakCaption', { count: streakLength })}
+        />
+        <Figure
+          fill
+          isLarge
+          color="accent"
+          value={formatPercent(rate)}
+          label={t('progress.rateCaption', { completedCount, totalCount, dayCount: period.dayCount })}
+        />
       </Row>
     </Card>
   );

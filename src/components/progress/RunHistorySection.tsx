@@ -19,9 +19,17 @@ export function RunHistorySection({ history }: { history: PagedResult<Run> }) {
   return (
     <Section title={t('progress.runs.title')}>
       {runs.length === 0 ? (
-        <EmptyCard icon={ICON_BY_KIND.run} message={t(isOffline ? 'progress.runs.emptyOffline' : 'progress.runs.empty')} />
+        <EmptyCard
+          icon={ICON_BY_KIND.run}
+          message={t(isOffline ? 'progress.runs.emptyOffline' : 'progress.runs.empty')}
+        />
       ) : (
-        <PagedList items={runs} source={history} initialCount={4} renderItem={(run) => <RunRow key={run.id} run={run} currentTimeMs={currentTimeMs} />} />
+        <PagedList
+          items={runs}
+          source={history}
+          initialCount={4}
+          renderItem={(run) => <RunRow key={run.id} run={run} currentTimeMs={currentTimeMs} />}
+        />
       )}
     </Section>
   );

@@ -33,7 +33,9 @@ export function RunRow({ run, currentTimeMs }: { run: Run; currentTimeMs: number
               paceSecPerKm && t('units.pace', { value: formatDuration(paceSecPerKm) }),
             ])}
           </AppText>
-          {isUploadPending && <Pill icon={CloudUpload} color="excused" label={t('common.waitingForUpload')} />}
+          {isUploadPending && (
+            <Pill icon={CloudUpload} color="excused" label={t('common.waitingForUpload')} />
+          )}
         </Column>
       }
       onPress={() => router.push(`/runs/${run.id}`)}

@@ -26,7 +26,9 @@ export function TaskHistorySection({ history, getHref }: TaskHistorySectionProps
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
   const currentTimeMs = useCurrentTime();
-  const assignments = (history.result.data ?? []).filter(({ status, dueAt }) => dueAt <= currentTimeMs || isCompletedStatus(status));
+  const assignments = (history.result.data ?? []).filter(
+    ({ status, dueAt }) => dueAt <= currentTimeMs || isCompletedStatus(status),
+  );
 
   function renderAssignment(assignment: Assignment) {
     const { id, taskContent, dueAt, effort } = assignment;

@@ -17,7 +17,13 @@ interface PagedListProps<Item> {
 }
 
 /** A `ListCard` that shows its first rows, and further ones on request. */
-export function PagedList<Item>({ items, renderItem, initialCount = 5, header, source }: PagedListProps<Item>) {
+export function PagedList<Item>({
+  items,
+  renderItem,
+  initialCount = 5,
+  header,
+  source,
+}: PagedListProps<Item>) {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(initialCount);
 

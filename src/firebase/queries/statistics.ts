@@ -1,9 +1,9 @@
 import type { Assignment } from '@/logic/model/assignment';
 import { runSchema } from '@/logic/model/run';
-import { BEST_FIELD_BY_DISTANCE, type BestDistanceM } from '@/logic/statistics/personalBests';
 import type { Membership } from '@/logic/model/team';
 import { sortByValue } from '@/logic/sorting';
 import type { Period } from '@/logic/statistics/periods';
+import { BEST_FIELD_BY_DISTANCE, type BestDistanceM } from '@/logic/statistics/personalBests';
 import { DAY_MS } from '@/logic/time';
 import type { CollectionSource, QueryFilter } from '@/services/backend';
 

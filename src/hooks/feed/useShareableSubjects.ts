@@ -1,4 +1,9 @@
-import { createBestSubject, createRunSubject, createStreakSubject, createTaskSubject } from '@/logic/feed/postSubjects';
+import {
+  createBestSubject,
+  createRunSubject,
+  createStreakSubject,
+  createTaskSubject,
+} from '@/logic/feed/postSubjects';
 import type { PostSubject } from '@/logic/model/post';
 import { sortByValue } from '@/logic/sorting';
 import { computeStreakLength } from '@/logic/statistics/streak';
@@ -37,7 +42,9 @@ export function useShareableSubjects(): QueryResult<ShareableSubject[]> {
     }),
   ];
   const data = [
-    ...(streakLength >= MIN_STREAK_LENGTH ? [{ subject: createStreakSubject(streakLength), reachedAt: null }] : []),
+    ...(streakLength >= MIN_STREAK_LENGTH
+      ? [{ subject: createStreakSubject(streakLength), reachedAt: null }]
+      : []),
     ...bests.map((best) => ({ subject: createBestSubject(best), reachedAt: best.run.endedAt })),
     ...sortByValue(sessions, ({ reachedAt }) => reachedAt, 'descending'),
   ];

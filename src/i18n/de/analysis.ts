@@ -25,7 +25,12 @@ export const analysis: typeof en.analysis = {
     down_other: '−{{count}} Punkte',
     unchanged: 'Unverändert',
   },
-  grid: { title: 'Quote pro Spieler', rate: 'Quote', search: 'Spieler suchen', noMatches: 'Niemand heißt so. Prüfe die Schreibweise.' },
+  grid: {
+    title: 'Quote pro Spieler',
+    rate: 'Quote',
+    search: 'Spieler suchen',
+    noMatches: 'Niemand heißt so. Prüfe die Schreibweise.',
+  },
   loadSpike: {
     flag: 'Hohe Last',
     current: 'Belastung diese Woche: {{load}}, das {{ratio}}-Fache der üblichen {{baselineLoad}}',
@@ -33,7 +38,8 @@ export const analysis: typeof en.analysis = {
   },
   freeRuns: {
     title: 'Freie Läufe',
-    empty: 'Keine freien Läufe in diesem Zeitraum. Hier erscheinen Läufe, die ohne Aufgabe aufgezeichnet werden.',
+    empty:
+      'Keine freien Läufe in diesem Zeitraum. Hier erscheinen Läufe, die ohne Aufgabe aufgezeichnet werden.',
     runCount_one: '{{count}} Lauf',
     runCount_other: '{{count}} Läufe',
     expand: 'Alle Läufe von {{name}} zeigen',
@@ -44,7 +50,11 @@ export const analysis: typeof en.analysis = {
     message: 'Lade dein Team ein und vergib eine Aufgabe. Quoten und Trainingsumfang erscheinen dann hier.',
     action: 'Spieler einladen',
   },
-  emptyGroup: { title: 'Diese Gruppe ist leer', message: 'Füge Spieler hinzu oder wähle eine andere Gruppe.', action: 'Zum Team' },
+  emptyGroup: {
+    title: 'Diese Gruppe ist leer',
+    message: 'Füge Spieler hinzu oder wähle eine andere Gruppe.',
+    action: 'Zum Team',
+  },
   export: {
     byPlayer: 'Pro Spieler',
     byWeek: 'Pro Woche',
@@ -52,7 +62,8 @@ export const analysis: typeof en.analysis = {
     rate: 'Erledigungsquote',
     distance: 'Distanz (km)',
     remark: 'Hinweis',
-    footnote: 'Die Quote ist erledigt plus verspätet, geteilt durch erledigt, verspätet und verpasst. Belastung ist Anstrengung × Minuten.',
+    footnote:
+      'Die Quote ist erledigt plus verspätet, geteilt durch erledigt, verspätet und verpasst. Belastung ist Anstrengung × Minuten.',
   },
   player: {
     rateByKind: 'Quote nach Art',

@@ -31,7 +31,11 @@ export const progress: typeof en.progress = {
       empty: 'Keine Belastung in diesen Wochen. Dafür braucht eine Einheit Anstrengung und Dauer.',
     },
   },
-  bests: { title: 'Bestzeiten', name: 'Bestzeit über {{distance}}: {{time}}, {{date}}', none: 'Noch kein so langer Lauf' },
+  bests: {
+    title: 'Bestzeiten',
+    name: 'Bestzeit über {{distance}}: {{time}}, {{date}}',
+    none: 'Noch kein so langer Lauf',
+  },
   exercises: {
     title: 'Gewichte und Tests',
     empty: 'Gewichte und Testwerte erscheinen hier, sobald sie in einer Aufgabe eingetragen sind.',
@@ -44,5 +48,9 @@ export const progress: typeof en.progress = {
     empty: 'Noch keine Läufe. Hier steht jeder mit GPS aufgezeichnete Lauf.',
     emptyOffline: 'Auf diesem Gerät sind keine Läufe gespeichert. Frühere erscheinen, sobald du online bist.',
   },
-  tasks: { title: 'Bisherige Aufgaben', empty: 'Aufgaben stehen hier, sobald sie erledigt oder fällig sind.', effort: 'Anstrengung\u00A0{{effort}}' },
+  tasks: {
+    title: 'Bisherige Aufgaben',
+    empty: 'Aufgaben stehen hier, sobald sie erledigt oder fällig sind.',
+    effort: 'Anstrengung\u00A0{{effort}}',
+  },
 };

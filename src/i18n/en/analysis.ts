@@ -23,7 +23,12 @@ export const analysis = {
     down_other: '−{{count}} points',
     unchanged: 'No change',
   },
-  grid: { title: 'Completion by player', rate: 'Rate', search: 'Search players', noMatches: 'No player has this name. Check the spelling.' },
+  grid: {
+    title: 'Completion by player',
+    rate: 'Rate',
+    search: 'Search players',
+    noMatches: 'No player has this name. Check the spelling.',
+  },
   loadSpike: {
     flag: 'High load',
     current: 'Load this week is {{load}}, {{ratio}} times the usual {{baselineLoad}}',
@@ -42,7 +47,11 @@ export const analysis = {
     message: 'Invite your players and assign a task. Their rates and training volume appear here.',
     action: 'Invite players',
   },
-  emptyGroup: { title: 'This group is empty', message: 'Add players to it, or choose another group.', action: 'Open the roster' },
+  emptyGroup: {
+    title: 'This group is empty',
+    message: 'Add players to it, or choose another group.',
+    action: 'Open the roster',
+  },
   export: {
     byPlayer: 'By player',
     byWeek: 'By week',

@@ -29,7 +29,11 @@ export const progress = {
       empty: 'No training load in these weeks. It needs a session with both an effort and a duration.',
     },
   },
-  bests: { title: 'Personal bests', name: 'Best {{distance}}: {{time}}, {{date}}', none: 'No recorded run this long yet' },
+  bests: {
+    title: 'Personal bests',
+    name: 'Best {{distance}}: {{time}}, {{date}}',
+    none: 'No recorded run this long yet',
+  },
   exercises: {
     title: 'Weights and tests',
     empty: 'Weights and test values appear here once they are logged in a task.',
@@ -42,5 +46,9 @@ export const progress = {
     empty: 'No runs yet. Every run recorded with GPS is listed here.',
     emptyOffline: 'No runs are saved on this device. Earlier ones appear when you are back online.',
   },
-  tasks: { title: 'Task history', empty: 'Tasks are listed here once they are done or past due.', effort: 'effort\u00A0{{effort}}' },
+  tasks: {
+    title: 'Task history',
+    empty: 'Tasks are listed here once they are done or past due.',
+    effort: 'effort\u00A0{{effort}}',
+  },
 };

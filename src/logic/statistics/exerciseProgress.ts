@@ -20,19 +20,27 @@ function getSampleValue({ planned, sets, testValue }: ExerciseResult): number | 
 }
 
 /** For each exercise, its test values or the heaviest set of each session. Most recently trained first. */
-export function listExerciseProgress(assignments: readonly Assignment[], maxSampleCount: number): ExerciseProgress[] {
+export function listExerciseProgress(
+  assignments: readonly Assignment[],
+  maxSampleCount: number,
+): ExerciseProgress[] {
   const samples = sortByValue(assignments, ({ completedAt }) => completedAt, 'descending').flatMap(
     ({ completedAt, exerciseResults }) =>
       exerciseResults.flatMap((result) => {
         const value = getSampleValue(result);
-        return completedAt === null || value === undefined ? [] : { exercise: result.planned, completedAt, value };
+        return completedAt === null || value === undefined
+          ? []
+          : { exercise: result.planned, completedAt, value };
       }),
   );
   return groups(samples, ({ exercise }) => getExerciseKey(exercise)).map(([exerciseKey, exerciseSamples]) => {
     const { exercise } = exerciseSamples[0]!;
     return {
       metric: { ...(exercise.test ?? WEIGHT_TEST), id: exerciseKey, key: 'test', exercise, exerciseKey },
-      samples: exerciseSamples.slice(0, maxSampleCount).map(({ completedAt, value }) => ({ completedAt, value })).reverse(),
+      samples: exerciseSamples
+        .slice(0, maxSampleCount)
+        .map(({ completedAt, value }) => ({ completedAt, value }))
+        .reverse(),
     };
   });
 }

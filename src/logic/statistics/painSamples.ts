@@ -5,7 +5,9 @@ import { sortByValue } from '../sorting';
 /** The reported pain values, earliest first, each compared with the limit of its own task. */
 export function listPainSamples(assignments: readonly Assignment[]) {
   const samples = assignments.flatMap(({ completedAt, pain, taskContent }) =>
-    completedAt === null || pain === null ? [] : { completedAt, pain, isAboveLimit: pain > getPainLimit(taskContent) },
+    completedAt === null || pain === null
+      ? []
+      : { completedAt, pain, isAboveLimit: pain > getPainLimit(taskContent) },
   );
   return sortByValue(samples, ({ completedAt }) => completedAt);
 }

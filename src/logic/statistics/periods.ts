@@ -41,8 +41,13 @@ export function createPeriod(dayCount: PeriodDayCount, endDate: LocalDate, timeZ
   const dateRange = createDateRange(addDays(endDate, 1 - dayCount), dayCount, timeZone);
   const { startDate, startMs } = dateRange;
   const currentWeekStart = getWeekStart(endDate);
-  const weekCount = Math.max(MIN_WEEK_COUNT, countDaysBetween(getWeekStart(startDate), currentWeekStart) / 7 + 1);
-  const weeks = range(1 - weekCount, 1).map((offset) => createDateRange(addDays(currentWeekStart, 7 * offset), 7, timeZone));
+  const weekCount = Math.max(
+    MIN_WEEK_COUNT,
+    countDaysBetween(getWeekStart(startDate), currentWeekStart) / 7 + 1,
+  );
+  const weeks = range(1 - weekCount, 1).map((offset) =>
+    createDateRange(addDays(currentWeekStart, 7 * offset), 7, timeZone),
+  );
   const columnUnit = dayCount === 7 ? 'day' : 'week';
   const columns =
     columnUnit === 'day'
@@ -50,7 +55,16 @@ export function createPeriod(dayCount: PeriodDayCount, endDate: LocalDate, timeZ
       : weeks
           .filter((week) => week.endMs > startMs)
           .map((week, index) => (index === 0 ? { ...week, startDate, startMs } : week));
-  return { ...dateRange, dayCount, endDate, timeZone, weeks, weeksStartMs: weeks[0]!.startMs, columnUnit, columns };
+  return {
+    ...dateRange,
+    dayCount,
+    endDate,
+    timeZone,
+    weeks,
+    weeksStartMs: weeks[0]!.startMs,
+    columnUnit,
+    columns,
+  };
 }
 
 export function isInRange(timeMs: number, { startMs, endMs }: DateRange): boolean {

@@ -1,4 +1,9 @@
-import { type CompletionRatio, computeCompletionRate, countStatuses, type StatusCounts } from '../completionRate';
+import {
+  type CompletionRatio,
+  computeCompletionRate,
+  countStatuses,
+  type StatusCounts,
+} from '../completionRate';
 import type { Assignment, DisplayStatus } from '../model/assignment';
 import { TASK_KINDS } from '../model/taskContent';
 import { addDays } from '../time';
@@ -18,7 +23,11 @@ export interface RateSummary extends CompletionRatio {
 }
 
 /** The completion rate of the results that are due in `dateRange`. */
-export function summarizeRate(results: readonly DueResult[], dateRange: DateRange, currentTimeMs: number): RateSummary {
+export function summarizeRate(
+  results: readonly DueResult[],
+  dateRange: DateRange,
+  currentTimeMs: number,
+): RateSummary {
   const dueResults = results.filter(({ dueAt }) => isInRange(dueAt, dateRange) && dueAt <= currentTimeMs);
   return {
     ...computeCompletionRate(dueResults, currentTimeMs),
@@ -27,7 +36,11 @@ export function summarizeRate(results: readonly DueResult[], dateRange: DateRang
 }
 
 /** Only kinds that have a rate. */
-export function summarizeRatesByKind(assignments: readonly Assignment[], period: Period, currentTimeMs: number) {
+export function summarizeRatesByKind(
+  assignments: readonly Assignment[],
+  period: Period,
+  currentTimeMs: number,
+) {
   return TASK_KINDS.map((kind) => {
     const kindAssignments = assignments.filter(({ taskContent }) => taskContent.kind === kind);
     return { kind, ...summarizeRate(kindAssignments, period, currentTimeMs) };
@@ -40,7 +53,11 @@ export interface RateTrend {
   pointChange: number;
 }
 
-export function computeRateTrend(results: readonly DueResult[], period: Period, currentTimeMs: number): RateTrend | null {
+export function computeRateTrend(
+  results: readonly DueResult[],
+  period: Period,
+  currentTimeMs: number,
+): RateTrend | null {
   const dayCount = TREND_DAY_COUNT_BY_PERIOD[period.dayCount];
   function computeRate(dayOffset: number): number | null {
     const dateRange = createDateRange(addDays(period.endDate, 1 - dayOffset), dayCount, period.timeZone);

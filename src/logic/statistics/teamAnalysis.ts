@@ -1,10 +1,5 @@
 import { group } from 'd3-array';
 
-import type { Run } from '../model/run';
-import type { TaskKind } from '../model/taskContent';
-import { type Group, isActivePlayer, type Membership } from '../model/team';
-import { indexById } from '../objects';
-import type { DatedResult } from '../results/datedResults';
 import { isInRange, type Period } from './periods';
 import { computeRateTrend, type RateSummary, summarizeRate } from './rates';
 import {
@@ -16,6 +11,11 @@ import {
   type TrainingSession,
   type Volume,
 } from './volume';
+import type { Run } from '../model/run';
+import type { TaskKind } from '../model/taskContent';
+import { type Group, isActivePlayer, type Membership } from '../model/team';
+import { indexById } from '../objects';
+import type { DatedResult } from '../results/datedResults';
 
 /** A null field filters nothing. */
 export interface AnalysisFilter {
@@ -77,19 +77,28 @@ function analyzePlayer(
     ratio: summarizeRate(results, period, currentTimeMs),
     volume: computePeriodVolume(sessions, period),
     freeRuns: freeRuns.filter(({ endedAt }) => isInRange(endedAt, period)),
-    loadSpike: isActive ? findLoadSpike(computeWeeklyVolumes(allSessions, period.weeks), membership.joinedAt) : null,
+    loadSpike: isActive
+      ? findLoadSpike(computeWeeklyVolumes(allSessions, period.weeks), membership.joinedAt)
+      : null,
   };
 }
 
 export type TeamAnalysis = ReturnType<typeof analyzeTeam>;
 
 /** Covers the active players, and former ones who have a result in the period. */
-export function analyzeTeam(memberships: readonly Membership[], records: TrainingRecords, options: AnalysisOptions) {
+export function analyzeTeam(
+  memberships: readonly Membership[],
+  records: TrainingRecords,
+  options: AnalysisOptions,
+) {
   const { period, filter, currentTimeMs } = options;
   const membershipsById = indexById(memberships);
   const resultsByPlayerId = group(records.results, ({ playerId }) => playerId);
   const runsByPlayerId = group(records.freeRuns, ({ userId }) => userId);
-  const playerIds = new Set([...memberships.filter(isActivePlayer).map(({ userId }) => userId), ...resultsByPlayerId.keys()]);
+  const playerIds = new Set([
+    ...memberships.filter(isActivePlayer).map(({ userId }) => userId),
+    ...resultsByPlayerId.keys(),
+  ]);
   const players = [...playerIds]
     .filter((playerId) => filter.group?.playerIds.includes(playerId) ?? true)
     .map((playerId) =>

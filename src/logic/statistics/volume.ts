@@ -53,7 +53,11 @@ export function listSessions(results: readonly SessionResult[], runs: readonly R
     })),
     ...runs
       .filter(({ id }) => !countedRunIds.has(id))
-      .map(({ endedAt, distanceM, effort, movingSec }) => ({ endedAt, distanceM, load: computeLoad(effort, movingSec) })),
+      .map(({ endedAt, distanceM, effort, movingSec }) => ({
+        endedAt,
+        distanceM,
+        load: computeLoad(effort, movingSec),
+      })),
   ];
 }
 
@@ -66,7 +70,10 @@ export function computeVolume(sessions: readonly TrainingSession[]): Volume {
   };
 }
 
-export function computeWeeklyVolumes(sessions: readonly TrainingSession[], weeks: readonly DateRange[]): WeeklyVolume[] {
+export function computeWeeklyVolumes(
+  sessions: readonly TrainingSession[],
+  weeks: readonly DateRange[],
+): WeeklyVolume[] {
   return groupByRange(sessions, weeks, ({ endedAt }) => endedAt).map(({ dateRange, items }) => ({
     ...dateRange,
     ...computeVolume(items),
@@ -91,7 +98,9 @@ export function findLoadSpike(volumes: readonly WeeklyVolume[], joinedAt: number
       .slice(Math.max(0, weekIndex - BASELINE_WEEK_COUNT), weekIndex)
       .filter(({ sessionCount, startMs }) => sessionCount > 0 || startMs >= joinedAt);
     const baselineLoad = mean(baselineWeeks, (volume) => volume.load);
-    return load && baselineLoad && load > LOAD_SPIKE_RATIO * baselineLoad ? { week, load, baselineLoad } : null;
+    return load && baselineLoad && load > LOAD_SPIKE_RATIO * baselineLoad
+      ? { week, load, baselineLoad }
+      : null;
   }
   return checkWeek('current', volumes.length - 1) ?? checkWeek('previous', volumes.length - 2);
 }

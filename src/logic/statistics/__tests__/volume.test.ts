@@ -1,0 +1,105 @@
+import { HOUR_MS } from '@/logic/time';
+import { buildRunDocument } from '@test/support/statisticsDocuments';
+
+import { createPeriod } from '../periods';
+import { computeVolume, computeWeeklyVolumes, findLoadSpike, listSessions } from '../volume';
+
+const TIME_ZONE = 'Europe/Berlin';
+const { weeks } = createPeriod(30, '2027-01-07', TIME_ZONE);
+
+describe('periods', () => {
+  test('30 days end today and are divided into weeks, the first one partial', () => {
+    const period = createPeriod(30, '2027-01-07', TIME_ZONE);
+    expect(period.startMs).toBe(Date.parse('2026-12-08T23:00Z'));
+    expect(period.endMs).toBe(Date.parse('2027-01-07T23:00Z'));
+    expect(period.columns.map(({ startDate }) => startDate)).toEqual([
+      '2026-12-09',
+      '2026-12-14',
+      '2026-12-21',
+      '2026-12-28',
+      '2027-01-04',
+    ]);
+    expect(period.weeksStartMs).toBe(Date.parse('2026-11-29T23:00Z'));
+  });
+
+  test('the day on which daylight saving starts has 23 hours', () => {
+    const { columns } = createPeriod(7, '2027-03-29', TIME_ZONE);
+    expect(columns.map(({ startMs, endMs }) => (endMs - startMs) / HOUR_MS)).toEqual([
+      24, 24, 24, 24, 24, 23, 24,
+    ]);
+  });
+});
+
+describe('volume', () => {
+  test('case 10: runs on 3 January at 19:00Z and 23:30Z fall into different weeks of a Berlin team', () => {
+    const runs = [
+      buildRunDocument({ endedAt: Date.parse('2027-01-03T19:00Z'), distanceM: 3000 }),
+      buildRunDocument({ endedAt: Date.parse('2027-01-03T23:30Z'), distanceM: 4000 }),
+    ];
+    expect(
+      computeWeeklyVolumes(listSessions([], runs), weeks).filter(({ sessionCount }) => sessionCount > 0),
+    ).toMatchObject([
+      { startDate: '2026-12-28', distanceM: 3000 },
+      { startDate: '2027-01-04', distanceM: 4000 },
+    ]);
+  });
+
+  test('a recorded task run counts once, beside typed-in and free runs', () => {
+    const sessions = listSessions(
+      [
+        {
+          status: 'done',
+          completedAt: 1,
+          runId: 'recorded',
+          effort: 6,
+          metrics: { distanceM: 5000, durationSec: 1500 },
+        },
+        { status: 'late', completedAt: 2, metrics: { distanceM: 7500, durationSec: 2700 } },
+        { status: 'missed' },
+      ],
+      [
+        buildRunDocument({ id: 'recorded', effort: 6 }),
+        buildRunDocument({ distanceM: 2000, movingSec: 600, effort: 3 }),
+      ],
+    );
+    expect(computeVolume(sessions)).toEqual({ distanceM: 14_500, sessionCount: 3, load: 6 * 25 + 3 * 10 });
+  });
+
+  test('load is unknown without an effort or a duration, and 0 without sessions', () => {
+    const sessions = listSessions([{ status: 'done', completedAt: 1, effort: 5 }], [buildRunDocument()]);
+    expect(computeVolume(sessions).load).toBeNull();
+    expect(computeVolume([]).load).toBe(0);
+  });
+});
+
+describe('findLoadSpike', () => {
+  const buildVolumes = (loads: (number | null)[]) =>
+    loads.map((load, index) => ({ ...weeks[index]!, load, distanceM: 0, sessionCount: load === 0 ? 0 : 1 }));
+
+  test.each([
+    [
+      'over 1.5 times the mean',
+      [900, 100, 300, 200, 200, 301],
+      { week: 'current', load: 301, baselineLoad: 200 },
+    ],
+    ['exactly 1.5 times the mean', [900, 100, 300, 200, 200, 300], null],
+    [
+      'in the week that just ended',
+      [200, 200, 200, 200, 400, 0],
+      { week: 'previous', load: 400, baselineLoad: 200 },
+    ],
+    [
+      'after weeks without training',
+      [200, 200, 200, 0, 0, 200],
+      { week: 'current', load: 200, baselineLoad: 100 },
+    ],
+    ['after weeks of unknown load', [200, 200, 200, null, null, 200], null],
+    ['without any earlier load', [0, 0, 0, 0, 0, 500], null],
+  ])('a load %s', (_description, loads, expectedSpike) => {
+    expect(findLoadSpike(buildVolumes(loads), 0)).toEqual(expectedSpike);
+  });
+
+  test('the weeks before a player joined do not lower the mean', () => {
+    expect(findLoadSpike(buildVolumes([0, 0, 0, 0, 200, 200]), weeks[4]!.startMs + HOUR_MS)).toBeNull();
+  });
+});
