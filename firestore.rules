@@ -48,8 +48,12 @@ service cloud.firestore {
       return value is number && value >= 0 && value <= maximum;
     }
 
+    function isIntegerBetween(value, minimum, maximum) {
+      return value is int && value >= minimum && value <= maximum;
+    }
+
     function isOptionalRating(value, minimum) {
-      return value == null || (value is int && value >= minimum && value <= 10);
+      return value == null || isIntegerBetween(value, minimum, 10);
     }
 
     function isOptionalDuration(value) {
@@ -57,11 +61,19 @@ service cloud.firestore {
     }
 
     function isTime(value) {
-      return value is int && isNumberUpTo(value, 4102444800000);
+      return isIntegerBetween(value, 0, 4102444800000);
     }
 
     function isListUpTo(value, maxLength) {
       return value is list && value.size() <= maxLength;
+    }
+
+    function isTaskTitle(value) {
+      return isText(value, 1, 80);
+    }
+
+    function isTaskKind(value) {
+      return value in ['athletic', 'run', 'cooldown', 'strength', 'stretching', 'rehab', 'other'];
     }
 
     // The upload queue repeats a write whose acknowledgement was lost.
@@ -99,6 +111,13 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/teams/$(teamId)/assignments/$(assignmentId)).data.playerId;
       }
 
+      function isOptionalRunPlan(plan) {
+        return plan == null || (plan.keys().hasOnly(['targetMeters', 'intervals', 'repeats'])
+          && (!('targetMeters' in plan) || isIntegerBetween(plan.targetMeters, 50, 300000))
+          && isListUpTo(plan.intervals, 50)
+          && isIntegerBetween(plan.repeats, 1, 50));
+      }
+
       allow get: if isMember(teamId);
 
       match /memberships/{userId} {
@@ -126,9 +145,17 @@ service cloud.firestore {
       }
 
       match /completions/{assignmentId} {
+        function isValidRunResult(result) {
+          return hasExactFields(result, ['planned', 'distanceM', 'movingSec', 'workIntervals'])
+            && isOptionalRunPlan(result.planned)
+            && isNumberUpTo(result.distanceM, 300000)
+            && isNumberUpTo(result.movingSec, 21600)
+            && isListUpTo(result.workIntervals, 50);
+        }
+
         function isOwnValidCompletion(data) {
           return isMember(teamId)
-            && isUser(data.playerId)
+            && isExistingUser(data.playerId)
             && data.playerId == getAssignedPlayerId(assignmentId)
             && hasExactFields(data, ['id', 'teamId', 'playerId', 'revision', 'completedAt', 'undone', 'effort', 'note',
                 'pain', 'soreness', 'durationSec', 'exerciseResults', 'runResult', 'runId'])
@@ -143,8 +170,7 @@ service cloud.firestore {
             && isOptionalRating(data.soreness, 0)
             && isOptionalDuration(data.durationSec)
             && isListUpTo(data.exerciseResults, 30)
-            && (data.runResult == null
-              || hasExactFields(data.runResult, ['planned', 'distanceM', 'movingSec', 'workIntervals']))
+            && (data.runResult == null || isValidRunResult(data.runResult))
             && isOptionalId(data.runId);
         }
 
@@ -158,7 +184,7 @@ service cloud.firestore {
       match /reviews/{reviewId} {
         function isOwnValidReview(data) {
           return isStaff(teamId)
-            && isUser(data.authorId)
+            && isExistingUser(data.authorId)
             && hasExactFields(data, ['id', 'teamId', 'assignmentId', 'playerId', 'authorId', 'text', 'createdAt'])
             && data.id == reviewId
             && data.id == data.assignmentId + '_' + data.authorId
@@ -174,17 +200,31 @@ service cloud.firestore {
       }
 
       match /templates/{templateId} {
+        function isValidCircuit(circuit) {
+          return hasExactFields(circuit, ['rounds', 'workSec', 'restSec'])
+            && isIntegerBetween(circuit.rounds, 1, 20)
+            && isIntegerBetween(circuit.workSec, 1, 3600)
+            && isIntegerBetween(circuit.restSec, 0, 3600);
+        }
+
+        function isValidTaskContent(content) {
+          return hasExactFields(content, ['title', 'kind', 'description', 'exercises', 'runPlan', 'circuit', 'painLimit'])
+            && isTaskTitle(content.title)
+            && isTaskKind(content.kind)
+            && isText(content.description, 0, 2000)
+            && isListUpTo(content.exercises, 30)
+            && isOptionalRunPlan(content.runPlan)
+            && (content.circuit == null || isValidCircuit(content.circuit))
+            && isOptionalRating(content.painLimit, 0);
+        }
+
         function isOwnValidTemplate(data) {
           return isStaff(teamId)
-            && isUser(data.authorId)
+            && isExistingUser(data.authorId)
             && hasExactFields(data, ['id', 'teamId', 'authorId', 'taskContent', 'createdAt'])
             && data.id == templateId
             && data.teamId == teamId
-            && hasExactFields(data.taskContent,
-                ['title', 'kind', 'description', 'exercises', 'runPlan', 'circuit', 'painLimit'])
-            && isText(data.taskContent.title, 1, 80)
-            && isText(data.taskContent.description, 0, 2000)
-            && isListUpTo(data.taskContent.exercises, 30)
+            && isValidTaskContent(data.taskContent)
             && isTime(data.createdAt);
         }
 
@@ -195,19 +235,46 @@ service cloud.firestore {
       }
 
       match /posts/{postId} {
-        // The field lists keep coordinates, pain values and notes out of a post.
+        function isRunAchievement(achievement) {
+          return achievement.type == 'run'
+            && hasExactFields(achievement, ['type', 'taskTitle', 'distanceM', 'movingSec', 'paceSecPerKm'])
+            && (achievement.taskTitle == null || isTaskTitle(achievement.taskTitle))
+            && isNumberUpTo(achievement.distanceM, 300000)
+            && isNumberUpTo(achievement.movingSec, 21600)
+            && (achievement.paceSecPerKm == null || (achievement.paceSecPerKm is number && achievement.paceSecPerKm >= 0));
+        }
+
+        function isTaskAchievement(achievement) {
+          return achievement.type == 'task'
+            && hasExactFields(achievement, ['type', 'taskTitle', 'kind'])
+            && isTaskTitle(achievement.taskTitle)
+            && isTaskKind(achievement.kind)
+            && achievement.kind != 'rehab';
+        }
+
+        function isPersonalBestAchievement(achievement) {
+          return achievement.type == 'personalBest'
+            && hasExactFields(achievement, ['type', 'distanceM', 'durationSec', 'previousDurationSec'])
+            && achievement.distanceM in [1000, 5000]
+            && isNumberUpTo(achievement.durationSec, 21600)
+            && isOptionalDuration(achievement.previousDurationSec);
+        }
+
+        function isStreakAchievement(achievement) {
+          return achievement.type == 'streak'
+            && hasExactFields(achievement, ['type', 'streakLength'])
+            && achievement.streakLength is int && achievement.streakLength >= 1;
+        }
+
+        // The field lists and types keep coordinates, pain values and notes out of a post.
         function isValidAchievement(achievement) {
-          return hasExactFields(achievement, {
-            'run': ['type', 'taskTitle', 'distanceM', 'movingSec', 'paceSecPerKm'],
-            'task': ['type', 'taskTitle', 'kind'],
-            'personalBest': ['type', 'distanceM', 'durationSec', 'previousDurationSec'],
-            'streak': ['type', 'streakLength']
-          }[achievement.type]) && achievement.get('kind', null) != 'rehab';
+          return isRunAchievement(achievement) || isTaskAchievement(achievement)
+            || isPersonalBestAchievement(achievement) || isStreakAchievement(achievement);
         }
 
         function isOwnValidPost(data) {
           return isMember(teamId)
-            && isUser(data.authorId)
+            && isExistingUser(data.authorId)
             && hasExactFields(data,
                 ['id', 'teamId', 'authorId', 'runId', 'assignmentId', 'achievement', 'text', 'createdAt'])
             && data.id == postId
@@ -239,7 +306,8 @@ service cloud.firestore {
           }
 
           allow read: if isMember(teamId);
-          allow create, update: if isMember(teamId) && isUser(userId) && isValidReaction(request.resource.data)
+          allow create, update: if isMember(teamId) && isExistingUser(userId)
+            && isValidReaction(request.resource.data)
             && exists(/databases/$(database)/documents/teams/$(teamId)/posts/$(postId));
           allow delete: if isMember(teamId) && isUser(userId);
         }
@@ -269,7 +337,7 @@ service cloud.firestore {
           && isOptionalId(data.teamId)
           && (data.teamId == null || isMember(data.teamId))
           && isOptionalId(data.assignmentId)
-          && (data.taskTitle == null || isText(data.taskTitle, 1, 80))
+          && (data.taskTitle == null || isTaskTitle(data.taskTitle))
           && data.free == (data.assignmentId == null)
           && isTime(data.startedAt)
           && isTime(data.endedAt)

@@ -1,0 +1,53 @@
+import { hashText } from '@functions/hash';
+
+import {
+  buildCompletion,
+  buildFeedback,
+  buildPost,
+  buildReaction,
+  buildReview,
+  buildRun,
+  buildRunDetail,
+  buildTemplate,
+  buildUser,
+} from './support/documents';
+import { setUpRulesEnvironment } from './support/environment';
+
+const rules = setUpRulesEnvironment();
+
+const markAccountDeleted = (userId) => rules.storeDocuments({ [`accountDeletions/${hashText(userId)}`]: {} });
+
+// The membership stays active, as it does until an interrupted deletion is resumed.
+test.each([
+  ['user', buildUser],
+  ['completion', buildCompletion],
+  ['review', buildReview],
+  ['template', buildTemplate],
+  ['post', buildPost],
+  ['reaction', buildReaction],
+  ['run', buildRun],
+  ['route', (userId) => buildRunDetail(userId, 'route')],
+  ['feedback', buildFeedback],
+])('the still-valid token of a deleted account writes no %s', async (_name, buildDocument) => {
+  const document = buildDocument('assistant');
+  await rules.storeDocument(buildRun('assistant'));
+  expect(await rules.canSet('assistant', document)).toBe(true);
+
+  await markAccountDeleted('assistant');
+  expect(await rules.canSet('assistant', document)).toBe(false);
+  await rules.storeDocuments({ [document.path]: null });
+  expect(await rules.canSet('assistant', document)).toBe(false);
+});
+
+test('a deletion marker affects no other account', async () => {
+  await markAccountDeleted('assistant');
+  expect(await rules.canSet('player', buildUser('player'))).toBe(true);
+});
+
+test('feedback can be replayed by its author only', async () => {
+  const feedback = buildFeedback('player');
+  await rules.storeDocument(feedback);
+  expect(await rules.canSet('player', feedback)).toBe(true);
+  expect(await rules.canSet('teammate', feedback)).toBe(false);
+  expect(await rules.canSet('teammate', feedback, { userId: 'teammate' })).toBe(false);
+});
