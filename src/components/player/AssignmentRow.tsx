@@ -1,16 +1,19 @@
 import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Pause from 'lucide-react-native/icons/pause';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { useTranslation } from 'react-i18next';
 
 import { useReviewerName } from '@/hooks/player/useReviewerName';
+import { useSessionDraft } from '@/hooks/player/useSessionDraft';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsCompletionPending } from '@/hooks/useOwnAssignments';
 import { joinParts } from '@/i18n/describeTask';
 import type { Assignment } from '@/logic/model/assignment';
 import { getDisplayStatus } from '@/logic/status';
+import { getFirstName } from '@/logic/text';
 
 import { describeWorkload } from './describeAssignment';
 import { KindTile } from '../task/KindLabel';
@@ -33,7 +36,7 @@ function RowAnnotation({ icon, text }: { icon: IconComponent; text: string }) {
 
 function ReviewAnnotation({ review }: { review: NonNullable<Assignment['latestReview']> }) {
   const { t } = useTranslation();
-  const name = useReviewerName(review.authorId);
+  const name = getFirstName(useReviewerName(review.authorId));
   return review.text ? (
     <RowAnnotation icon={MessageCircle} text={t('player.replyPreview', { name, text: review.text })} />
   ) : (
@@ -52,6 +55,7 @@ export function AssignmentRow({
   const formatter = useFormatter();
   const { timeZone } = useActiveTeam();
   const isPending = useIsCompletionPending(assignment);
+  const { canResume } = useSessionDraft(assignment);
   const { taskContent, dueAt, completedAt, latestReview } = assignment;
   const status = getDisplayStatus(assignment);
   const captionParts =
@@ -75,6 +79,7 @@ export function AssignmentRow({
             {joinParts(captionParts)}
           </AppText>
           {latestReview && <ReviewAnnotation review={latestReview} />}
+          {canResume && <RowAnnotation icon={Pause} text={t('player.session.inProgress')} />}
           {isPending && <RowAnnotation icon={CloudUpload} text={t('common.waitingForUpload')} />}
         </>
       }

@@ -1,14 +1,19 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 
+import { useCompletionActions } from '@/hooks/player/useCompletionActions';
+import { useSessionDraft } from '@/hooks/player/useSessionDraft';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinParts } from '@/i18n/describeTask';
 import type { Assignment } from '@/logic/model/assignment';
+import { hasRunResult } from '@/logic/player/reportValues';
 import { applyOpacity, createStyles, getTint, RADIUS, SPACING, useColors } from '@/theme';
 
 import { describeWorkload } from './describeAssignment';
+import { StartRunButton } from '../run/StartRunButton';
 import { KindLabel } from '../task/KindLabel';
 import { RunPlanBar } from '../task/RunPlanBar';
 import { AppText } from '../ui/AppText';
@@ -16,6 +21,17 @@ import { Button } from '../ui/Button';
 import { Row } from '../ui/Flex';
 import { Pill } from '../ui/Pill';
 import { Touchable } from '../ui/Touchable';
+
+function MainAction({ assignment, onOpenDetail }: { assignment: Assignment; onOpenDetail(): void }) {
+  const { t } = useTranslation();
+  const { confirmDueDate } = useCompletionActions(assignment);
+  const { canResume, openSession } = useSessionDraft(assignment);
+  if (hasRunResult(assignment.taskContent.kind))
+    return <StartRunButton assignmentId={assignment.id} confirmStart={confirmDueDate} />;
+  if (canResume)
+    return <Button icon={Play} label={t('player.session.continueSession')} onPress={openSession} />;
+  return <Button label={t('player.openTask')} onPress={onOpenDetail} />;
+}
 
 export function NextAssignmentCard({
   assignment,
@@ -57,7 +73,7 @@ export function NextAssignmentCard({
         </AppText>
         {taskContent.runPlan && <RunPlanBar plan={taskContent.runPlan} />}
       </Touchable>
-      <Button label={t('player.openTask')} onPress={openDetail} />
+      <MainAction assignment={assignment} onOpenDetail={openDetail} />
     </LinearGradient>
   );
 }

@@ -14,6 +14,9 @@ import {
 import { moment } from '@/logic/time';
 
 import { AssignmentSection } from './AssignmentSection';
+import { NotificationPrompt } from '../notifications/NotificationPrompt';
+import { AchievementOffer } from '../progress/AchievementOffer';
+import { StreakPill } from '../progress/StreakPill';
 import { Greeting } from '../shell/Greeting';
 import { Screen } from '../shell/Screen';
 import { FloatingButton } from '../ui/Button';
@@ -62,7 +65,9 @@ export function PlayerTasksScreen() {
         />
       }
     >
-      <Greeting />
+      <Greeting accessory={<StreakPill />} />
+      <NotificationPrompt />
+      <AchievementOffer />
       <QueryBoundary result={assignmentsResult}>
         {(assignments) => <AssignmentSections assignments={assignments} />}
       </QueryBoundary>

@@ -1,47 +1,76 @@
+import { router } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createCompletionUpload, useOwnAssignment } from '@/hooks/useOwnAssignments';
-import { EMPTY_REPORT } from '@/logic/model/completion';
-import { getDisplayStatus } from '@/logic/status';
-import { enqueueUpload } from '@/store/session';
+import { useCompletionActions } from '@/hooks/player/useCompletionActions';
+import type { Assignment } from '@/logic/model/assignment';
 
+import { AssignmentBoundary } from './AssignmentBoundary';
+import { CompletionView } from './completion/CompletionView';
+import { MarkDoneButton } from './report/MarkDoneButton';
+import { ReportView } from './report/ReportView';
+import { SubmitReportButton } from './report/SubmitReportButton';
+import { SessionButton } from './session/SessionButton';
 import { Screen } from '../shell/Screen';
-import { navigateBack } from '../shell/ScreenHeader';
-import { EffortFields } from '../task/EffortFields';
-import { KindLabel } from '../task/KindLabel';
-import { StatusPill } from '../task/StatusPill';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/Flex';
-import { QueryFallback } from '../ui/QueryBoundary';
+import { EmptyState } from '../ui/EmptyState';
+
+function CancelledTask({ title }: { title: string }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={title}>
+      <EmptyState icon={CalendarX} title={t('player.cancelledTitle')} message={t('player.cancelledMessage')}>
+        <Button label={t('shell.goHome')} onPress={() => router.dismissTo('/')} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function CompletedTask({ assignment }: { assignment: Assignment }) {
+  const { t } = useTranslation();
+  const { hasCorrectionDraft, correctCompletion, discardCorrection, undoCompletion } =
+    useCompletionActions(assignment);
+  const [isCorrecting, setIsCorrecting] = useState(hasCorrectionDraft);
+  if (!isCorrecting)
+    return (
+      <CompletionView
+        assignment={assignment}
+        onCorrect={() => setIsCorrecting(true)}
+        onUndo={undoCompletion}
+      />
+    );
+  return (
+    <ReportView assignment={assignment}>
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={async () => setIsCorrecting(!(await discardCorrection()))}
+      />
+      <SubmitReportButton
+        assignment={assignment}
+        label={t('common.save')}
+        onSubmit={(report) => correctCompletion(report).then(() => setIsCorrecting(false))}
+      />
+    </ReportView>
+  );
+}
+
+export function TaskDetail({ assignment }: { assignment: Assignment }) {
+  if (assignment.cancelledAt !== null) return <CancelledTask title={assignment.taskContent.title} />;
+  if (assignment.completedAt !== null) return <CompletedTask assignment={assignment} />;
+  return (
+    <ReportView assignment={assignment}>
+      {assignment.taskContent.exercises.length > 0 && <SessionButton assignment={assignment} />}
+      <MarkDoneButton assignment={assignment} />
+    </ReportView>
+  );
+}
 
 export function TaskDetailScreen({ assignmentId }: { assignmentId: string }) {
-  const { t } = useTranslation();
-  const result = useOwnAssignment(assignmentId);
-  const [report, setReport] = useState(EMPTY_REPORT);
-  const assignment = result.data;
-  if (!assignment)
-    return (
-      <Screen title={t('player.task')}>
-        <QueryFallback result={result} />
-      </Screen>
-    );
-  const saveReport = () =>
-    enqueueUpload(createCompletionUpload(assignment, report)).then(() => navigateBack());
   return (
-    <Screen
-      title={assignment.taskContent.title}
-      footer={
-        assignment.completedAt === null && <Button fill label={t('player.markDone')} onPress={saveReport} />
-      }
-    >
-      <Row justify="space-between">
-        <KindLabel kind={assignment.taskContent.kind} />
-        <StatusPill status={getDisplayStatus(assignment)} />
-      </Row>
-      <AppText>{assignment.taskContent.description}</AppText>
-      <EffortFields {...report} onChange={(changes) => setReport({ ...report, ...changes })} />
-    </Screen>
+    <AssignmentBoundary assignmentId={assignmentId}>
+      {(assignment) => <TaskDetail assignment={assignment} />}
+    </AssignmentBoundary>
   );
 }

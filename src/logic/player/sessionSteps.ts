@@ -4,7 +4,7 @@ import { getPlannedExercises, getSetCount } from '../exercises';
 import type { Exercise, TaskContent } from '../model/taskContent';
 
 /** Time to get into position before a timed step that no rest precedes. */
-const TRANSITION_SEC = 5;
+export const TRANSITION_SEC = 5;
 
 /** One set of one planned exercise. */
 export interface SetPosition {
@@ -12,8 +12,14 @@ export interface SetPosition {
   setIndex: number;
 }
 
+interface SessionSet extends SetPosition {
+  exercise: Exercise;
+  /** The sets of a station are the circuit's rounds. */
+  isCircuitStation: boolean;
+}
+
 /** A step other than `work` has the position and side of the work step that follows it. */
-export interface SessionStep extends SetPosition {
+export interface SessionStep extends SessionSet {
   type: 'prepare' | 'work' | 'sideChange' | 'rest';
   side: Exercise['side'];
   /** null for a step that the player ends: reps, a test or a checklist item. */
@@ -35,32 +41,45 @@ function listSetPositions(exercises: Exercise[], isCircuit: boolean): SetPositio
   });
 }
 
-function buildSetSteps(exercise: Exercise, position: SetPosition, precedingRestSec = 0): SessionStep[] {
-  const workSec = exercise.reps || exercise.test ? null : (exercise.durationSec ?? null);
-  const hasSideChange = workSec !== null && exercise.side === 'each';
-  const side = hasSideChange ? 'left' : exercise.side;
+/** The countdown of one set and side; null for an exercise that the player ends. */
+export function getWorkSec({ reps, test, durationSec }: Exercise): number | null {
+  return reps || test ? null : (durationSec ?? null);
+}
+
+export function isSameSet(position: SetPosition, otherPosition: SetPosition | undefined): boolean {
+  return (
+    position.exerciseIndex === otherPosition?.exerciseIndex && position.setIndex === otherPosition.setIndex
+  );
+}
+
+function buildSetSteps(set: SessionSet, precedingRestSec = 0): SessionStep[] {
+  const workSec = getWorkSec(set.exercise);
+  const hasSideChange = workSec !== null && set.exercise.side === 'each';
+  const side = hasSideChange ? 'left' : set.exercise.side;
   const steps: SessionStep[] = [];
-  if (precedingRestSec > 0) steps.push({ ...position, side, type: 'rest', durationSec: precedingRestSec });
-  else if (workSec !== null) steps.push({ ...position, side, type: 'prepare', durationSec: TRANSITION_SEC });
-  steps.push({ ...position, side, type: 'work', durationSec: workSec });
+  if (precedingRestSec > 0) steps.push({ ...set, side, type: 'rest', durationSec: precedingRestSec });
+  else if (workSec !== null) steps.push({ ...set, side, type: 'prepare', durationSec: TRANSITION_SEC });
+  steps.push({ ...set, side, type: 'work', durationSec: workSec });
   if (hasSideChange) {
     steps.push(
-      { ...position, side: 'right', type: 'sideChange', durationSec: TRANSITION_SEC },
-      { ...position, side: 'right', type: 'work', durationSec: workSec },
+      { ...set, side: 'right', type: 'sideChange', durationSec: TRANSITION_SEC },
+      { ...set, side: 'right', type: 'work', durationSec: workSec },
     );
   }
   return steps;
 }
 
-/** The steps of a guided session in order. No rest follows the last set. */
-export function buildSessionSteps(content: SessionContent): SessionStep[] {
+/** The steps of a guided session in order, for all exercises or the one at `onlyExerciseIndex`. No rest follows the last set. */
+export function buildSessionSteps(content: SessionContent, onlyExerciseIndex?: number): SessionStep[] {
   const exercises = getPlannedExercises(content);
-  const positions = listSetPositions(exercises, content.circuit !== null);
-  return positions.flatMap((position, index) => {
-    const previousPosition = positions[index - 1];
-    const precedingRestSec = previousPosition && exercises[previousPosition.exerciseIndex]?.restSec;
-    return buildSetSteps(exercises[position.exerciseIndex]!, position, precedingRestSec);
-  });
+  const isCircuit = content.circuit !== null;
+  const sets = listSetPositions(exercises, isCircuit)
+    .filter(({ exerciseIndex }) => exerciseIndex === (onlyExerciseIndex ?? exerciseIndex))
+    .map((position) => {
+      const exercise = exercises[position.exerciseIndex]!;
+      return { ...position, exercise, isCircuitStation: isCircuit && !exercise.test };
+    });
+  return sets.flatMap((set, index) => buildSetSteps(set, sets[index - 1]?.exercise.restSec));
 }
 
 /** The length of a session whose steps are all timed; otherwise null. */

@@ -1,0 +1,124 @@
+import Check from 'lucide-react-native/icons/check';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { describeExercise } from '@/i18n/describeTask';
+import { getPlannedExercises } from '@/logic/exercises';
+import { createTaskSubject } from '@/logic/feed/postSubjects';
+import { countDoneSets } from '@/logic/metrics';
+import type { Assignment } from '@/logic/model/assignment';
+import type { ExerciseResult } from '@/logic/model/completion';
+import { getPainLimit } from '@/logic/results/resultMetrics';
+
+import { CompletionCard } from './CompletionCard';
+import { SharePostSheet } from '../../feed/SharePostSheet';
+import { Screen } from '../../shell/Screen';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { ListCard } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { Section } from '../../ui/Section';
+import { describeExerciseResult } from '../describeAssignment';
+import { RecordedRunLink } from '../RecordedRunLink';
+import { TaskOverview } from '../TaskOverview';
+
+function ExerciseResultRow({ result }: { result: ExerciseResult }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const doneCount = countDoneSets(result);
+  return (
+    <ListRow
+      title={result.planned.name}
+      subtitle={describeExerciseResult(result, t, formatter)}
+      trailing={
+        doneCount === result.sets.length ? (
+          <Icon icon={Check} color="done" />
+        ) : (
+          <AppText variant="figure" color="textSecondary">{`${doneCount}/${result.sets.length}`}</AppText>
+        )
+      }
+    />
+  );
+}
+
+/** The exercises as reported or, after a plain "Mark done", as planned. */
+function ExerciseSummary({ assignment: { exerciseResults, taskContent } }: { assignment: Assignment }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const hasResults = exerciseResults.length > 0;
+  if (!hasResults && taskContent.exercises.length === 0) return null;
+  return (
+    <Section title={t(hasResults ? 'player.completion.exercises' : 'player.plan')}>
+      <ListCard>
+        {hasResults
+          ? exerciseResults.map((result, index) => <ExerciseResultRow key={index} result={result} />)
+          : getPlannedExercises(taskContent).map((exercise, index) => (
+              <ListRow
+                key={index}
+                title={exercise.name}
+                subtitle={describeExercise(exercise, t, formatter)}
+              />
+            ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+interface CompletionViewProps {
+  assignment: Assignment;
+  onCorrect(): void;
+  onUndo(): Promise<void>;
+}
+
+/** Task Detail for a completed assignment. */
+export function CompletionView({ assignment, onCorrect, onUndo }: CompletionViewProps) {
+  const { t } = useTranslation();
+  const [isSharing, setIsSharing] = useState(false);
+  const { taskContent, pain, completedBy } = assignment;
+  const postSubject = createTaskSubject(assignment);
+  return (
+    <Screen
+      title={taskContent.title}
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            fill={!postSubject}
+            label={t(completedBy === 'player' ? 'player.correction.start' : 'player.correction.addDetails')}
+            onPress={onCorrect}
+          />
+          {postSubject && (
+            <Button
+              fill
+              icon={Share2}
+              label={t('player.completion.share')}
+              onPress={() => setIsSharing(true)}
+            />
+          )}
+        </>
+      }
+    >
+      <TaskOverview assignment={assignment} />
+      {pain !== null && pain > getPainLimit(taskContent) && (
+        <Notice
+          severity="warning"
+          title={t('player.pain.reportedTitle')}
+          message={t('player.pain.reportedMessage')}
+        />
+      )}
+      <Section title={t('player.completion.title')}>
+        <CompletionCard assignment={assignment} />
+        <RecordedRunLink assignment={assignment} />
+      </Section>
+      <ExerciseSummary assignment={assignment} />
+      {completedBy === 'player' && !assignment.staffCompletion && (
+        <Button variant="dangerText" label={t('player.undo.action')} onPress={onUndo} />
+      )}
+      {isSharing && postSubject && <SharePostSheet {...postSubject} onClose={() => setIsSharing(false)} />}
+    </Screen>
+  );
+}

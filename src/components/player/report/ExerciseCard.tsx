@@ -1,0 +1,115 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { describeExercise, joinParts } from '@/i18n/describeTask';
+import { KIND_DEFINITIONS } from '@/logic/kinds';
+import type { Assignment } from '@/logic/model/assignment';
+import type { ExerciseResult } from '@/logic/model/completion';
+import { getSetFieldNames } from '@/logic/player/exerciseResults';
+import { countSets, type ReportValues } from '@/logic/player/reportValues';
+import { getWorkSec } from '@/logic/player/sessionSteps';
+import { SPACING } from '@/theme';
+
+import { RoundCheckbox } from './RoundCheckbox';
+import { SetFields } from './SetFields';
+import { TestValueField } from './TestValueField';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { Column, Row } from '../../ui/Flex';
+import { describeExerciseResult } from '../describeAssignment';
+import { ExerciseTimerButton } from '../session/SessionButton';
+
+interface ExerciseCardProps {
+  assignment: Assignment;
+  exerciseIndex: number;
+  previousResult: ExerciseResult | undefined;
+  /** Called when a set is checked; `restSec` is 0 after the task's last set. */
+  onRestStart(restSec: number): void;
+}
+
+export function ExerciseCard({ assignment, exerciseIndex, previousResult, onRestStart }: ExerciseCardProps) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { control, getValues, setValue } = useFormContext<ReportValues>();
+  const values = useWatch({ control, name: `exerciseResults.${exerciseIndex}` });
+  const { planned: exercise, sets } = values;
+  const { kind, circuit } = assignment.taskContent;
+  const isTrackedAsWhole = KIND_DEFINITIONS[kind].trackingUnit === 'exercise' && !exercise.test;
+  const hasTimer = assignment.completedAt === null && !circuit && getWorkSec(exercise) !== null;
+  const { doneCount, totalCount } = countSets([values]);
+  const isPartlyDone = doneCount > 0 && doneCount < totalCount;
+  const caption = joinParts([
+    describeExercise(exercise, t, formatter),
+    isTrackedAsWhole && isPartlyDone && t('player.doneOf', { done: doneCount, total: totalCount }),
+  ]);
+
+  function updateSet(setIndex: number, isDone: boolean): void {
+    setValue(`exerciseResults.${exerciseIndex}.sets.${setIndex}.done`, isDone);
+  }
+
+  function updateSetAndRest(setIndex: number, isDone: boolean): void {
+    updateSet(setIndex, isDone);
+    const taskCounts = countSets(getValues('exerciseResults'));
+    if (isDone) onRestStart(taskCounts.doneCount < taskCounts.totalCount ? (exercise.restSec ?? 0) : 0);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <Column fill gap="none">
+          <AppText variant={isTrackedAsWhole ? 'bodyBold' : 'heading'}>{exercise.name}</AppText>
+          {caption !== '' && (
+            <AppText variant="caption" color="textSecondary">
+              {caption}
+            </AppText>
+          )}
+          {previousResult && !isTrackedAsWhole && (
+            <AppText variant="caption" color="accent">
+              {t('player.lastTime', { result: describeExerciseResult(previousResult, t, formatter) })}
+            </AppText>
+          )}
+        </Column>
+        {hasTimer && <ExerciseTimerButton assignment={assignment} exerciseIndex={exerciseIndex} />}
+        {isTrackedAsWhole && (
+          <RoundCheckbox
+            label={exercise.name}
+            isChecked={doneCount === totalCount}
+            onChange={(isDone) => sets.forEach((_set, setIndex) => updateSet(setIndex, isDone))}
+          />
+        )}
+      </Row>
+      {exercise.cue ? <AppText variant="caption">{exercise.cue}</AppText> : null}
+      {exercise.test ? (
+        <TestValueField exercise={exercise} exerciseIndex={exerciseIndex} unit={exercise.test.unit} />
+      ) : (
+        !isTrackedAsWhole &&
+        sets.map((set, setIndex) => (
+          <SetFields
+            key={setIndex}
+            {...{ exercise, exerciseIndex, setIndex }}
+            fieldNames={getSetFieldNames(exercise, kind)}
+            leading={
+              <AppText color="textSecondary" style={styles.setLabel}>
+                {t(circuit ? 'player.sets.roundLabel' : 'player.sets.label', { number: setIndex + 1 })}
+              </AppText>
+            }
+            trailing={
+              <RoundCheckbox
+                label={t('player.sets.name', { name: exercise.name, number: setIndex + 1 })}
+                isChecked={set.done}
+                onChange={(isDone) => updateSetAndRest(setIndex, isDone)}
+              />
+            }
+          />
+        ))
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.md },
+  setLabel: { flexGrow: 1, flexShrink: 0 },
+});

@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { useReportForm } from '@/hooks/player/useReportForm';
+import type { Assignment } from '@/logic/model/assignment';
+import { hasRunResult } from '@/logic/player/reportValues';
+import { SECOND_MS } from '@/logic/time';
+
+import { ExerciseList } from './ExerciseList';
+import { FeedbackFields } from './FeedbackFields';
+import { RestTimer } from './RestTimer';
+import { RunFields } from './RunFields';
+import { Screen } from '../../shell/Screen';
+import { Column, Row } from '../../ui/Flex';
+import { TaskOverview } from '../TaskOverview';
+
+interface ReportViewProps {
+  assignment: Assignment;
+  /** The footer's buttons, rendered inside the form's context. */
+  children: ReactNode;
+}
+
+/** Task Detail as a form, for completing an assignment or correcting its completion. */
+export function ReportView({ assignment, children }: ReportViewProps) {
+  const form = useReportForm(assignment);
+  const [restEndsAt, setRestEndsAt] = useState<number | null>(null);
+  const { taskContent } = assignment;
+
+  function startRest(restSec: number): void {
+    if (assignment.completedAt === null) setRestEndsAt(restSec > 0 ? Date.now() + restSec * SECOND_MS : null);
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title={taskContent.title}
+        footer={
+          <Column fill gap="sm">
+            {restEndsAt !== null && (
+              <RestTimer key={restEndsAt} endsAt={restEndsAt} onChange={setRestEndsAt} />
+            )}
+            <Row>{children}</Row>
+          </Column>
+        }
+      >
+        <TaskOverview assignment={assignment} />
+        {hasRunResult(taskContent.kind) && <RunFields assignment={assignment} />}
+        <ExerciseList assignment={assignment} onRestStart={startRest} />
+        <FeedbackFields taskContent={taskContent} />
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,93 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Assignment } from '@/logic/model/assignment';
+import type { CompletionReport } from '@/logic/model/completion';
+import { findEarlierUpcomingAssignment } from '@/logic/player/assignmentGroups';
+import { requestConfirmation, showToast, showUndoToast } from '@/store/overlays';
+import { enqueueUpload } from '@/store/session';
+
+import { getAssignmentDraftKey } from './draftKeys';
+import { createReportValues } from './reportSchema';
+import { useDraftAccess } from '../useDraft';
+import { useFormatter } from '../useFormatter';
+import { createCompletionUpload, useOwnAssignments } from '../useOwnAssignments';
+
+export function useCompletionActions(assignment: Assignment) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { data: assignments = [] } = useOwnAssignments();
+  const reportDraft = useDraftAccess(getAssignmentDraftKey(assignment.id, 'report'));
+  const correctionDraft = useDraftAccess(getAssignmentDraftKey(assignment.id, 'correction'));
+  const sessionDraft = useDraftAccess(getAssignmentDraftKey(assignment.id, 'session'));
+
+  /** The report returns to the draft, so that undoing loses nothing that was typed. */
+  async function reopenAssignment(completedAssignment: Assignment): Promise<void> {
+    reportDraft.writeDraft(createReportValues(completedAssignment));
+    await enqueueUpload(createCompletionUpload(completedAssignment, null));
+    correctionDraft.writeDraft(undefined);
+  }
+
+  /** Resolves to false if the player declines to go on with a later date of a repeat. */
+  async function confirmDueDate(): Promise<boolean> {
+    const earlierAssignment = findEarlierUpcomingAssignment(assignment, assignments, Date.now());
+    if (!earlierAssignment) return true;
+    return requestConfirmation({
+      title: t('player.laterDate.title'),
+      message: t('player.laterDate.message', {
+        date: formatter.formatDate(assignment.dueAt, 'long'),
+        earlierDate: formatter.formatDate(earlierAssignment.dueAt, 'long'),
+      }),
+      confirmLabel: t('player.laterDate.confirm'),
+    });
+  }
+
+  return {
+    confirmDueDate,
+
+    /** Resolves to false if `confirmDueDate` does. */
+    async completeAssignment(report: CompletionReport): Promise<boolean> {
+      if (!(await confirmDueDate())) return false;
+      await enqueueUpload(createCompletionUpload(assignment, report));
+      reportDraft.writeDraft(undefined);
+      sessionDraft.writeDraft(undefined);
+      showUndoToast(t('player.markedDone'), () =>
+        reopenAssignment({ ...assignment, ...report, completionRevision: assignment.completionRevision + 1 }),
+      );
+      return true;
+    },
+
+    /** Keeps `completedAt`, also that of a completion by staff. */
+    async correctCompletion(report: CompletionReport): Promise<void> {
+      await enqueueUpload(createCompletionUpload(assignment, report, assignment.completedAt ?? undefined));
+      correctionDraft.writeDraft(undefined);
+      showToast({ message: t('player.correction.saved') });
+    },
+
+    hasCorrectionDraft: () => correctionDraft.readDraft() !== undefined,
+
+    /** Resolves to false if the player chooses to keep editing. */
+    async discardCorrection(): Promise<boolean> {
+      const isConfirmed =
+        correctionDraft.readDraft() === undefined ||
+        (await requestConfirmation({
+          title: t('player.correction.discardTitle'),
+          message: t('player.correction.discardMessage'),
+          confirmLabel: t('player.correction.discard'),
+          cancelLabel: t('player.correction.keepEditing'),
+          isDestructive: true,
+        }));
+      if (isConfirmed) correctionDraft.writeDraft(undefined);
+      return isConfirmed;
+    },
+
+    async undoCompletion(): Promise<void> {
+      const isConfirmed = await requestConfirmation({
+        title: t('player.undo.title'),
+        message: t(assignment.runId ? 'player.undo.messageWithRun' : 'player.undo.message'),
+        confirmLabel: t('player.undo.confirm'),
+        isDestructive: true,
+      });
+      if (isConfirmed) await reopenAssignment(assignment);
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import isEqual from 'fast-deep-equal';
+
+import { SET_FIELD_NAMES, type SetFieldName } from './exerciseResults';
+import type { SetPosition } from './sessionSteps';
+import { getExerciseKey } from '../exercises';
+import { KIND_DEFINITIONS } from '../kinds';
+import type { CompletionReport } from '../model/completion';
+import type { Exercise, TaskKind } from '../model/taskContent';
+
+export interface SetValues extends Record<SetFieldName, string> {
+  done: boolean;
+}
+
+export interface ExerciseValues {
+  planned: Exercise;
+  sets: SetValues[];
+  testValue: string;
+}
+
+/** A `CompletionReport` as a form holds it: typed numbers stay text. */
+export interface ReportValues extends Pick<CompletionReport, 'effort' | 'note' | 'pain' | 'soreness'> {
+  durationSec: string;
+  exerciseResults: ExerciseValues[];
+  runResult: { distanceM: string; movingSec: string };
+}
+
+/** A test has no checkbox: it is done when it has a value. */
+export function isSetDone({ planned, sets, testValue }: ExerciseValues, setIndex: number): boolean {
+  return planned.test ? testValue.trim() !== '' : sets[setIndex]?.done === true;
+}
+
+export function countSets(exercises: readonly ExerciseValues[]): { doneCount: number; totalCount: number } {
+  const doneFlags = exercises.flatMap((exercise) =>
+    exercise.sets.map((_set, setIndex) => isSetDone(exercise, setIndex)),
+  );
+  return { doneCount: doneFlags.filter(Boolean).length, totalCount: doneFlags.length };
+}
+
+/** True for a kind that reports a run. The task's duration is then the run's, not that of its exercises. */
+export function hasRunResult(kind: TaskKind): boolean {
+  return KIND_DEFINITIONS[kind].reportFields.includes('runResult');
+}
+
+/**
+ * Fits a draft's exercises to a plan that staff may have edited since. An unchanged exercise keeps
+ * all its values; a changed one keeps its test value and the sets already done.
+ */
+export function mergeDraftExercises(
+  initialExercises: readonly ExerciseValues[],
+  draftExercises: readonly ExerciseValues[],
+): ExerciseValues[] {
+  const unmatchedExercises = [...draftExercises];
+  return initialExercises.map((initial) => {
+    const exerciseKey = getExerciseKey(initial.planned);
+    const matchIndex = unmatchedExercises.findIndex(({ planned }) => getExerciseKey(planned) === exerciseKey);
+    const [draft] = matchIndex < 0 ? [] : unmatchedExercises.splice(matchIndex, 1);
+    if (!draft) return initial;
+    if (isEqual(draft.planned, initial.planned)) return draft;
+    return {
+      planned: initial.planned,
+      sets: initial.sets.map((set, setIndex) => (draft.sets[setIndex]?.done ? draft.sets[setIndex] : set)),
+      testValue: draft.testValue,
+    };
+  });
+}
+
+/** The sets whose values differ from `initialValues` but that are not marked done. */
+export function findEditedUncheckedSets(values: ReportValues, initialValues: ReportValues): SetPosition[] {
+  return values.exerciseResults.flatMap(({ sets }, exerciseIndex) =>
+    sets.flatMap((set, setIndex) => {
+      const initialSet = initialValues.exerciseResults[exerciseIndex]?.sets[setIndex];
+      const isEdited = SET_FIELD_NAMES.some((fieldName) => set[fieldName] !== initialSet?.[fieldName]);
+      return isEdited && !set.done ? [{ exerciseIndex, setIndex }] : [];
+    }),
+  );
+}
