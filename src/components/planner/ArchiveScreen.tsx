@@ -7,7 +7,6 @@ import { useArchivedTasks } from '@/hooks/planner/useArchivedTasks';
 import { matchesTaskSearch } from '@/logic/planner/taskFilter';
 
 import { ArchivedTaskCard } from './ArchivedTaskCard';
-import { NextPageButton } from './NextPageButton';
 import { ListScreen } from '../shell/ListScreen';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
@@ -17,7 +16,7 @@ import { SearchField } from '../ui/SearchField';
 export function ArchiveScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const { result, pagination } = useArchivedTasks();
+  const { result, hasMore, loadMore } = useArchivedTasks();
   const matchingTasks = (result.data ?? []).filter((task) => matchesTaskSearch(task, searchText));
   return (
     <ListScreen
@@ -53,7 +52,9 @@ export function ArchiveScreen() {
           }
         </QueryBoundary>
       }
-      listFooter={<NextPageButton pagination={pagination} label={t('common.showMore')} />}
+      listFooter={
+        hasMore && <Button variant="secondary" isCompact label={t('common.showMore')} onPress={loadMore} />
+      }
     />
   );
 }

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { callFunction } from '@/hooks/callFunction';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { describeDateRange, describeTeamTime } from '@/i18n/describePlan';
 import { MAX_COPIED_WEEKS } from '@/logic/api/tasks';
 import type { Occurrence } from '@/logic/model/assignment';
-import { countCopies, DAYS_PER_WEEK } from '@/logic/planner/week';
+import { DAYS_PER_WEEK } from '@/logic/planner/week';
 import { addDays, type LocalDate } from '@/logic/time';
 import { showToast } from '@/store/overlays';
 
@@ -18,7 +17,6 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card, ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
-import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Stepper } from '../ui/Stepper';
 
@@ -35,14 +33,16 @@ export function CopyWeekSheet({ weekStart, occurrences, onClose }: CopyWeekSheet
   const { teamId, timeZone } = useActiveTeam();
   const [requestId] = useState(randomUUID);
   const [weekCount, setWeekCount] = useState(1);
-  const copyCount = countCopies(occurrences, weekCount, timeZone, useCurrentTime());
   const targetStart = addDays(weekStart, DAYS_PER_WEEK);
   const targetEnd = addDays(targetStart, weekCount * DAYS_PER_WEEK - 1);
 
   async function copyWeek(): Promise<void> {
     const { taskCount } = await callFunction('copyWeek', { teamId, requestId, weekStart, weekCount });
     onClose();
-    showToast({ message: t('planner.toasts.copied', { count: taskCount }) });
+    showToast({
+      message:
+        taskCount > 0 ? t('planner.toasts.copied', { count: taskCount }) : t('planner.toasts.nothingCopied'),
+    });
   }
 
   return (
@@ -52,8 +52,8 @@ export function CopyWeekSheet({ weekStart, occurrences, onClose }: CopyWeekSheet
       footer={
         <Button
           fill
-          label={t('planner.copy.submit', { count: copyCount })}
-          disabled={copyCount === 0}
+          label={t('planner.copy.submit', { count: weekCount })}
+
           onPress={copyWeek}
         />
       }
@@ -70,7 +70,6 @@ export function CopyWeekSheet({ weekStart, occurrences, onClose }: CopyWeekSheet
           {t('planner.copy.target', { dateRange: describeDateRange(targetStart, targetEnd, formatter) })}
         </AppText>
       </Card>
-      {copyCount < occurrences.length * weekCount && <Notice message={t('planner.copy.pastCopies')} />}
       <AppText color="textSecondary">{t('planner.copy.message')}</AppText>
       <ListCard>
         {occurrences.map(({ id, dueAt, taskContent }) => (
@@ -82,6 +81,9 @@ export function CopyWeekSheet({ weekStart, occurrences, onClose }: CopyWeekSheet
           />
         ))}
       </ListCard>
+      <AppText variant="caption" color="textSecondary">
+        {t('planner.copy.exceptions')}
+      </AppText>
     </Sheet>
   );
 }

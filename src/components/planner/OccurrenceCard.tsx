@@ -21,7 +21,8 @@ import { Touchable } from '../ui/Touchable';
 export const OccurrenceCard = memo(function OccurrenceCard({ occurrence }: { occurrence: Occurrence }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { counts, dueText, assigneesText, ratioText, accessibleName } = useOccurrenceSummary(occurrence);
+  const { counts, cancellationText, dueText, assigneesText, ratioText, accessibleName } =
+    useOccurrenceSummary(occurrence);
   const { id, repeatDays, taskContent } = occurrence;
   return (
     <Card stripColor={taskContent.kind} isPadded={false} style={styles.growing}>
@@ -42,6 +43,7 @@ export const OccurrenceCard = memo(function OccurrenceCard({ occurrence }: { occ
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {joinParts([
+              cancellationText,
               assigneesText,
               repeatDays && describeRepeatDays(repeatDays, t, formatter),
               counts.excused && t('planner.card.excusedCount', { number: counts.excused }),

@@ -11,6 +11,7 @@ import { TaskControls, type TaskView } from './TaskControls';
 import { TaskListFooter } from './TaskListFooter';
 import { TaskListItem, useCardColumnCount } from './TaskListItem';
 import { WeekView } from './WeekView';
+import { NotificationPrompt } from '../notifications/NotificationPrompt';
 import { Greeting } from '../shell/Greeting';
 import { ListScreen } from '../shell/ListScreen';
 import { FloatingButton } from '../ui/Button';
@@ -51,6 +52,7 @@ export function StaffTasksScreen() {
       listHeader={
         <>
           <Greeting />
+          <NotificationPrompt />
           <TaskControls
             key={resetCount}
             view={view}

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { type TaskList, useHasPlayers } from '@/hooks/planner/useTaskList';
 import { useFormatter } from '@/hooks/useFormatter';
 
-import { NextPageButton } from './NextPageButton';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -46,7 +45,7 @@ interface TaskListFooterProps {
 export function TaskListFooter({ taskList, onClearFilters }: TaskListFooterProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { result, sections, isFiltered, pagination, oldestLoadedDueAt } = taskList;
+  const { result, sections, isFiltered, hasMore, loadMore, oldestLoadedDueAt } = taskList;
   const isEmpty = sections.length === 0;
   return (
     <QueryBoundary result={result}>
@@ -62,15 +61,19 @@ export function TaskListFooter({ taskList, onClearFilters }: TaskListFooterProps
               <Button variant="secondary" label={t('planner.empty.clearFilters')} onPress={onClearFilters} />
             </EmptyState>
           )}
-          {isFiltered && pagination.hasNextPage && oldestLoadedDueAt !== undefined && (
+          {isFiltered && hasMore && oldestLoadedDueAt !== undefined && (
             <AppText variant="caption" color="textSecondary">
               {t('planner.searchedBackTo', { date: formatter.formatDate(oldestLoadedDueAt, 'withYear') })}
             </AppText>
           )}
-          <NextPageButton
-            pagination={pagination}
-            label={t(isFiltered ? 'planner.searchEarlier' : 'planner.showEarlier')}
-          />
+          {hasMore && (
+            <Button
+              variant="secondary"
+              isCompact
+              label={t(isFiltered ? 'planner.searchEarlier' : 'planner.showEarlier')}
+              onPress={loadMore}
+            />
+          )}
           <Button
             variant="subtleText"
             icon={Archive}

@@ -27,20 +27,22 @@ interface WeekCardProps {
   isNarrow?: boolean;
 }
 
-/** A compact card. A skipped date has no results to open, so only its menu is a control. */
+/** A compact card. For a skipped date without results, only its menu is a control. */
 export function WeekCard({ occurrence, isNarrow }: WeekCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
   const { timeZone } = useActiveTeam();
-  const { counts, isSkipped, assigneesText, ratioText, accessibleName } = useOccurrenceSummary(occurrence);
+  const { counts, cancellationText, assigneesText, ratioText, accessibleName } =
+    useOccurrenceSummary(occurrence);
   const { title, kind } = occurrence.taskContent;
+  const isCancelled = Boolean(cancellationText);
 
   const content = (
     <>
       <Column gap="xs" fill={!isNarrow}>
         <Row gap="xs">
-          <Icon icon={ICON_BY_KIND[kind]} color={isSkipped ? 'textSecondary' : kind} size={14} />
+          <Icon icon={ICON_BY_KIND[kind]} color={isCancelled ? 'textSecondary' : kind} size={14} />
           <AppText variant="caption" color="textSecondary" numberOfLines={isNarrow ? undefined : 1}>
             {joinParts([formatter.formatDueTime(occurrence.dueAt, timeZone), !isNarrow && assigneesText])}
           </AppText>
@@ -48,23 +50,23 @@ export function WeekCard({ occurrence, isNarrow }: WeekCardProps) {
         </Row>
         <AppText
           variant={isNarrow ? 'captionBold' : 'bodyBold'}
-          color={isSkipped ? 'textSecondary' : 'text'}
+          color={isCancelled ? 'textSecondary' : 'text'}
           numberOfLines={3}
-          style={isSkipped && styles.skippedTitle}
+          style={isCancelled && styles.cancelledTitle}
         >
           {title}
         </AppText>
         {isNarrow && (
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {isSkipped ? t('planner.card.skipped') : assigneesText}
+            {cancellationText ?? assigneesText}
           </AppText>
         )}
-        {!isSkipped && <RatioBar counts={counts} />}
+        {!isCancelled && <RatioBar counts={counts} />}
       </Column>
       <View style={styles.state}>
-        {!isSkipped && <AppText variant={isNarrow ? 'figureSmall' : 'figure'}>{ratioText}</AppText>}
-        {isSkipped && isNarrow && <Icon icon={CalendarOff} size={16} />}
-        {isSkipped && !isNarrow && <Pill label={t('planner.card.skipped')} color="textSecondary" />}
+        {!isCancelled && <AppText variant={isNarrow ? 'figureSmall' : 'figure'}>{ratioText}</AppText>}
+        {isCancelled && isNarrow && <Icon icon={CalendarOff} size={16} />}
+        {cancellationText && !isNarrow && <Pill label={cancellationText} color="textSecondary" />}
       </View>
     </>
   );
@@ -75,8 +77,12 @@ export function WeekCard({ occurrence, isNarrow }: WeekCardProps) {
   };
 
   return (
-    <Card stripColor={isSkipped ? undefined : kind} isPadded={false} style={isSkipped && styles.skippedCard}>
-      {isSkipped ? (
+    <Card
+      stripColor={isCancelled ? undefined : kind}
+      isPadded={false}
+      style={isCancelled && styles.cancelledCard}
+    >
+      {occurrence.cancelledAt !== null ? (
         <View accessible role="group" {...bodyProps} />
       ) : (
         <Touchable onPress={() => router.push(`/results/${occurrence.id}`)} {...bodyProps} />
@@ -101,10 +107,10 @@ const useStyles = createStyles((colors) => ({
   state: { minHeight: LAYOUT.touchTarget - 2 * SPACING.md, justifyContent: 'center' },
   menu: { position: 'absolute', right: 0, bottom: 0 },
   centeredMenu: { top: 0, justifyContent: 'center' },
-  skippedCard: {
+  cancelledCard: {
     borderStyle: 'dashed',
     borderColor: colors.textSecondary,
     backgroundColor: colors.background,
   },
-  skippedTitle: { textDecorationLine: 'line-through' },
+  cancelledTitle: { textDecorationLine: 'line-through' },
 }));

@@ -3,6 +3,7 @@ import type { Task } from '@/logic/model/task';
 import type { Membership } from '@/logic/model/team';
 
 import { createTeamCollectionQuery } from '../liveQuery';
+import { createPageQuery } from '../pageQuery';
 
 /** The occurrences due from `startMs` on that are not cancelled, earliest first. */
 export function createUpcomingOccurrencesQuery(teamId: string, startMs: number) {
@@ -18,15 +19,17 @@ export function createUpcomingOccurrencesQuery(teamId: string, startMs: number) 
 
 /** The last `limit` occurrences due before `endMs` that are not cancelled, latest first. */
 export function createPastOccurrencesQuery(teamId: string, endMs: number, limit: number) {
-  return createTeamCollectionQuery<Occurrence>(teamId, 'occurrences', {
-    filters: [
-      ['cancelledAt', '==', null],
-      ['dueAt', '<', endMs],
-    ],
-    orderBy: ['dueAt', 'desc'],
-    limit,
-    cacheName: 'planner:past',
-  });
+  return createPageQuery(
+    createTeamCollectionQuery<Occurrence>(teamId, 'occurrences', {
+      filters: [
+        ['cancelledAt', '==', null],
+        ['dueAt', '<', endMs],
+      ],
+      orderBy: ['dueAt', 'desc'],
+      limit,
+      cacheName: 'planner:past',
+    }),
+  );
 }
 
 /** The occurrences due in [`startMs`, `endMs`), cancelled ones included, earliest first. */
@@ -41,22 +44,16 @@ export function createWeekOccurrencesQuery(teamId: string, startMs: number, endM
   });
 }
 
-/** The tasks that can have an occurrence from `startMs` on. */
-export function createUnfinishedTasksQuery(teamId: string, startMs: number) {
-  return createTeamCollectionQuery<Task>(teamId, 'tasks', {
-    filters: [['endsAt', '>=', startMs]],
-    cacheName: 'planner:unfinished',
-  });
-}
-
 /** The last `limit` archived tasks, most recently archived first. */
 export function createArchivedTasksQuery(teamId: string, limit: number) {
-  return createTeamCollectionQuery<Task>(teamId, 'tasks', {
-    filters: [['archived', '==', true]],
-    orderBy: ['updatedAt', 'desc'],
-    limit,
-    cacheName: 'planner:archived',
-  });
+  return createPageQuery(
+    createTeamCollectionQuery<Task>(teamId, 'tasks', {
+      filters: [['archived', '==', true]],
+      orderBy: ['updatedAt', 'desc'],
+      limit,
+      cacheName: 'planner:archived',
+    }),
+  );
 }
 
 /** At most one active player, to tell whether the team has any without reading the roster. */

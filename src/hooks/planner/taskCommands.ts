@@ -15,7 +15,7 @@ export async function skipDate(occurrence: Occurrence): Promise<void> {
   showUndoToast(i18n.t('planner.toasts.dateSkipped'), () => restoreDate(occurrence));
 }
 
-/** Asks first, because restoring the task does not bring back assignments that were already overdue. */
+/** Asks first, because the menu belongs to one date and archiving affects all dates of the task. */
 export async function archiveTask(teamId: string, taskId: string, title: string): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: i18n.t('planner.archive.confirmTitle', { title }),
@@ -25,7 +25,7 @@ export async function archiveTask(teamId: string, taskId: string, title: string)
   });
   if (!isConfirmed) return;
   await callFunction('setTaskArchived', { teamId, taskId, archived: true });
-  showToast({ message: i18n.t('planner.toasts.taskArchived', { title }) });
+  showUndoToast(i18n.t('planner.toasts.taskArchived', { title }), () => restoreTask(teamId, taskId, title));
 }
 
 export async function restoreTask(teamId: string, taskId: string, title: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { createArchivedTasksQuery } from '@/firebase/queries/planner';
 
 import { useActiveTeam } from '../useActiveTeam';
-import { usePagedQuery } from './usePagedQuery';
+import { usePagedQuery } from '../usePagedQuery';
 
 const PAGE_SIZE = 50;
 

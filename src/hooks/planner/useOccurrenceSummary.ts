@@ -20,15 +20,14 @@ export function useOccurrenceSummary(occurrence: Occurrence) {
   const { title, kind } = occurrence.taskContent;
   const counts = countOccurrenceStatuses(occurrence);
   const { completedCount, totalCount } = getProgressRatio(counts);
-  const isSkipped = occurrence.cancelledAt !== null;
+  const cancellationText =
+    occurrence.cancelReason && t(`planner.card.cancelReasons.${occurrence.cancelReason}`);
   const dueText = formatter.formatDueAt(occurrence.dueAt, timeZone, currentTimeMs);
   const assigneesText = describeAssignees(occurrence.assignees, groups, t, formatter);
-  const stateText = isSkipped
-    ? t('planner.card.skipped')
-    : t('planner.card.ratio', { completedCount, totalCount });
+  const stateText = cancellationText ?? t('planner.card.ratio', { completedCount, totalCount });
   return {
     counts,
-    isSkipped,
+    cancellationText,
     dueText,
     assigneesText,
     ratioText: `${completedCount}/${totalCount}`,

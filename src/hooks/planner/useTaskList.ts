@@ -13,11 +13,11 @@ import { getDayStartMs, getLocalDate } from '@/logic/time';
 import { useActiveTeam } from '../useActiveTeam';
 import { useCurrentTime } from '../useCurrentTime';
 import { combineQueryResults, useLiveQuery } from '../useLiveQuery';
-import { usePagedQuery } from './usePagedQuery';
+import { usePagedQuery } from '../usePagedQuery';
 
 const HISTORY_PAGE_SIZE = 18;
-/** Search and filters run on the device, so they load more history at once. */
-const FILTERED_HISTORY_PAGE_SIZE = 90;
+/** Search and filters run on the device, so they load at least this much history. */
+const FILTERED_HISTORY_COUNT = 72;
 
 export type TaskList = ReturnType<typeof useTaskList>;
 
@@ -28,9 +28,14 @@ export function useTaskList(filter: TaskFilter, searchText: string) {
   const todayStartMs = getDayStartMs(getLocalDate(currentTimeMs, timeZone), timeZone);
   const isFiltered = isFilterActive(filter, searchText);
   const upcomingResult = useLiveQuery(createUpcomingOccurrencesQuery(teamId, todayStartMs));
-  const { result: pastResult, pagination } = usePagedQuery(
+  const {
+    result: pastResult,
+    hasMore,
+    loadMore,
+  } = usePagedQuery(
     (limit) => createPastOccurrencesQuery(teamId, todayStartMs, limit),
-    isFiltered ? FILTERED_HISTORY_PAGE_SIZE : HISTORY_PAGE_SIZE,
+    HISTORY_PAGE_SIZE,
+    (occurrences) => isFiltered && occurrences.length < FILTERED_HISTORY_COUNT,
   );
 
   const sections = useMemo(() => {
@@ -44,7 +49,8 @@ export function useTaskList(filter: TaskFilter, searchText: string) {
     result: combineQueryResults({ upcomingResult, pastResult }),
     sections,
     isFiltered,
-    pagination,
+    hasMore,
+    loadMore,
     oldestLoadedDueAt: pastResult.data?.at(-1)?.dueAt,
   };
 }

@@ -23,7 +23,7 @@ export const planner: typeof en.planner = {
     ratio: '{{completedCount}} von {{totalCount}} erledigt',
     missedCount: '{{number}} verpasst',
     excusedCount: '{{number}} entschuldigt',
-    skipped: 'Fällt aus',
+    cancelReasons: { skipped: 'Fällt aus', archived: 'Archiviert', removed: 'Entfernt' },
     daily: 'Täglich',
     weekly: 'Jeden {{days}}',
     deletedGroup: 'Gelöschte Gruppe',
@@ -81,6 +81,7 @@ export const planner: typeof en.planner = {
     moved: 'Verschoben auf {{dueTime}}',
     rescheduled_one: 'Für {{count}} Spieler neu angesetzt',
     rescheduled_other: 'Für {{count}} Spieler neu angesetzt',
+    nothingCopied: 'Es gab nichts Neues zu kopieren',
     copied_one: '{{count}} Aufgabe hinzugefügt',
     copied_other: '{{count}} Aufgaben hinzugefügt',
   },
@@ -110,10 +111,11 @@ export const planner: typeof en.planner = {
     message:
       'Diese einmaligen Aufgaben werden mit Wochentag, Uhrzeit und Spielern kopiert. Wiederholte Aufgaben laufen von selbst weiter.',
     weekCount: 'Folgewochen',
-    target: 'Kopiert nach {{dateRange}}',
-    pastCopies: 'Termine, die schon vorbei sind, werden ausgelassen.',
-    submit_one: '{{count}} Aufgabe hinzufügen',
-    submit_other: '{{count}} Aufgaben hinzufügen',
+    target: 'Ziel: {{dateRange}}',
+    exceptions:
+      'Ausgelassen werden archivierte Aufgaben, vergangene Termine und Aufgaben, die eine Woche schon hat.',
+    submit_one: 'In die Folgewoche kopieren',
+    submit_other: 'In {{count}} Wochen kopieren',
   },
   archive: {
     title: 'Archiv',
@@ -125,7 +127,7 @@ export const planner: typeof en.planner = {
     restoreLabel: '{{title}} wiederherstellen',
     confirmTitle: '„{{title}}“ archivieren?',
     confirmMessage:
-      'Sie wird an allen Terminen bei den Spielern entfernt, die sie noch offen haben. Ergebnisse bleiben erhalten, und die kommenden Termine kannst du im Archiv wiederherstellen.',
+      'Sie wird an allen Terminen bei den Spielern entfernt, die sie noch offen haben. Ergebnisse bleiben erhalten, und du kannst die Aufgabe im Archiv wiederherstellen.',
     emptyTitle: 'Nichts archiviert',
     emptyMessage:
       'Archiviere eine Aufgabe über ihr Menü, wenn du sie nicht mehr brauchst. Sie bleibt hier, bis du sie wiederherstellst.',

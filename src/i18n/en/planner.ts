@@ -21,7 +21,7 @@ export const planner = {
     ratio: '{{completedCount}} of {{totalCount}} completed',
     missedCount: '{{number}} missed',
     excusedCount: '{{number}} excused',
-    skipped: 'Skipped',
+    cancelReasons: { skipped: 'Skipped', archived: 'Archived', removed: 'Removed' },
     daily: 'Daily',
     weekly: 'Every {{days}}',
     deletedGroup: 'Deleted group',
@@ -78,6 +78,7 @@ export const planner = {
     moved: 'Moved to {{dueTime}}',
     rescheduled_one: 'Rescheduled for {{count}} player',
     rescheduled_other: 'Rescheduled for {{count}} players',
+    nothingCopied: 'There was nothing new to copy',
     copied_one: '{{count}} task added',
     copied_other: '{{count}} tasks added',
   },
@@ -108,9 +109,9 @@ export const planner = {
       'These one-off tasks are copied with the same weekday, time and players. Repeating tasks carry on by themselves.',
     weekCount: 'Following weeks',
     target: 'Copies to {{dateRange}}',
-    pastCopies: 'Dates that have already passed are left out.',
-    submit_one: 'Add {{count}} task',
-    submit_other: 'Add {{count}} tasks',
+    exceptions: 'Archived tasks, dates that have passed and tasks that a week already has are left out.',
+    submit_one: 'Copy to the following week',
+    submit_other: 'Copy to {{count}} weeks',
   },
   archive: {
     title: 'Archive',
@@ -122,7 +123,7 @@ export const planner = {
     restoreLabel: 'Restore {{title}}',
     confirmTitle: 'Archive “{{title}}”?',
     confirmMessage:
-      'It is removed for every player who still has it open, on all its dates. Results stay, and you can restore its upcoming dates from the archive.',
+      'It is removed for every player who still has it open, on all its dates. Results stay, and you can restore the task from the archive.',
     emptyTitle: 'Nothing archived',
     emptyMessage:
       'Archive a task from its menu when you no longer need it. It waits here until you restore it.',

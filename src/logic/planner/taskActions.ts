@@ -4,29 +4,25 @@ import type { Task } from '../model/task';
 
 export type TaskAction =
   | 'restoreDate'
+  | 'reschedule'
   | 'editTask'
   | 'editDate'
   | 'editUpcoming'
   | 'move'
   | 'skip'
-  | 'reschedule'
   | 'duplicate'
   | 'saveTemplate'
   | 'archive'
   | 'restoreTask';
 
-export function isDateSkipped(task: Task, { localDate }: Occurrence): boolean {
-  return task.overridesByLocalDate[localDate]?.skipped === true;
-}
-
-export function canRestoreDate(task: Task, occurrence: Occurrence, currentTimeMs: number): boolean {
-  return !task.archived && occurrence.dueAt > currentTimeMs && isDateSkipped(task, occurrence);
+export function canRestoreDate({ cancelReason, dueAt }: Occurrence, currentTimeMs: number): boolean {
+  return cancelReason === 'skipped' && dueAt > currentTimeMs;
 }
 
 /** The number of players that a reschedule of `occurrence` is for. */
 export function countUncompleted(occurrence: Occurrence): number {
-  const { open, missed } = countOccurrenceStatuses(occurrence);
-  return open + missed;
+  const { open, missed, excused } = countOccurrenceStatuses(occurrence);
+  return open + missed + excused;
 }
 
 /** What staff can do with `occurrence`, in menu order. With a null `task`, only its content can be reused. */
@@ -39,10 +35,9 @@ export function listTaskActions(
   const isRepeat = task.repeatDays !== null;
   const isPastDue = occurrence.dueAt <= currentTimeMs;
   const isTaskEditable = !task.archived && task.endsAt > currentTimeMs;
-  const isDateEditable =
-    !task.archived && !isPastDue && occurrence.cancelledAt === null && !isDateSkipped(task, occurrence);
+  const isDateEditable = !task.archived && !isPastDue && !occurrence.cancelReason;
   const isAvailableByAction: Record<TaskAction, boolean> = {
-    restoreDate: canRestoreDate(task, occurrence, currentTimeMs),
+    restoreDate: canRestoreDate(occurrence, currentTimeMs),
     reschedule: isPastDue && countUncompleted(occurrence) > 0,
     editTask: isTaskEditable && !isRepeat,
     editDate: isDateEditable && isRepeat,

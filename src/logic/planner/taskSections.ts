@@ -58,7 +58,11 @@ export function groupOccurrences(
     return dueAt >= recentStartMs ? 'recent' : 'earlier';
   }
 
-  const occurrencesBySection = group(occurrences, getSectionName);
+  // A skipped or archived date that someone completed early appears only once it is history.
+  const listedOccurrences = occurrences.filter(
+    ({ cancelReason, dueAt }) => !cancelReason || dueAt <= currentTimeMs,
+  );
+  const occurrencesBySection = group(listedOccurrences, getSectionName);
   return (Object.keys(SORT_DIRECTION_BY_SECTION) as SectionName[]).flatMap((name) => {
     const members = occurrencesBySection.get(name);
     if (!members) return [];

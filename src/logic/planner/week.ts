@@ -1,9 +1,7 @@
 import { group, range } from 'd3-array';
 
 import type { Occurrence } from '../model/assignment';
-import type { Task } from '../model/task';
-import { indexById } from '../objects';
-import { addDays, getLocalDate, getLocalTime, getTimeMs, type LocalDate } from '../time';
+import { addDays, getLocalDate, type LocalDate } from '../time';
 import { canRestoreDate } from './taskActions';
 
 export const DAYS_PER_WEEK = 7;
@@ -16,14 +14,11 @@ export interface PlannedDay {
 /** Drops cancelled occurrences, except skipped dates that can still be restored. */
 export function selectPlannedOccurrences(
   occurrences: readonly Occurrence[],
-  tasks: readonly Task[],
   currentTimeMs: number,
 ): Occurrence[] {
-  const tasksById = indexById(tasks);
-  return occurrences.filter((occurrence) => {
-    const task = tasksById.get(occurrence.taskId);
-    return occurrence.cancelledAt === null || (task && canRestoreDate(task, occurrence, currentTimeMs));
-  });
+  return occurrences.filter(
+    (occurrence) => occurrence.cancelledAt === null || canRestoreDate(occurrence, currentTimeMs),
+  );
 }
 
 /** The seven days from `weekStart`. A moved occurrence is on the day of its `dueAt`, not of its `localDate`. */
@@ -39,27 +34,7 @@ export function groupByDay(
   });
 }
 
-/** The occurrences that `copyWeek` copies. */
+/** The one-off occurrences that are still assigned. */
 export function selectCopyableOccurrences(occurrences: readonly Occurrence[]): Occurrence[] {
-  return occurrences.filter(({ repeatDays, cancelledAt }) => repeatDays === null && cancelledAt === null);
-}
-
-/** The number of tasks that copying to the next `weekCount` weeks creates. No copy is due in the past. */
-export function countCopies(
-  occurrences: readonly Occurrence[],
-  weekCount: number,
-  timeZone: string,
-  currentTimeMs: number,
-): number {
-  return occurrences
-    .flatMap(({ dueAt }) =>
-      range(1, weekCount + 1).map((weekOffset) =>
-        getTimeMs(
-          addDays(getLocalDate(dueAt, timeZone), weekOffset * DAYS_PER_WEEK),
-          getLocalTime(dueAt, timeZone),
-          timeZone,
-        ),
-      ),
-    )
-    .filter((copyDueAt) => copyDueAt > currentTimeMs).length;
+  return occurrences.filter(({ repeatDays, cancelReason }) => !repeatDays && !cancelReason);
 }
