@@ -9,6 +9,7 @@ import { matchesTaskSearch } from '@/logic/planner/taskFilter';
 import { ArchivedTaskCard } from './ArchivedTaskCard';
 import { ListScreen } from '../shell/ListScreen';
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryBoundary } from '../ui/QueryBoundary';
 import { SearchField } from '../ui/SearchField';

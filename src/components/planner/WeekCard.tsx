@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOccurrenceSummary } from '@/hooks/planner/useOccurrenceSummary';
@@ -29,7 +28,6 @@ interface WeekCardProps {
 
 /** A compact card. For a skipped date without results, only its menu is a control. */
 export function WeekCard({ occurrence, isNarrow }: WeekCardProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const formatter = useFormatter();
   const { timeZone } = useActiveTeam();
