@@ -1,9 +1,11 @@
-export interface PushMessage {
+import type { PhonePlatform } from '@/logic/account/appVersion';
+import type { NotificationContent } from '@/logic/notifications/content';
+
+export interface PushMessage extends NotificationContent {
   token: string;
-  platform: 'ios' | 'android';
-  title: string;
-  body: string;
-  data: Record<string, string>;
+  platform: PhonePlatform;
+  /** The transport drops the message if the phone stays unreachable until this time. */
+  expiresAt: number;
 }
 
 export interface PushSender {

@@ -1,0 +1,51 @@
+import { logger } from 'firebase-functions/logger';
+
+import { AppError } from '@/logic/errors';
+import { MINUTE_MS } from '@/logic/time';
+
+import { getAccountDeletionRef } from '../authorization';
+import { runForEachDocument } from '../concurrency';
+import type { ServerContext } from '../context';
+import { readDocuments } from '../documents';
+import type { CallableHandler, Job } from '../feature';
+import { hashText } from '../hash';
+import { deactivateMembership } from '../teams';
+import { deleteAuthRecord, readAuthRecord } from './authRecord';
+import { listUserDataLocations, readAllMemberships } from './userDataLocations';
+import { queryUserMemberships } from '../teams/memberships';
+
+/** The job leaves a deletion to the callable that started it for this long. */
+const RESUME_DELAY_MS = 2 * MINUTE_MS;
+
+/** Every step is safe to repeat, so an interrupted deletion simply starts over. */
+async function eraseAccount(context: ServerContext, userId: string): Promise<void> {
+  for (const { teamId } of await readAllMemberships(context, userId)) await deactivateMembership(context, teamId, userId);
+  for (const { query, eraseData } of await listUserDataLocations(context, userId))
+    await runForEachDocument(query, eraseData ?? (({ ref }) => ref.delete()));
+
+  const email = (await readAuthRecord(context, userId))?.email;
+  if (email) await context.firestore.doc(`signInCodes/${hashText(email)}`).delete();
+  await deleteAuthRecord(context, userId);
+  await getAccountDeletionRef(context, userId).set({ finishedAt: context.currentTimeMs });
+}
+
+export const deleteAccount: CallableHandler<'deleteAccount'> = async (context, _input, { userId }) => {
+  await context.firestore.runTransaction(async (transaction) => {
+    const memberships = await readDocuments(queryUserMemberships(context, userId), transaction);
+    const ownership = memberships.find(({ role }) => role === 'coach');
+    if (ownership) throw new AppError('ownsTeam', `The caller owns teamId ${ownership.teamId}`);
+    transaction.set(getAccountDeletionRef(context, userId), { userId, resumeAt: context.currentTimeMs + RESUME_DELAY_MS });
+  });
+  // The marker has closed the account, and the caller cannot retry. The job finishes what fails here.
+  await eraseAccount(context, userId).catch((error: unknown) => logger.error('eraseAccount failed', error));
+};
+
+export const resumeAccountDeletions: Job = {
+  schedule: '*/15 * * * *',
+  runJob: (context) =>
+    runForEachDocument(
+      context.firestore.collection('accountDeletions').where('resumeAt', '<=', context.currentTimeMs),
+      (marker) => eraseAccount(context, marker.get('userId')),
+      1,
+    ),
+};
