@@ -14,6 +14,7 @@ const POLL_INTERVAL_MS = 1000;
 
 export const usePhoneSettings = create<PhoneSettings>(() => ({
   isPhone: false,
+  platform: 'android',
   isPermissionGranted: false,
   isRegistrationFailing: false,
   googleEmail: 'sam.rivera@example.com',
@@ -31,14 +32,15 @@ function getSessionToken(): string | null {
 }
 
 /** Receives what the server's fake posts to the inbox, which keeps the messages in memory. */
-const fakePushGateway: PushGateway = {
-  platform: 'android',
+const fakePushGateway: Omit<PushGateway, 'platform'> = {
   register: async () => (usePhoneSettings.getState().isRegistrationFailing ? null : getSessionToken()),
   unregister: async () => {},
   onReceive(listener) {
     let knownCount: number | undefined;
     async function pollInbox(): Promise<void> {
-      const messages = (await fetchInbox('push')).filter(({ token }) => token === getSessionToken()).reverse();
+      const messages = (await fetchInbox('push'))
+        .filter(({ token }) => token === getSessionToken())
+        .reverse();
       messages.slice(knownCount ?? messages.length).forEach((message) => listener(message));
       knownCount = messages.length;
     }
@@ -57,7 +59,10 @@ const fakeNotificationScheduler: NotificationScheduler = {
   },
   openSystemSettings: async () => {},
   showNotification: async ({ title, body, data }) =>
-    showToast({ message: `${title}\n${body}`, action: { label: 'Open', onPress: () => tapNotification(data) } }),
+    showToast({
+      message: `${title}\n${body}`,
+      action: { label: 'Open', onPress: () => tapNotification(data) },
+    }),
   replaceAlarms: async () => {},
   clearNotifications: async () => {},
   observeTaps(listener) {
@@ -87,12 +92,15 @@ export function createAccountFakes({
     isPhone: keyValueStorage.getItem(PANEL_HIDDEN_KEY) === null,
     ...JSON.parse(keyValueStorage.getItem(PHONE_SETTINGS_KEY) ?? '{}'),
   });
-  usePhoneSettings.subscribe((settings) => keyValueStorage.setItem(PHONE_SETTINGS_KEY, JSON.stringify(settings)));
-  if (!usePhoneSettings.getState().isPhone) return { socialSignIn: fakeSocialSignIn };
+  usePhoneSettings.subscribe((settings) =>
+    keyValueStorage.setItem(PHONE_SETTINGS_KEY, JSON.stringify(settings)),
+  );
+  const { isPhone, platform } = usePhoneSettings.getState();
+  if (!isPhone) return { socialSignIn: fakeSocialSignIn };
   return {
     socialSignIn: fakeSocialSignIn,
-    pushGateway: fakePushGateway,
+    pushGateway: { ...fakePushGateway, platform },
     notificationScheduler: fakeNotificationScheduler,
-    installedApp: { ...installedApp, platform: installedApp.platform ?? fakePushGateway.platform },
+    installedApp: { ...installedApp, platform },
   };
 }

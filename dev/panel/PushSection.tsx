@@ -47,7 +47,9 @@ export function PushSection() {
   return (
     <>
       {messages.length === 0 ? (
-        <AppText color="textSecondary">No push messages yet. Turn on notifications as the player, then assign a task as the coach.</AppText>
+        <AppText color="textSecondary">
+          No push messages yet. Turn on notifications as the player, then assign a task as the coach.
+        </AppText>
       ) : (
         <ListCard>
           {messages.slice(0, VISIBLE_MESSAGE_COUNT).map(({ title, body, data }, index) => (
@@ -73,9 +75,24 @@ export function PushSection() {
             }}
           />
         ))}
-        <Button variant="secondary" isCompact label="Publish update" onPress={() => publishVersion(NEWER_VERSION)} />
-        <Button variant="secondary" isCompact label="Publish mandatory update" onPress={() => publishVersion(NEWER_VERSION, true)} />
-        <Button variant="secondary" isCompact label="Withdraw update" onPress={() => publishVersion(getServices().installedApp.version)} />
+        <Button
+          variant="secondary"
+          isCompact
+          label="Publish update"
+          onPress={() => publishVersion(NEWER_VERSION)}
+        />
+        <Button
+          variant="secondary"
+          isCompact
+          label="Publish mandatory update"
+          onPress={() => publishVersion(NEWER_VERSION, true)}
+        />
+        <Button
+          variant="secondary"
+          isCompact
+          label="Withdraw update"
+          onPress={() => publishVersion(getServices().installedApp.version)}
+        />
       </Row>
     </>
   );

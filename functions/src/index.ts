@@ -17,6 +17,9 @@ setGlobalOptions({ region, secrets: [smtpUrl, pushGatewayUrl], memory: '512MiB' 
 
 module.exports = createFunctions(() => ({
   mailSender: createSmtpMailSender(smtpUrl.value(), mailFromAddress.value()),
-  pushSender: pushGatewayUrl.value().trim() === 'none' ? null : createGorushPushSender(pushGatewayUrl.value(), applicationId.value()),
+  pushSender:
+    pushGatewayUrl.value().trim() === 'none'
+      ? null
+      : createGorushPushSender(pushGatewayUrl.value(), applicationId.value()),
   feedbackAddress: feedbackAddress.value(),
 }));

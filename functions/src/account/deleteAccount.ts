@@ -19,7 +19,8 @@ const RESUME_DELAY_MS = 2 * MINUTE_MS;
 
 /** Every step is safe to repeat, so an interrupted deletion simply starts over. */
 async function eraseAccount(context: ServerContext, userId: string): Promise<void> {
-  for (const { teamId } of await readAllMemberships(context, userId)) await deactivateMembership(context, teamId, userId);
+  for (const { teamId } of await readAllMemberships(context, userId))
+    await deactivateMembership(context, teamId, userId);
   for (const { query, eraseData } of await listUserDataLocations(context, userId))
     await runForEachDocument(query, eraseData ?? (({ ref }) => ref.delete()));
 
@@ -34,7 +35,10 @@ export const deleteAccount: CallableHandler<'deleteAccount'> = async (context, _
     const memberships = await readDocuments(queryUserMemberships(context, userId), transaction);
     const ownership = memberships.find(({ role }) => role === 'coach');
     if (ownership) throw new AppError('ownsTeam', `The caller owns teamId ${ownership.teamId}`);
-    transaction.set(getAccountDeletionRef(context, userId), { userId, resumeAt: context.currentTimeMs + RESUME_DELAY_MS });
+    transaction.set(getAccountDeletionRef(context, userId), {
+      userId,
+      resumeAt: context.currentTimeMs + RESUME_DELAY_MS,
+    });
   });
   // The marker has closed the account, and the caller cannot retry. The job finishes what fails here.
   await eraseAccount(context, userId).catch((error: unknown) => logger.error('eraseAccount failed', error));

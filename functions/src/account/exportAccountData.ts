@@ -15,11 +15,17 @@ async function readSignInRecord(context: ServerContext, userId: string) {
   return { section: 'signIn', data: { userId, email: authRecord?.email ?? null, providerIds } };
 }
 
-export const exportAccountData: CallableHandler<'exportAccountData'> = async (context, { cursor }, { userId }) => {
+export const exportAccountData: CallableHandler<'exportAccountData'> = async (
+  context,
+  { cursor },
+  { userId },
+) => {
   const records: ExportPage['records'] = cursor ? [] : [await readSignInRecord(context, userId)];
   let pageLength = 0;
 
-  for (const [sourceIndex, { query, exportSection }] of (await listUserDataLocations(context, userId)).entries()) {
+  for (const [sourceIndex, { query, exportSection }] of (
+    await listUserDataLocations(context, userId)
+  ).entries()) {
     if (!exportSection || sourceIndex < (cursor?.sourceIndex ?? 0)) continue;
     let offset = sourceIndex === cursor?.sourceIndex ? cursor.offset : 0;
     let batch = await query.offset(offset).limit(BATCH_SIZE).get();

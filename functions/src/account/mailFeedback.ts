@@ -27,7 +27,10 @@ export const mailFeedback: Trigger = {
       throw error;
     }
 
-    const [user, authRecord] = await Promise.all([readUser(context, userId), readAuthRecord(context, userId)]);
+    const [user, authRecord] = await Promise.all([
+      readUser(context, userId),
+      readAuthRecord(context, userId),
+    ]);
     const author = [user?.displayName, authRecord?.email, `user id ${userId}`].filter(Boolean).join(', ');
     await deliverOnce(context, { key: `feedbackMail:${feedbackId}` }, () =>
       context.mailSender.sendMail({

@@ -24,7 +24,9 @@ function listTeamLocations(context: ServerContext, teamId: string, userId: strin
   const getCollection = (name: TeamCollection): Query => getTeamCollection(context, teamId, name);
   const queryByUser = (name: TeamCollection, field: string) => getCollection(name).where(field, '==', userId);
 
-  function createEraser<Document extends object>(removeUser: (document: Document, userId: string) => Document) {
+  function createEraser<Document extends object>(
+    removeUser: (document: Document, userId: string) => Document,
+  ) {
     return async (snapshot: QueryDocumentSnapshot) => {
       if (!JSON.stringify(snapshot.data()).includes(userId)) return;
       await context.firestore.runTransaction(async (transaction) => {
@@ -42,10 +44,20 @@ function listTeamLocations(context: ServerContext, teamId: string, userId: strin
     { query: queryByUser('templates', 'authorId'), exportSection: 'templates' },
     { query: queryByUser('reviews', 'playerId'), exportSection: 'receivedReviews' },
     { query: queryByUser('reviews', 'authorId'), exportSection: 'writtenReviews' },
-    { query: queryByUser('assignments', 'latestReview.authorId'), eraseData: ({ id }) => syncAssignment(context, teamId, id) },
-    { query: queryByUser('posts', 'authorId'), exportSection: 'posts', eraseData: ({ id }) => deletePost(context, teamId, id) },
     {
-      query: context.firestore.collectionGroup('reactions').where('teamId', '==', teamId).where('userId', '==', userId),
+      query: queryByUser('assignments', 'latestReview.authorId'),
+      eraseData: ({ id }) => syncAssignment(context, teamId, id),
+    },
+    {
+      query: queryByUser('posts', 'authorId'),
+      exportSection: 'posts',
+      eraseData: ({ id }) => deletePost(context, teamId, id),
+    },
+    {
+      query: context.firestore
+        .collectionGroup('reactions')
+        .where('teamId', '==', teamId)
+        .where('userId', '==', userId),
       exportSection: 'reactions',
     },
     {
@@ -54,7 +66,10 @@ function listTeamLocations(context: ServerContext, teamId: string, userId: strin
     },
     {
       query: getCollection('groups').where('playerIds', 'array-contains', userId),
-      eraseData: createEraser((group: Group) => ({ ...group, playerIds: group.playerIds.filter((id) => id !== userId) })),
+      eraseData: createEraser((group: Group) => ({
+        ...group,
+        playerIds: group.playerIds.filter((id) => id !== userId),
+      })),
     },
     // The maps that hold the id are not indexed, so these two collections are scanned.
     { query: getCollection('tasks'), eraseData: createEraser(removeUserFromTask) },
@@ -66,18 +81,27 @@ function listTeamLocations(context: ServerContext, teamId: string, userId: strin
 
 /** Includes the memberships of teams that the user has left. */
 export function readAllMemberships({ firestore }: ServerContext, userId: string): Promise<Membership[]> {
-  return readDocuments(firestore.collectionGroup('memberships').where('userId', '==', userId) as Query<Membership>);
+  return readDocuments(
+    firestore.collectionGroup('memberships').where('userId', '==', userId) as Query<Membership>,
+  );
 }
 
 /** Everywhere that Firestore holds data of the user, in the order of deletion. */
-export async function listUserDataLocations(context: ServerContext, userId: string): Promise<UserDataLocation[]> {
+export async function listUserDataLocations(
+  context: ServerContext,
+  userId: string,
+): Promise<UserDataLocation[]> {
   const { firestore } = context;
-  const queryByUser = (name: string, field: string | FieldPath) => firestore.collection(name).where(field, '==', userId);
+  const queryByUser = (name: string, field: string | FieldPath) =>
+    firestore.collection(name).where(field, '==', userId);
   const memberships = await readAllMemberships(context, userId);
   return [
     ...memberships.flatMap(({ teamId }) => listTeamLocations(context, teamId, userId)),
     { query: queryByUser('runs', 'userId'), exportSection: 'runs' },
-    { query: firestore.collectionGroup('details').where('userId', '==', userId), exportSection: 'runDetails' },
+    {
+      query: firestore.collectionGroup('details').where('userId', '==', userId),
+      exportSection: 'runDetails',
+    },
     { query: queryByUser('feedback', 'userId'), exportSection: 'feedback' },
     { query: queryByUser('invites', 'createdBy'), eraseData: ({ ref }) => ref.update({ createdBy: null }) },
     // Deleting the record would hand the token back to an earlier user of the device.

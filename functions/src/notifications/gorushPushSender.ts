@@ -34,10 +34,22 @@ export function createGorushPushSender(gatewayUrl: string, iosBundleId: string):
     if (platform === 'ios') {
       const expiration = Math.floor(expiresAt / SECOND_MS);
       // expo-notifications reads a message's data from the payload's top-level `body` key.
-      return { ...commonFields, platform: 1, topic: iosBundleId, push_type: 'alert', expiration, data: { body: data } };
+      return {
+        ...commonFields,
+        platform: 1,
+        topic: iosBundleId,
+        push_type: 'alert',
+        expiration,
+        data: { body: data },
+      };
     }
     const ttl = `${Math.max(0, Math.round((expiresAt - Date.now()) / SECOND_MS))}s`;
-    return { ...commonFields, platform: 2, data, android: { ttl, notification: { channel_id: ANDROID_CHANNEL_ID } } };
+    return {
+      ...commonFields,
+      platform: 2,
+      data,
+      android: { ttl, notification: { channel_id: ANDROID_CHANNEL_ID } },
+    };
   }
 
   return {

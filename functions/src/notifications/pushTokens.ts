@@ -32,5 +32,7 @@ export async function invalidateToken(context: ServerContext, token: string): Pr
 }
 
 export const claimPushToken: CallableHandler<'claimPushToken'> = async (context, { token }, { userId }) => {
-  await getTokenCollection(context).doc(hashText(token)).set({ ownerHash: hashText(userId) });
+  await getTokenCollection(context)
+    .doc(hashText(token))
+    .set({ ownerHash: hashText(userId) });
 };

@@ -9,7 +9,11 @@ import { deliverOnce } from './deliverOnce';
 import { findRecipient } from './recipients';
 
 /** A call that finds no recipient, or fails for all of them, does not use up the hour. */
-export const remindPlayers: CallableHandler<'remindPlayers'> = async (context, { teamId, occurrenceId }, caller) => {
+export const remindPlayers: CallableHandler<'remindPlayers'> = async (
+  context,
+  { teamId, occurrenceId },
+  caller,
+) => {
   const [occurrence, sender] = await Promise.all([
     readDocument(getTeamCollection(context, teamId, 'occurrences').doc(occurrenceId)),
     readUser(context, caller.userId),
@@ -18,7 +22,9 @@ export const remindPlayers: CallableHandler<'remindPlayers'> = async (context, {
 
   const playerIds = listPendingPlayerIds(occurrence);
   const recipients = (
-    await Promise.all(playerIds.map((playerId) => findRecipient(context, teamId, playerId, 'reminderLeadMin')))
+    await Promise.all(
+      playerIds.map((playerId) => findRecipient(context, teamId, playerId, 'reminderLeadMin')),
+    )
   ).filter((recipient) => recipient !== undefined);
   if (recipients.length === 0) return { playerCount: playerIds.length, reachedCount: 0 };
 

@@ -1,7 +1,11 @@
 import type { Query } from 'firebase-admin/firestore';
 
 import type { Assignment } from '@/logic/model/assignment';
-import { DUE_REMINDER_LIFETIME_MS, listReminders, MAX_REMINDER_LEAD_MS } from '@/logic/notifications/reminders';
+import {
+  DUE_REMINDER_LIFETIME_MS,
+  listReminders,
+  MAX_REMINDER_LEAD_MS,
+} from '@/logic/notifications/reminders';
 
 import { runForEachDocument } from '../concurrency';
 import type { ServerContext } from '../context';

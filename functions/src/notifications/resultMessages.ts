@@ -64,13 +64,18 @@ export const notifyPainAlert: Trigger = {
 
     const { occurrenceId, playerId } = assignment;
     const staff = await readDocuments(
-      getTeamCollection(context, teamId, 'memberships').where('active', '==', true).where('role', 'in', ['coach', 'assistant']),
+      getTeamCollection(context, teamId, 'memberships')
+        .where('active', '==', true)
+        .where('role', 'in', ['coach', 'assistant']),
     );
     await runConcurrently(staff, async ({ userId }) => {
       const recipient = await findRecipient(context, teamId, userId, 'notifyPainAlerts');
       if (!recipient) return;
       await deliverOnce(context, { key: `pain:${teamId}:${assignmentId}:${userId}` }, () =>
-        recipient.sendMessage({ ...recipient.texts.describePainAlert(team.name), target: { occurrenceId, playerId } }),
+        recipient.sendMessage({
+          ...recipient.texts.describePainAlert(team.name),
+          target: { occurrenceId, playerId },
+        }),
       );
     });
   },

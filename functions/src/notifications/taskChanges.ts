@@ -15,7 +15,9 @@ import { findRecipient, MESSAGE_LIFETIME_MS } from './recipients';
 
 /** Equal for equal plans: parsing puts the keys of the content in a fixed order. */
 function serializePlan(occurrences: Occurrence[]): string {
-  return JSON.stringify(occurrences.map(({ dueAt, taskContent }) => [dueAt, taskContentSchema.safeParse(taskContent).data]));
+  return JSON.stringify(
+    occurrences.map(({ dueAt, taskContent }) => [dueAt, taskContentSchema.safeParse(taskContent).data]),
+  );
 }
 
 async function notifyPlayer(
@@ -24,7 +26,9 @@ async function notifyPlayer(
   playerId: string,
 ): Promise<void> {
   const occurrences = upcomingOccurrences.filter(({ resultsByPlayerId }) => playerId in resultsByPlayerId);
-  const nextOccurrence = occurrences.find(({ resultsByPlayerId }) => resultsByPlayerId[playerId]?.status === 'open');
+  const nextOccurrence = occurrences.find(
+    ({ resultsByPlayerId }) => resultsByPlayerId[playerId]?.status === 'open',
+  );
   if (!nextOccurrence) return;
   const recipient = await findRecipient(context, team.id, playerId, 'notifyTaskChanges');
   if (!recipient) return;
@@ -65,9 +69,16 @@ export const notifyTaskChange: Trigger = {
     if (!team || task?.revision !== revision || task.updatedAt + MESSAGE_LIFETIME_MS < currentTimeMs) return;
 
     const upcomingOccurrences = await readDocuments(
-      getTeamCollection(context, teamId, 'occurrences').where('taskId', '==', taskId).where('dueAt', '>', currentTimeMs).orderBy('dueAt'),
+      getTeamCollection(context, teamId, 'occurrences')
+        .where('taskId', '==', taskId)
+        .where('dueAt', '>', currentTimeMs)
+        .orderBy('dueAt'),
     );
-    const playerIds = new Set(upcomingOccurrences.flatMap(({ resultsByPlayerId }) => Object.keys(resultsByPlayerId)));
-    await runConcurrently(playerIds, (playerId) => notifyPlayer(context, { team, task, upcomingOccurrences }, playerId));
+    const playerIds = new Set(
+      upcomingOccurrences.flatMap(({ resultsByPlayerId }) => Object.keys(resultsByPlayerId)),
+    );
+    await runConcurrently(playerIds, (playerId) =>
+      notifyPlayer(context, { team, task, upcomingOccurrences }, playerId),
+    );
   },
 };

@@ -4,7 +4,10 @@ import type { Assignees, Task } from '../model/task';
 function removeAssignee<Owner extends { assignees?: Assignees }>(owner: Owner, userId: string): Owner {
   const { assignees } = owner;
   if (assignees?.type !== 'players') return owner;
-  return { ...owner, assignees: { ...assignees, playerIds: assignees.playerIds.filter((id) => id !== userId) } };
+  return {
+    ...owner,
+    assignees: { ...assignees, playerIds: assignees.playerIds.filter((id) => id !== userId) },
+  };
 }
 
 /** Keeps `revision`: nothing changes for the other players, so nobody is notified. */
@@ -13,7 +16,10 @@ export function removeUserFromTask(task: Task, userId: string): Task {
     ...removeAssignee(task, userId),
     createdBy: task.createdBy === userId ? null : task.createdBy,
     overridesByLocalDate: Object.fromEntries(
-      Object.entries(task.overridesByLocalDate).map(([localDate, override]) => [localDate, removeAssignee(override, userId)]),
+      Object.entries(task.overridesByLocalDate).map(([localDate, override]) => [
+        localDate,
+        removeAssignee(override, userId),
+      ]),
     ),
   };
 }
