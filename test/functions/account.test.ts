@@ -11,6 +11,8 @@ import { hashText } from '@functions/hash';
 import { createFakePushSender } from '@test/support/fakePushSender';
 import { createIsolatedContext } from '@test/support/serverContext';
 
+jest.mock('firebase-functions/logger', () => ({ logger: { error: jest.fn() } }));
+
 const USER = { userId: 'uidOfZelda', displayName: 'Zelda Quist', email: 'zelda@example.com' };
 const { userId } = USER;
 

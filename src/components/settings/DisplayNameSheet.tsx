@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/hooks/useAction';
@@ -9,8 +9,8 @@ import { describeIssue } from '@/i18n/validation';
 import { userSchema } from '@/logic/model/user';
 
 import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
-import { TextField } from '../ui/TextField';
 
 const formSchema = userSchema.pick({ displayName: true });
 
@@ -22,7 +22,6 @@ export function DisplayNameSheet({ onClose }: { onClose(): void }) {
     resolver: zodResolver(formSchema, { error: describeIssue }),
     defaultValues: { displayName: readDraft() || displayName },
   });
-  const { field, fieldState } = useController({ control, name: 'displayName' });
   const { runAction: saveName, isPending } = useAction(() =>
     handleSubmit(async (values) => {
       await updateCurrentUser(values);
@@ -37,15 +36,12 @@ export function DisplayNameSheet({ onClose }: { onClose(): void }) {
       onClose={onClose}
       footer={<Button fill label={t('common.save')} isPending={isPending} onPress={saveName} />}
     >
-      <TextField
+      <FormTextField
+        control={control}
+        name="displayName"
         label={t('settings.profile.name')}
         hint={t('settings.profile.nameHint')}
-        error={fieldState.error?.message}
-        value={field.value}
-        onChangeText={(text) => {
-          field.onChange(text);
-          writeDraft(text);
-        }}
+        onChangeText={writeDraft}
         onSubmitEditing={saveName}
         autoFocus
         autoCapitalize="words"

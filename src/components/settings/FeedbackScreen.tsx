@@ -1,5 +1,5 @@
 import Send from 'lucide-react-native/icons/send';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,8 +13,8 @@ import { navigateBack } from '../shell/ScreenHeader';
 import { Button } from '../ui/Button';
 import { SegmentedControl } from '../ui/Chip';
 import { Field } from '../ui/Field';
+import { FormTextField } from '../ui/FormTextField';
 import { Notice } from '../ui/Notice';
-import { TextField } from '../ui/TextField';
 
 const returnToSettings = () => navigateBack('/settings');
 
@@ -23,7 +23,7 @@ export function FeedbackScreen() {
   const { formatNumber } = useFormatter();
   const { control, submitFeedback } = useFeedbackForm(returnToSettings);
   const { field: topicField } = useController({ control, name: 'topic' });
-  const { field: bodyField, fieldState: bodyState } = useController({ control, name: 'body' });
+  const body = useWatch({ control, name: 'body' });
   return (
     <Screen
       title={t('settings.feedback.title')}
@@ -38,16 +38,16 @@ export function FeedbackScreen() {
           onChange={topicField.onChange}
         />
       </Field>
-      <TextField
+      <FormTextField
+        control={control}
+        name="body"
         label={t('settings.feedback.body')}
         placeholder={t(`settings.feedback.placeholders.${topicField.value}`)}
         hint={t('settings.feedback.length', {
-          length: formatNumber(bodyField.value.length),
+          length: formatNumber(body.length),
           maximum: formatNumber(LIMITS.feedbackLength),
         })}
-        error={bodyState.error?.message}
-        value={bodyField.value}
-        onChangeText={bodyField.onChange}
+
         multiline
         style={styles.body}
       />

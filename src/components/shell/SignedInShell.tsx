@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 
+import { useRunRecovery } from '@/hooks/run/useRunRecovery';
+
 import { ScreenBannersContext } from './Screen';
 import { SidebarLayout } from './SidebarLayout';
 import { SyncBanners } from './SyncBanners';
 import { NotificationEffects } from '../notifications/NotificationEffects';
+import { RecordingBanner } from '../run/RecordingBanner';
 import { UpdateBanner } from '../update/UpdateBanner';
 
 const BANNERS = (
   <>
+    <RecordingBanner />
     <SyncBanners />
     <UpdateBanner />
   </>
@@ -15,6 +19,7 @@ const BANNERS = (
 
 /** What surrounds every screen of a signed-in user. */
 export function SignedInShell({ children }: { children: ReactNode }) {
+  useRunRecovery();
   return (
     <ScreenBannersContext value={BANNERS}>
       <SidebarLayout>{children}</SidebarLayout>

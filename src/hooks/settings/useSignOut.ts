@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useHasActiveRun } from '@/store/liveRun';
 import { requestConfirmation } from '@/store/overlays';
 import { signOutAndClearDevice } from '@/store/session';
 import { useSyncState } from '@/store/syncState';
@@ -11,9 +12,11 @@ import { useCurrentUser } from '../useCurrentUser';
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const hasActiveRun = useHasActiveRun();
   return async () => {
     const pendingCount = useSyncState.getState().pendingItems.length;
     const warnings = [
+      hasActiveRun && t('settings.signOut.activeRun'),
       pendingCount > 0 && t('settings.signOut.pendingUploads', { count: pendingCount }),
     ].filter(Boolean);
     const hasWarnings = warnings.length > 0;

@@ -2,6 +2,8 @@ import { useEffect } from 'react';
 
 import type { AppVersion } from '@/logic/account/appVersion';
 import { loadAppStatus, useAppStatus } from '@/store/appStatus';
+import { useLiveRunState } from '@/store/liveRun';
+import { useSessionState } from '@/store/session';
 import { useIsOffline, useSyncState } from '@/store/syncState';
 
 /**
@@ -12,6 +14,9 @@ export function useBlockingUpdate(): AppVersion | null {
   const isOffline = useIsOffline();
   const update = useAppStatus((state) => (state.update?.mandatory ? state.update : null));
   const isDeferredByUploads = useSyncState((state) => update !== null && state.pendingItems.length > 0);
+  const isSignedIn = useSessionState((state) => Boolean(state.session));
+  // `run` is undefined while it is unknown whether the last launch left a run behind.
+  const isDeferredByRun = useLiveRunState((state) => update !== null && isSignedIn && state.run !== null);
   useEffect(() => void loadAppStatus(), [isOffline]);
-  return isDeferredByUploads ? null : update;
+  return isDeferredByUploads || isDeferredByRun ? null : update;
 }
