@@ -1,0 +1,5 @@
+import { AlertsScreen } from '@/components/results/AlertsScreen';
+
+export default function AlertsRoute() {
+  return <AlertsScreen />;
+}

@@ -1,0 +1,24 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useTranslation } from 'react-i18next';
+
+import { useResultActions } from '@/hooks/results/useResultActions';
+import type { DatedResult } from '@/logic/results/datedResults';
+
+import { Button, type ButtonProps } from '../ui/Button';
+
+export function AcknowledgeAllButton({
+  results,
+  ...buttonProps
+}: { results: readonly DatedResult[] } & Pick<ButtonProps, 'variant' | 'fill'>) {
+  const { t } = useTranslation();
+  const { acknowledgeResults } = useResultActions();
+  return (
+    <Button
+      {...buttonProps}
+      icon={CheckCheck}
+      label={t('results.review.acknowledgeAll')}
+      disabled={results.length === 0}
+      onPress={() => acknowledgeResults(results)}
+    />
+  );
+}

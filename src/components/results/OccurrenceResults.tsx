@@ -1,0 +1,110 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import Users from 'lucide-react-native/icons/users';
+import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ResultsView, ResultsViewState } from '@/hooks/results/useResultsViewState';
+import { useTaskResults } from '@/hooks/results/useTaskResults';
+import type { Occurrence } from '@/logic/model/assignment';
+import { filterResultRows, resolveSortOrder, sortResultRows } from '@/logic/results/resultRows';
+
+import { useIntervalsTable } from './grids/useIntervalsTable';
+import { useSeriesTable } from './grids/useSeriesTable';
+import { ResultsOverview } from './overview/ResultsOverview';
+import { usePlayersTable } from './players/usePlayersTable';
+import { ResultsHeaderActions } from './ResultsHeaderActions';
+import { ResultsToolbar } from './ResultsToolbar';
+import { useTableWidth } from './tableView';
+import { ListScreen } from '../shell/ListScreen';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryFallback } from '../ui/QueryBoundary';
+
+/** A row that is scrolled to ends up this far down the viewport, with room below it for its details. */
+const SCROLL_VIEW_POSITION = 0.25;
+
+export function OccurrenceResults({
+  occurrence,
+  viewState,
+}: {
+  occurrence: Occurrence;
+  viewState: ResultsViewState;
+}) {
+  const { t } = useTranslation();
+  const { filter, searchText, scrollTarget, updateState } = viewState;
+  const { summary, rowsResult, localReviews } = useTaskResults(occurrence);
+  const sortOrder = useMemo(
+    () => resolveSortOrder(viewState.sortOrder, summary),
+    [viewState.sortOrder, summary],
+  );
+  const sortedRows = useMemo(
+    () => sortResultRows(rowsResult.data ?? [], sortOrder, summary),
+    [rowsResult.data, sortOrder, summary],
+  );
+  const rows = useMemo(
+    () => filterResultRows(sortedRows, filter, searchText),
+    [sortedRows, filter, searchText],
+  );
+
+  const views: ResultsView[] = ['players'];
+  if (summary.intervalBlocks.length > 0) views.push('intervals');
+  if (occurrence.repeatDays) views.push('series');
+  const view = views.includes(viewState.view) ? viewState.view : 'players';
+
+  const tableProps = { summary, rows, sortOrder, viewState, tableWidth: useTableWidth() };
+  const table = {
+    players: usePlayersTable(tableProps, localReviews),
+    intervals: useIntervalsTable(tableProps),
+    series: useSeriesTable(tableProps, view === 'series'),
+  }[view];
+
+  const listRef = useRef<FlashListRef<string>>(null);
+  const scrollIndex =
+    scrollTarget?.occurrenceId === occurrence.id ? table.playerIds.indexOf(scrollTarget.playerId) : -1;
+  useEffect(() => {
+    if (scrollIndex === -1) return;
+    const frameId = requestAnimationFrame(() => {
+      void listRef.current?.scrollToIndex({ index: scrollIndex, viewPosition: SCROLL_VIEW_POSITION });
+      updateState({ scrollTarget: null });
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [scrollIndex, updateState]);
+
+  return (
+    <ListScreen
+      title={occurrence.taskContent.title}
+      isFullWidth
+      headerActions={<ResultsHeaderActions summary={summary} rows={sortedRows} />}
+      listRef={listRef}
+      items={table.playerIds}
+      getItemKey={(playerId) => `${view}:${playerId}`}
+      getItemType={() => view}
+      renderItem={(_playerId, index) => table.renderRow(index)}
+      listHeader={
+        <>
+          <ResultsOverview
+            summary={summary}
+            rows={rowsResult.data}
+            sortedRows={sortedRows}
+            sortOrder={sortOrder}
+            viewState={viewState}
+          />
+          {!rowsResult.data && <QueryFallback result={rowsResult} />}
+          {rowsResult.data?.length === 0 && (
+            <EmptyState
+              icon={Users}
+              title={t('results.noAssigneesTitle')}
+              message={t('results.noAssigneesMessage')}
+            />
+          )}
+          {sortedRows.length > 0 && (
+            <>
+              <ResultsToolbar views={views} view={view} allRows={sortedRows} tableProps={tableProps} />
+              {table.header}
+            </>
+          )}
+        </>
+      }
+      listFooter={rowsResult.data && table.footer}
+    />
+  );
+}

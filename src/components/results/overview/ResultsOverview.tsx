@@ -1,0 +1,76 @@
+import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ResultsViewState } from '@/hooks/results/useResultsViewState';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { needsAttention, type ResultRow, type RowFilter } from '@/logic/results/resultRows';
+import type { ResultSummary } from '@/logic/results/resultSummary';
+import type { SortOrder } from '@/logic/results/sortOrder';
+
+import { ComparisonChart } from './ComparisonChart';
+import { DateStepper } from './DateStepper';
+import { OccurrenceAlertsCard } from './OccurrenceAlertsCard';
+import { SummaryCard } from './SummaryCard';
+import { Column } from '../../ui/Flex';
+
+interface ResultsOverviewProps {
+  summary: ResultSummary;
+  /** Undefined until the roster has loaded. Unlike `sortedRows`, sorting does not change it. */
+  rows: readonly ResultRow[] | undefined;
+  sortedRows: readonly ResultRow[];
+  sortOrder: SortOrder;
+  viewState: ResultsViewState;
+}
+
+/** When it was due, how many completed it, how the team did and who needs attention. */
+export function ResultsOverview({ summary, rows, sortedRows, sortOrder, viewState }: ResultsOverviewProps) {
+  const isWide = useIsWideLayout();
+  const { view, filter, expandedPlayerId, updateState } = viewState;
+  const { occurrence, medians } = summary;
+  const knownMedians = medians.filter(({ value }) => value !== undefined);
+  const chartMedian = knownMedians.find(({ metric }) => metric.id === sortOrder.columnId) ?? knownMedians[0];
+
+  const setFilter = useCallback(
+    (nextFilter: RowFilter) =>
+      updateState({ filter: nextFilter, view: view === 'series' ? 'players' : view }),
+    [updateState, view],
+  );
+
+  function toggleAttentionFilter(): void {
+    const playerId = sortedRows.find(needsAttention)?.playerId;
+    if (filter === 'attention' || !playerId) return setFilter(null);
+    updateState({
+      filter: 'attention',
+      view: 'players',
+      scrollTarget: { occurrenceId: occurrence.id, playerId },
+    });
+  }
+
+  return (
+    <>
+      <DateStepper occurrence={occurrence} />
+      <Column style={isWide && styles.sideBySide}>
+        <SummaryCard summary={summary} filter={filter} onFilter={setFilter} />
+        <Column fill={isWide}>
+          {rows && rows.length > 0 && (
+            <OccurrenceAlertsCard
+              rows={rows}
+              isHighlighted={filter === 'attention'}
+              onPress={toggleAttentionFilter}
+            />
+          )}
+          {rows && chartMedian && (
+            <ComparisonChart
+              rows={rows}
+              median={chartMedian}
+              taskContent={occurrence.taskContent}
+              highlightedPlayerId={expandedPlayerId}
+            />
+          )}
+        </Column>
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' } });

@@ -1,0 +1,95 @@
+import { range } from 'd3-array';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { describeMetricName } from '@/i18n/describeMetric';
+import { describeMetricHeading } from '@/i18n/describeResult';
+import { getInitialDirection } from '@/logic/results/resultRows';
+import type { SortOrder } from '@/logic/results/sortOrder';
+import { SPACING } from '@/theme';
+
+import { COLUMN_WIDTHS, type MetricColumn, type PlayerColumns } from './playerColumns';
+import { RepetitionHeader } from '../grids/RepetitionCell';
+import { SortableHeader } from '../SortableHeader';
+
+interface PlayersHeaderProps {
+  columns: PlayerColumns;
+  repetitionCount: number;
+  sortOrder: SortOrder;
+  onSort(sortOrder: SortOrder): void;
+}
+
+export function PlayersHeader({ columns, repetitionCount, ...sortProps }: PlayersHeaderProps) {
+  const { t } = useTranslation();
+  const { isWide, nameWidth, secondaryColumns, keyColumn, hasRepetitions, hasRunLinks } = columns;
+
+  const renderMetricHeader = ({ metric, width }: MetricColumn) => (
+    <SortableHeader
+      key={metric.id}
+      {...sortProps}
+      columnId={metric.id}
+      label={
+        metric.key === 'test' ? describeMetricHeading(metric, t) : t(`results.shortMetricNames.${metric.key}`)
+      }
+      columnName={describeMetricName(metric, t)}
+      initialDirection={getInitialDirection(metric)}
+      align="right"
+      style={{ width }}
+    />
+  );
+
+  return (
+    <View style={[styles.header, { paddingRight: hasRunLinks ? COLUMN_WIDTHS.runLink : SPACING.md }]}>
+      <SortableHeader
+        {...sortProps}
+        columnId="name"
+        label={t('results.columns.name')}
+        style={[styles.name, isWide ? { width: nameWidth } : styles.fill]}
+      />
+      {isWide && (
+        <>
+          <SortableHeader
+            {...sortProps}
+            columnId="status"
+            label={t('results.columns.status')}
+            style={styles.fill}
+          />
+          <SortableHeader
+            {...sortProps}
+            columnId="completedAt"
+            label={t('results.columns.completedAt')}
+            style={styles.completedAt}
+          />
+        </>
+      )}
+      {secondaryColumns.map(renderMetricHeader)}
+      {hasRepetitions && (
+        <View style={[styles.repetitions, { width: repetitionCount * COLUMN_WIDTHS.repetition }]}>
+          {range(repetitionCount).map((index) => (
+            <RepetitionHeader key={index} {...sortProps} index={index} />
+          ))}
+        </View>
+      )}
+      {renderMetricHeader(keyColumn)}
+      {isWide && (
+        <SortableHeader
+          {...sortProps}
+          columnId="change"
+          label={t('results.columns.change')}
+          initialDirection={getInitialDirection(keyColumn.metric)}
+          align="right"
+          style={styles.change}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row' },
+  name: { paddingLeft: SPACING.md },
+  fill: { flex: 1 },
+  completedAt: { width: COLUMN_WIDTHS.completedAt },
+  repetitions: { flexDirection: 'row', marginLeft: SPACING.md },
+  change: { width: COLUMN_WIDTHS.change },
+});

@@ -1,0 +1,177 @@
+import type { TFunction } from 'i18next';
+
+import type { ExportCell, ExportColumn, ExportTable } from '@/logic/export/exportTable';
+import type { DisplayStatus, PlayerResult } from '@/logic/model/assignment';
+import { indexById } from '@/logic/objects';
+import type { DatedResult } from '@/logic/results/datedResults';
+import { getMetricValue, listTaskMetrics, type ResultMetric } from '@/logic/results/resultMetrics';
+import {
+  computeAttemptChange,
+  getResultSource,
+  type PlayerLabel,
+  type ResultRow,
+  STATUS_ORDER,
+} from '@/logic/results/resultRows';
+import type { ResultSummary } from '@/logic/results/resultSummary';
+import type { SeriesGrid } from '@/logic/results/series';
+import { getLocalDate } from '@/logic/time';
+
+import { describeMetricChange, formatMetricValue } from './describeMetric';
+import {
+  describeMedianLabel,
+  describeMetricHeading,
+  describeTrend,
+  formatResultValue,
+} from './describeResult';
+import { joinParts } from './describeTask';
+import type { Formatter } from './formatter';
+
+interface TableContext extends Pick<ExportTable, 'title' | 'subtitle'> {
+  t: TFunction;
+  formatter: Formatter;
+  timeZone: string;
+}
+
+const MAX_PRINTED_MEDIAN_COUNT = 4;
+const MAX_PRINTED_DATE_COUNT = 16;
+const SYMBOL_BY_STATUS: Record<DisplayStatus, string> = {
+  done: '✓',
+  late: '(✓)',
+  missed: '✕',
+  open: '○',
+  excused: '–',
+};
+const COLUMN_TYPE_BY_METRIC: Partial<Record<ResultMetric['key'], ExportColumn['type']>> = {
+  paceSecPerKm: 'duration',
+  durationSec: 'duration',
+  planRatio: 'percent',
+};
+
+function getMetricCell(result: PlayerResult, metric: ResultMetric): ExportCell {
+  const value = getMetricValue(result, metric);
+  return metric.key === 'distanceM' && value !== undefined ? value / 1000 : value;
+}
+
+function describePlayer({ name, isFormer }: PlayerLabel, t: TFunction): string {
+  return isFormer ? t('results.export.formerPlayer', { name }) : name;
+}
+
+function describeSource(result: PlayerResult, t: TFunction): string {
+  const source = getResultSource(result);
+  return source ? t(`results.sources.${source}`) : '';
+}
+
+/** One row of raw values per assignment, for a spreadsheet. The content of a series can differ between its dates. */
+export function buildResultsDataTable(
+  entries: readonly (PlayerLabel & { result: DatedResult; note: string | undefined })[],
+  { t, title, subtitle }: TableContext,
+): ExportTable {
+  const taskContents = [...new Set(entries.map(({ result }) => result.taskContent))];
+  const metrics = [...indexById(taskContents.flatMap(listTaskMetrics)).values()];
+  return {
+    title,
+    subtitle,
+    columns: [
+      { label: t('results.columns.name') },
+      { label: t('results.columns.dueAt'), type: 'dateTime' },
+      { label: t('results.columns.status') },
+      { label: t('results.columns.completedAt'), type: 'dateTime' },
+      ...metrics.map((metric) => ({
+        label: describeMetricHeading(metric, t),
+        type: COLUMN_TYPE_BY_METRIC[metric.key] ?? 'number',
+      })),
+      { label: t('results.columns.source') },
+      { label: t('results.columns.note') },
+    ],
+    rows: entries.map(({ result, note, ...player }) => [
+      describePlayer(player, t),
+      result.dueAt,
+      t(`common.statuses.${result.status}`),
+      result.completedAt,
+      ...metrics.map((metric) => getMetricCell(result, metric)),
+      describeSource(result, t),
+      note,
+    ]),
+  };
+}
+
+/** One date as on screen, for a PDF. It has no notes, because a printed page gets passed around. */
+export function buildOccurrencePrintTable(
+  { occurrence, ratio, counts, medians, metrics, keyMetric }: ResultSummary,
+  rows: readonly ResultRow[],
+  { t, formatter, timeZone, title, subtitle }: TableContext,
+): ExportTable {
+  return {
+    title,
+    subtitle: `${subtitle}, ${formatter.formatTime(occurrence.dueAt, timeZone)}`,
+    summary: [
+      { label: t('results.completed'), value: `${ratio.completedCount}/${ratio.totalCount}` },
+      ...medians.slice(0, MAX_PRINTED_MEDIAN_COUNT).map(({ metric, value }) => ({
+        label: describeMedianLabel(metric, t),
+        value: formatMetricValue(metric, value, formatter),
+      })),
+    ],
+    footnote: joinParts(
+      STATUS_ORDER.map(
+        (status) => counts[status] > 0 && t(`results.statusCounts.${status}`, { total: counts[status] }),
+      ),
+    ),
+    columns: [
+      { label: t('results.columns.name') },
+      { label: t('results.columns.status') },
+      { label: t('results.columns.completedAt'), type: 'dateTime' },
+      ...metrics.map((metric) => ({ label: describeMetricHeading(metric, t), type: 'number' as const })),
+      { label: t('results.columns.change'), type: 'number' },
+      { label: t('results.columns.source') },
+    ],
+    rows: rows.map((row) => {
+      const change = computeAttemptChange(row, keyMetric);
+      return [
+        describePlayer(row, t),
+        t(`common.statuses.${row.result.status}`),
+        row.result.completedAt,
+        ...metrics.map((metric) => formatResultValue(row.result, metric, formatter)),
+        change && describeMetricChange(keyMetric, change, t, formatter),
+        describeSource(row.result, t),
+      ];
+    }),
+  };
+}
+
+/** Players × dates for a PDF. A long series shows its latest past dates; rate and trend cover all of it. */
+export function buildSeriesPrintTable(
+  { occurrences, rows, trendMetric }: SeriesGrid,
+  currentTimeMs: number,
+  { t, formatter, timeZone, title, subtitle }: TableContext,
+): ExportTable {
+  const pastCount = occurrences.filter(({ dueAt }) => dueAt <= currentTimeMs).length;
+  const printedOccurrences = occurrences
+    .slice(Math.max(0, pastCount - MAX_PRINTED_DATE_COUNT))
+    .slice(0, MAX_PRINTED_DATE_COUNT);
+  return {
+    title,
+    subtitle,
+    footnote: joinParts([
+      ...STATUS_ORDER.map((status) => `${SYMBOL_BY_STATUS[status]} ${t(`common.statuses.${status}`)}`),
+      printedOccurrences.length < occurrences.length &&
+        t('results.export.partialSeries', { shown: printedOccurrences.length, total: occurrences.length }),
+    ]),
+    columns: [
+      { label: t('results.columns.name') },
+      ...printedOccurrences.map(({ dueAt }) => ({
+        label: formatter.formatDate(getLocalDate(dueAt, timeZone), 'dayMonth'),
+      })),
+      { label: t('results.columns.rate'), type: 'percent' },
+      { label: describeMetricHeading(trendMetric, t), type: 'number' },
+    ],
+    rows: rows.map((row) => [
+      describePlayer(row, t),
+      ...printedOccurrences.map(({ resultsByPlayerId }) => {
+        const result = resultsByPlayerId[row.playerId];
+        return result ? SYMBOL_BY_STATUS[result.status] : '';
+      }),
+      row.ratio.rate,
+      describeTrend(row, trendMetric, formatter),
+    ]),
+  };
+}

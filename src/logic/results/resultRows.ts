@@ -1,0 +1,169 @@
+import { group } from 'd3-array';
+
+import type { DisplayStatus, Occurrence, PlayerResult } from '../model/assignment';
+import { sortByValue, type SortDirection, type SortValue } from '../sorting';
+import { isCompletedStatus } from '../status';
+import { matchesSearchText } from '../text';
+import { type Alert, applyMissedStreak, findOccurrenceAlerts } from './alerts';
+import { type DatedResult, flattenOccurrence } from './datedResults';
+import { analyzeIntervals, type IntervalAnalysis } from './intervals';
+import { computeMetricChange, getMetricValue, type MetricChange, type ResultMetric } from './resultMetrics';
+import type { ResultSummary } from './resultSummary';
+import type { SortOrder } from './sortOrder';
+
+export const STATUS_ORDER: readonly DisplayStatus[] = ['done', 'late', 'missed', 'open', 'excused'];
+
+export interface PlayerLabel {
+  playerId: string;
+  name: string;
+  isFormer: boolean;
+}
+
+export interface ResultRow extends PlayerLabel {
+  result: DatedResult;
+  /** The player's entries in earlier occurrences, latest first. */
+  previousResults: PlayerResult[];
+  /** Settled alerts included. */
+  alerts: Alert[];
+  intervals: IntervalAnalysis;
+}
+
+interface ResultRowSources {
+  summary: ResultSummary;
+  /** Latest first. */
+  previousOccurrences: readonly Occurrence[];
+  /** From `findUncompletedStreaks`. */
+  streaksByPlayerId: ReadonlyMap<string, DatedResult[]>;
+  getPlayerLabel(playerId: string): PlayerLabel;
+  currentTimeMs: number;
+}
+
+/** One row per assignee, by status and then name. Sorting is stable, so this order breaks every tie. */
+export function buildResultRows({
+  summary: { occurrence, intervalBlocks },
+  previousOccurrences,
+  streaksByPlayerId,
+  getPlayerLabel,
+  currentTimeMs,
+}: ResultRowSources): ResultRow[] {
+  const alertsByPlayerId = group(
+    findOccurrenceAlerts(occurrence, currentTimeMs),
+    (alert) => alert.result.playerId,
+  );
+  const rows = flattenOccurrence(occurrence).map((result) => {
+    const { playerId } = result;
+    return {
+      ...getPlayerLabel(playerId),
+      result,
+      previousResults: previousOccurrences.flatMap(
+        ({ resultsByPlayerId }) => resultsByPlayerId[playerId] ?? [],
+      ),
+      alerts: (alertsByPlayerId.get(playerId) ?? []).map((alert) =>
+        applyMissedStreak(alert, streaksByPlayerId.get(playerId)),
+      ),
+      intervals: analyzeIntervals(result.metrics?.intervalPaces, intervalBlocks),
+    };
+  });
+  return sortByValue(
+    sortByValue(rows, (row) => row.name),
+    getStatusRank,
+  );
+}
+
+function getStatusRank(row: ResultRow): number {
+  return STATUS_ORDER.indexOf(row.result.status);
+}
+
+/** The change from the player's latest earlier attempt that has a value for `metric`. */
+export function computeAttemptChange(row: ResultRow, metric: ResultMetric): MetricChange | undefined {
+  const previousResult = row.previousResults.find((result) => getMetricValue(result, metric) !== undefined);
+  return (
+    previousResult &&
+    computeMetricChange(metric, getMetricValue(row.result, metric), getMetricValue(previousResult, metric))
+  );
+}
+
+export function needsAttention(row: ResultRow): boolean {
+  return row.alerts.length > 0 && !row.result.reviewed;
+}
+
+export function canAcknowledge(row: ResultRow): boolean {
+  return !row.result.reviewed && (isCompletedStatus(row.result.status) || row.alerts.length > 0);
+}
+
+/** How the result's values were obtained; undefined where that goes without saying. */
+export function getResultSource(result: PlayerResult): 'recorded' | 'selfReported' | 'staff' | undefined {
+  if (result.completedBy === 'staff') return 'staff';
+  if (result.runId) return 'recorded';
+  return result.metrics?.distanceM === undefined ? undefined : 'selfReported';
+}
+
+/** Staff can read a run only while its owner is in the team. */
+export function getViewableRunId({ result, isFormer }: ResultRow): string | undefined {
+  return isFormer ? undefined : result.runId;
+}
+
+/** The upload time of an on-time completion that reached the server after the due time. */
+export function getDelayedUploadTime({ status, uploadedAt = 0, dueAt }: DatedResult): number | undefined {
+  return status === 'done' && uploadedAt > dueAt ? uploadedAt : undefined;
+}
+
+export type RowFilter = DisplayStatus | 'attention' | null;
+
+export function filterResultRows(
+  rows: readonly ResultRow[],
+  filter: RowFilter,
+  searchText: string,
+): ResultRow[] {
+  return rows.filter(
+    (row) =>
+      (filter === null || (filter === 'attention' ? needsAttention(row) : row.result.status === filter)) &&
+      (searchText === '' || matchesSearchText(row.name, searchText)),
+  );
+}
+
+export function getRepetitionColumnId(index: number): string {
+  return `repetition:${index}`;
+}
+
+/** Best first, except that the highest pain, soreness and effort come first. */
+export function getInitialDirection(metric: ResultMetric): SortDirection {
+  return metric.betterDirection === 'lower' && metric.key !== 'pain' && metric.key !== 'soreness'
+    ? 'ascending'
+    : 'descending';
+}
+
+/** The sort value of each column that the tables of `summary` can have. */
+function createValueGetters({ metrics, keyMetric, intervalBlocks }: ResultSummary) {
+  const gettersByColumnId = new Map<string, (row: ResultRow) => SortValue>([
+    ['name', (row) => row.name],
+    ['status', getStatusRank],
+    ['completedAt', (row) => row.result.completedAt],
+    ['change', (row) => computeAttemptChange(row, keyMetric)?.difference],
+    ['fade', (row) => row.intervals.fade],
+  ]);
+  metrics.forEach((metric) => gettersByColumnId.set(metric.id, (row) => getMetricValue(row.result, metric)));
+  intervalBlocks.forEach((_block, index) =>
+    gettersByColumnId.set(getRepetitionColumnId(index), (row) => row.intervals.repetitions[index]?.valueSec),
+  );
+  return gettersByColumnId;
+}
+
+/** `sortOrder` if this occurrence has its column, otherwise the default order by key metric. */
+export function resolveSortOrder(sortOrder: SortOrder | null, summary: ResultSummary): SortOrder {
+  return sortOrder && createValueGetters(summary).has(sortOrder.columnId)
+    ? sortOrder
+    : { columnId: summary.keyMetric.id, direction: getInitialDirection(summary.keyMetric) };
+}
+
+export function sortResultRows(
+  rows: readonly ResultRow[],
+  sortOrder: SortOrder,
+  summary: ResultSummary,
+): ResultRow[] {
+  return sortByValue(
+    rows,
+    createValueGetters(summary).get(sortOrder.columnId) ?? getStatusRank,
+    sortOrder.direction,
+  );
+}
