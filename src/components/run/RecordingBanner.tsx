@@ -3,15 +3,20 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { joinParts } from '@/i18n/describeTask';
 import { computeLiveMetrics } from '@/logic/run/liveMetrics';
 import { useLiveRunState } from '@/store/liveRun';
+import { createStyles, getTint, LAYOUT, SPACING } from '@/theme';
 
 import { getLiveRunHref } from './navigation';
-import { Notice } from '../ui/Notice';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
-/** Leads from any other screen back to an active or unsaved run. */
+/** Leads back to an active or unsaved run. Not a `Notice`, whose live region would be read out every second. */
 export function RecordingBanner() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const formatter = useFormatter();
   const pathname = usePathname();
   const run = useLiveRunState((state) => state.run);
@@ -20,21 +25,29 @@ export function RecordingBanner() {
   const { status } = run.state;
   const { elapsedSec, distanceM } = computeLiveMetrics(run.state);
   const distance = formatter.formatDistance(distanceM);
-  const duration = formatter.formatDuration(elapsedSec);
   return (
-    <Notice
-      isBanner
-      severity={status === 'recording' ? 'info' : 'warning'}
-      icon={Footprints}
-      message={
-        status === 'finished'
+    <Touchable onPress={() => router.navigate(getLiveRunHref(run))} style={styles.banner}>
+      <Icon icon={Footprints} color="run" size={16} />
+      <AppText variant="caption" fill>
+        {status === 'finished'
           ? t('recorder.banner.unsaved', { distance })
-          : t('recorder.banner.active', { status: t(`recorder.statuses.${status}`), duration, distance })
-      }
-      action={{
-        label: t(status === 'finished' ? 'recorder.banner.review' : 'recorder.banner.open'),
-        onPress: () => router.navigate(getLiveRunHref(run)),
-      }}
-    />
+          : joinParts([t(`recorder.statuses.${status}`), formatter.formatDuration(elapsedSec), distance])}
+      </AppText>
+      <AppText variant="bodyBold" color="run">
+        {t(status === 'finished' ? 'recorder.banner.review' : 'recorder.banner.open')}
+      </AppText>
+    </Touchable>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  banner: {
+    minHeight: LAYOUT.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    backgroundColor: getTint(colors.run),
+  },
+}));

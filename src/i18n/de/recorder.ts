@@ -30,6 +30,7 @@ export const recorder: typeof en.recorder = {
   nextWork: 'Danach: {{amount}} laufen',
   nextRest: 'Danach: {{amount}} Pause',
   lastPhase: 'Gleich geschafft',
+  finishHint: 'Lauf locker aus und beende dann den Lauf.',
   lastSplit: 'Letzter Kilometer: {{duration}}',
   figures: {
     time: 'Zeit',
@@ -49,7 +50,6 @@ export const recorder: typeof en.recorder = {
   secondTab:
     'Homestretch ist in einem anderen Tab geöffnet. Ein hier aufgezeichneter Lauf geht verloren, wenn du diesen schließt.',
   banner: {
-    active: '{{status}} · {{duration}} · {{distance}}',
     unsaved: 'Dein Lauf über {{distance}} ist noch nicht gespeichert',
     open: 'Öffnen',
     review: 'Ansehen',

@@ -1,3 +1,79 @@
 import type * as en from '../en/runSummary';
 
-export const runSummary: typeof en.runSummary = {};
+export const runSummary: typeof en.runSummary = {
+  title: 'Dein Lauf',
+  figures: {
+    distance: 'km',
+    movingTime: 'Laufzeit',
+    pace: 'pro km',
+    intervalPace: 'Intervall-Pace',
+    steps: 'Schritte',
+  },
+  pausedFor: '{{duration}} Pause',
+  bestStretch: 'Bestzeit {{km}} km {{duration}}',
+  effort: 'Anstrengung {{effort}} von 10',
+  route: {
+    title: 'Strecke',
+    expand: 'Strecke im Vollbild öffnen',
+    trimmed: 'Zum Schutz der Privatsphäre fehlen die ersten und letzten {{meters}} m.',
+    fullyTrimmed:
+      'Zum Schutz der Privatsphäre fehlen die ersten und letzten {{meters}} m. Von dieser Strecke bleibt dadurch nichts übrig.',
+    hidden: 'Diese Person hält ihre Strecken privat.',
+    empty: 'Es gab kein brauchbares GPS-Signal, deshalb hat dieser Lauf keine Strecke.',
+    offline: 'Die Strecke erscheint, sobald du wieder online bist.',
+    failed: 'Die Strecke konnte nicht geladen werden.',
+  },
+  chart: {
+    title: 'Tempo',
+    expand: 'Tempodiagramm im Vollbild öffnen',
+    description: 'Tempo, Schritte pro Minute und Pausen im Zeitverlauf',
+    visibleRange: 'Sichtbarer Zeitraum',
+    speed: 'km/h',
+    steps: 'Schr./min',
+    pause: 'Pause',
+    hint: 'Zoome mit zwei Fingern oder dem Mausrad, ziehe zum Verschieben, tippe für Werte.',
+    zoomIn: 'Vergrößern',
+    zoomOut: 'Verkleinern',
+    reset: 'Ganzen Lauf zeigen',
+    earlier: 'Früher',
+    later: 'Später',
+  },
+  splits: { label: 'Abschnitte', intervals: 'Intervalle', kilometers: 'Kilometer' },
+  columns: { number: 'Nr.', distance: 'Distanz', time: 'Zeit', pace: 'Pro km', steps: 'Schritte' },
+  history: {
+    title: 'Intervallverlauf',
+    interval: 'Intervall {{number}}',
+    average: 'Ø pro km',
+    fastest: 'Schnellstes',
+    slowest: 'Langsamstes',
+    unfinished: 'Abgebrochen',
+    rest: 'Pause {{details}}',
+    steps_one: '{{value}} Schritt',
+    steps_other: '{{value}} Schritte',
+  },
+  tooShort: {
+    title: 'Zu kurz für diese Aufgabe',
+    message:
+      'Ein Lauf braucht mindestens {{seconds}} Sekunden in Bewegung und {{meters}} Meter, um eine Aufgabe zu erledigen. Du kannst ihn als freien Lauf speichern.',
+  },
+  share: 'Im Team teilen',
+  savedToTask: 'Lauf gespeichert und Aufgabe erledigt',
+  savedAsFreeRun: 'Als freier Lauf gespeichert',
+  savedOffline: 'Lauf gespeichert. Er wird hochgeladen, sobald du wieder online bist.',
+  view: 'Ansehen',
+  discard: 'Verwerfen',
+  discardConfirmation: {
+    title: 'Lauf verwerfen?',
+    message: 'Die Aufzeichnung wird von diesem Gerät gelöscht. Das lässt sich nicht rückgängig machen.',
+    confirm: 'Lauf verwerfen',
+  },
+  exportGpx: 'Als GPX exportieren',
+  delete: 'Lauf löschen',
+  deleted: 'Lauf gelöscht',
+  deleteConfirmation: {
+    title: 'Lauf löschen?',
+    message: 'Strecke, Abschnitte und Bestzeiten werden endgültig gelöscht. Ein Beitrag dazu bleibt im Feed.',
+    taskMessage:
+      'Strecke, Abschnitte und Bestzeiten werden endgültig gelöscht. Die Aufgabe bleibt erledigt, Distanz und Zeit gelten dann als selbst eingetragen.',
+  },
+};

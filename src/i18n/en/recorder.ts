@@ -28,6 +28,7 @@ export const recorder = {
   nextWork: 'Next: run {{amount}}',
   nextRest: 'Next: rest {{amount}}',
   lastPhase: 'Nearly there',
+  finishHint: 'Cool down, and finish when you’re ready.',
   lastSplit: 'Last kilometre: {{duration}}',
   figures: {
     time: 'Time',
@@ -45,7 +46,6 @@ export const recorder = {
   storageFull: 'This device is out of storage. Keep the app open until the run is saved.',
   secondTab: 'Homestretch is open in another tab. A run recorded here is lost if you close this one.',
   banner: {
-    active: '{{status}} · {{duration}} · {{distance}}',
     unsaved: 'Your run of {{distance}} isn’t saved yet',
     open: 'Open',
     review: 'Review',

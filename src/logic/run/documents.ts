@@ -1,4 +1,4 @@
-import type { CompletionReport } from '../model/completion';
+import type { Completion, CompletionReport } from '../model/completion';
 import type { Run, RUN_DETAIL_IDS, RunChart, RunRoute } from '../model/run';
 import type { RunPlan } from '../model/taskContent';
 import { getRunPath } from '../paths';
@@ -47,4 +47,14 @@ export function createRunReport(
   const { id: runId, effort, note, distanceM, movingSec } = run;
   const workIntervals = listFinishedWorkIntervals(run).map(({ sec, meters }) => ({ sec, meters }));
   return { effort, note, runId, runResult: { planned, distanceM, movingSec, workIntervals } };
+}
+
+/** The next revision of a completion whose run is deleted. Its totals remain, as a self-reported run. */
+export function detachRun(completion: Completion, currentTimeMs: number): Completion {
+  return {
+    ...completion,
+    revision: Math.max(completion.revision + 1, currentTimeMs),
+    runId: null,
+    runResult: completion.runResult && { ...completion.runResult, workIntervals: [] },
+  };
 }

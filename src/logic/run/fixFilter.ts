@@ -2,7 +2,7 @@ import type { GpsFix } from './events';
 import { computeDistanceM } from './geodesy';
 
 export const MAX_ACCURACY_M = 25;
-const MAX_SPEED_MPS = 12;
+export const MAX_SPEED_MPS = 12;
 const CONSISTENT_FIX_COUNT = 3;
 /** The receiver's clock can be slightly ahead of the system clock. */
 const MAX_CLOCK_SKEW_MS = 3000;

@@ -1,0 +1,76 @@
+import { randomUUID } from 'expo-crypto';
+import { useIsFocused } from 'expo-router';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+
+import { useGpsPreview, useRunAccess } from '@/hooks/run/useRunAccess';
+import { useActiveTeam } from '@/hooks/useActiveTeam';
+import { useFormatter } from '@/hooks/useFormatter';
+import { describeRunPlan } from '@/i18n/describeTask';
+import type { Assignment } from '@/logic/model/assignment';
+import { getRunRecorder } from '@/store/liveRun';
+
+import { AccessNotices } from './AccessNotices';
+import { GpsPill } from './GpsPill';
+import { Screen } from '../../shell/Screen';
+import { KindLabel } from '../../task/KindLabel';
+import { RunPlanBar } from '../../task/RunPlanBar';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { Column } from '../../ui/Flex';
+
+const CENTER_STYLE = { flexGrow: 1 };
+
+/** Asks for the permissions and shows the plan and the signal. `assignment` is null for a free run. */
+export function RunStartScreen({ assignment }: { assignment: Assignment | null }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { teamId } = useActiveTeam();
+  const { access, refreshAccess } = useRunAccess('request');
+  const canStart = access?.location === 'granted';
+  const gpsQuality = useGpsPreview(useIsFocused() && canStart);
+  const plan = assignment?.taskContent.runPlan;
+
+  return (
+    <Screen
+      title={assignment?.taskContent.title ?? t('recorder.freeRun')}
+      footer={
+        <Button
+          fill
+          icon={Play}
+          label={t('recorder.start')}
+          disabled={!canStart}
+          onPress={() => getRunRecorder().startRun({ runId: randomUUID(), teamId, assignment })}
+        />
+      }
+    >
+      {access && <AccessNotices access={access} onSettingsOpened={refreshAccess} />}
+      {plan && (
+        <Card stripColor="run">
+          <KindLabel kind="run" />
+          <AppText variant="heading">{describeRunPlan(plan, t, formatter)}</AppText>
+          <RunPlanBar plan={plan} />
+        </Card>
+      )}
+      {canStart && (
+        <Column justify="center" style={CENTER_STYLE}>
+          <EmptyState
+            icon={Footprints}
+            title={t('recorder.ready.title')}
+            message={t(
+              plan?.intervals.length ? 'recorder.ready.intervalHint' : 'recorder.ready.kilometerHint',
+            )}
+          >
+            <GpsPill quality={gpsQuality} />
+            <AppText variant="caption" color="textSecondary" align="center">
+              {t('recorder.ready.signalHint')}
+            </AppText>
+          </EmptyState>
+        </Column>
+      )}
+    </Screen>
+  );
+}

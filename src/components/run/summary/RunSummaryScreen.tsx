@@ -1,0 +1,50 @@
+import { Redirect } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useRunDetails, useRunnerName, useSavedRun } from '@/hooks/run/useSavedRun';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import type { Run } from '@/logic/model/run';
+import { useLiveRunState } from '@/store/liveRun';
+
+import { OwnRunScreen } from './OwnRunScreen';
+import { SavedRunReport } from './SavedRunReport';
+import { UnsavedRunScreen } from './UnsavedRunScreen';
+import { Screen } from '../../shell/Screen';
+import { QueryFallback } from '../../ui/QueryBoundary';
+import { Skeleton } from '../../ui/Skeleton';
+import { RECORDER_PATH } from '../navigation';
+
+function StaffRunScreen({ run }: { run: Run }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={useRunnerName(run) ?? t('task.kinds.run')}>
+      <SavedRunReport run={run} {...useRunDetails(run)} />
+    </Screen>
+  );
+}
+
+function SavedRunScreen({ runId }: { runId: string }) {
+  const { t } = useTranslation();
+  const { id: userId } = useCurrentUser();
+  const result = useSavedRun(runId);
+  const run = result.data;
+  if (run) return run.userId === userId ? <OwnRunScreen run={run} /> : <StaffRunScreen run={run} />;
+  return (
+    <Screen title={t('task.kinds.run')}>
+      <QueryFallback result={result} />
+    </Screen>
+  );
+}
+
+export function RunSummaryScreen({ runId }: { runId: string }) {
+  const { t } = useTranslation();
+  const liveRun = useLiveRunState(({ run }) => run && (run.session.runId === runId ? run : null));
+  if (liveRun === null) return <SavedRunScreen runId={runId} />;
+  if (liveRun?.state.status === 'finished') return <UnsavedRunScreen liveRun={liveRun} />;
+  if (liveRun) return <Redirect href={RECORDER_PATH} />;
+  return (
+    <Screen title={t('task.kinds.run')}>
+      <Skeleton />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActiveTeamContext } from '@/hooks/useActiveTeam';
+import { createRunSubject } from '@/logic/feed/postSubjects';
+import type { Run } from '@/logic/model/run';
+
+import { SharePostSheet } from '../../feed/SharePostSheet';
+import { Button } from '../../ui/Button';
+
+interface ShareRunButtonProps {
+  run: Run;
+  disabled?: boolean;
+  onBeforeShare?(): unknown;
+  onShared?(): void;
+}
+
+/** A post goes to the open team, so a run can be shared only while its own team is open. */
+export function useCanShareRun({ teamId }: Run): boolean {
+  return useContext(ActiveTeamContext)?.teamId === teamId;
+}
+
+export function ShareRunButton({ run, disabled, ...sheetProps }: ShareRunButtonProps) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        fill
+        variant="secondary"
+        label={t('runSummary.share')}
+        disabled={disabled}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <SharePostSheet {...createRunSubject(run)} {...sheetProps} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

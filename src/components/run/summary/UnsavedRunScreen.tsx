@@ -1,0 +1,128 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { saveRecordedRun } from '@/hooks/run/runActions';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useDraft } from '@/hooks/useDraft';
+import { noteSchema } from '@/logic/model/completion';
+import type { Run } from '@/logic/model/run';
+import {
+  createRunDocuments,
+  meetsTaskMinimum,
+  MIN_TASK_RUN_METERS,
+  MIN_TASK_RUN_SEC,
+} from '@/logic/run/documents';
+import { summarizeRun } from '@/logic/run/summary';
+import type { LiveRun } from '@/recorder/runJournal';
+import { getRunRecorder } from '@/store/liveRun';
+import { requestConfirmation, showToast } from '@/store/overlays';
+import { useIsOffline } from '@/store/syncState';
+
+import { RouteCard } from './RouteCard';
+import { RunReport } from './RunReport';
+import { ShareRunButton, useCanShareRun } from './ShareRunButton';
+import { Screen } from '../../shell/Screen';
+import { EffortFields } from '../../task/EffortFields';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { SpeedChartCard } from '../chart/SpeedChartCard';
+
+type RunRating = Pick<Run, 'effort' | 'note'>;
+
+const EMPTY_RATING: RunRating = { effort: null, note: '' };
+
+function returnToTasks(): void {
+  router.dismissTo('/');
+}
+
+export function UnsavedRunScreen({ liveRun: { session, state } }: { liveRun: LiveRun }) {
+  const { t } = useTranslation();
+  const { id: userId } = useCurrentUser();
+  const isOffline = useIsOffline();
+  const [rating = EMPTY_RATING, setRating] = useDraft<RunRating>(`run:${session.runId}`);
+  const summary = useMemo(() => summarizeRun(state), [state]);
+  const isTooShort = session.assignment !== null && !meetsTaskMinimum(summary.metrics);
+  const assignment = isTooShort ? null : session.assignment;
+  const parsedNote = noteSchema.safeParse(rating.note);
+  const documents = createRunDocuments(summary, {
+    id: session.runId,
+    userId,
+    teamId: session.teamId,
+    assignmentId: assignment?.id ?? null,
+    taskTitle: assignment?.taskContent.title ?? null,
+    effort: rating.effort,
+    note: parsedNote.data ?? '',
+  });
+  const canShare = useCanShareRun(documents.run);
+
+  async function saveRun(): Promise<void> {
+    await saveRecordedRun(documents, assignment);
+    setRating(undefined);
+  }
+
+  async function saveAndLeave(): Promise<void> {
+    await saveRun();
+    returnToTasks();
+    showToast({
+      message: t(
+        isOffline
+          ? 'runSummary.savedOffline'
+          : assignment
+            ? 'runSummary.savedToTask'
+            : 'runSummary.savedAsFreeRun',
+      ),
+      action: { label: t('runSummary.view'), onPress: () => router.navigate(`/runs/${session.runId}`) },
+    });
+  }
+
+  async function discardRun(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('runSummary.discardConfirmation.title'),
+      message: t('runSummary.discardConfirmation.message'),
+      confirmLabel: t('runSummary.discardConfirmation.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    returnToTasks();
+    await getRunRecorder().clearRun();
+    setRating(undefined);
+  }
+
+  return (
+    <Screen
+      title={t('runSummary.title')}
+      headerActions={<Button variant="dangerText" label={t('runSummary.discard')} onPress={discardRun} />}
+      footer={
+        <>
+          {canShare && (
+            <ShareRunButton
+              run={documents.run}
+              disabled={!parsedNote.success}
+              onBeforeShare={saveRun}
+              onShared={returnToTasks}
+            />
+          )}
+          <Button fill label={t('common.save')} disabled={!parsedNote.success} onPress={saveAndLeave} />
+        </>
+      }
+    >
+      {isTooShort && (
+        <Notice
+          severity="warning"
+          title={t('runSummary.tooShort.title')}
+          message={t('runSummary.tooShort.message', {
+            seconds: MIN_TASK_RUN_SEC,
+            meters: MIN_TASK_RUN_METERS,
+          })}
+        />
+      )}
+      <RunReport
+        run={documents.run}
+        routeCard={<RouteCard route={summary.route} />}
+        chartCard={<SpeedChartCard chart={summary.chart} />}
+      />
+      <EffortFields {...rating} onChange={(changes) => setRating({ ...rating, ...changes })} />
+    </Screen>
+  );
+}
