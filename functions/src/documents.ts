@@ -48,6 +48,19 @@ export async function readDocuments<Document>(
   return (await (transaction ? transaction.get(query) : query.get())).docs.map((snapshot) => snapshot.data());
 }
 
+/** One request for all `references`. Parallel reads in a transaction can fail with an error that is not retried. */
+export async function readAllDocuments<const References extends readonly DocumentReference<object>[]>(
+  transaction: Transaction,
+  references: References,
+) {
+  const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
+  return snapshots.map((snapshot) => snapshot.data()) as {
+    [Index in keyof References]: References[Index] extends DocumentReference<infer Document>
+      ? Document | undefined
+      : never;
+  };
+}
+
 /** undefined if the user has no document, or a malformed one. */
 export async function readUser(
   { firestore }: ServerContext,

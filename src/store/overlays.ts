@@ -27,7 +27,13 @@ interface OverlayState {
 
 export const useOverlayState = create<OverlayState>(() => ({ toast: null, confirmation: null, hostIds: [] }));
 
+const SHORT_TOAST_MS = 4000;
+const LONG_TOAST_MS = 8000;
+let toastTimer: ReturnType<typeof setTimeout> | undefined;
+
 export function showToast(toast: Toast): void {
+  clearTimeout(toastTimer);
+  toastTimer = setTimeout(hideToast, toast.isError || toast.action ? LONG_TOAST_MS : SHORT_TOAST_MS);
   useOverlayState.setState({ toast });
 }
 

@@ -1,7 +1,7 @@
 import { AppError } from '@/logic/errors';
 import { isActivePlayer } from '@/logic/model/team';
 
-import { getTeamCollection, readDocument } from '../documents';
+import { getTeamCollection, readAllDocuments, readDocument } from '../documents';
 import type { CallableHandler } from '../feature';
 import { markRosterChanged, reconcileTeam } from '../tasks/rosterChanges';
 
@@ -11,9 +11,9 @@ export const saveAbsence: CallableHandler<'saveAbsence'> = async (
 ) => {
   const absenceRef = getTeamCollection(context, teamId, 'absences').doc(absenceId);
   await context.firestore.runTransaction(async (transaction) => {
-    const [storedAbsence, membership] = await Promise.all([
-      readDocument(absenceRef, transaction),
-      readDocument(getTeamCollection(context, teamId, 'memberships').doc(range.playerId), transaction),
+    const [storedAbsence, membership] = await readAllDocuments(transaction, [
+      absenceRef,
+      getTeamCollection(context, teamId, 'memberships').doc(range.playerId),
     ]);
     if (!membership || !isActivePlayer(membership))
       throw new AppError('notFound', `playerId is not an active player of teamId ${teamId}`);

@@ -1,6 +1,7 @@
 import { greatest } from 'd3-array';
 import isEqual from 'fast-deep-equal';
 import {
+  type DocumentData,
   type DocumentSnapshot,
   FieldPath,
   FieldValue,
@@ -14,7 +15,7 @@ import { reviewSchema } from '@/logic/model/review';
 import { createPlayerResult, deriveAssignment } from '@/logic/status';
 
 import type { ServerContext } from '../context';
-import { getTeamCollection, readDocument } from '../documents';
+import { getTeamCollection } from '../documents';
 
 /** Rules cannot check nested results. A completion whose results are malformed counts as a plain "Mark done". */
 function parseCompletion(data: Record<string, unknown> | undefined): Completion | null {
@@ -71,14 +72,15 @@ export function syncAssignment(
   const { firestore, currentTimeMs } = context;
   const assignmentRef = getTeamCollection(context, teamId, 'assignments').doc(assignmentId);
   return firestore.runTransaction(async (transaction) => {
-    const [storedAssignment, completionSnapshot, reviews] = await Promise.all([
-      readDocument(assignmentRef, transaction),
-      transaction.get(getTeamCollection(context, teamId, 'completions').doc(assignmentId)),
-      transaction.get(
-        getTeamCollection(context, teamId, 'reviews').where('assignmentId', '==', assignmentId),
-      ),
-    ]);
-    if (!storedAssignment) return undefined;
+    const [assignmentSnapshot, completionSnapshot] = await transaction.getAll<DocumentData, DocumentData>(
+      assignmentRef,
+      getTeamCollection(context, teamId, 'completions').doc(assignmentId),
+    );
+    const storedAssignment = assignmentSnapshot?.data() as Assignment | undefined;
+    if (!storedAssignment || !completionSnapshot) return undefined;
+    const reviews = await transaction.get(
+      getTeamCollection(context, teamId, 'reviews').where('assignmentId', '==', assignmentId),
+    );
 
     const receivedAt = Math.min(
       Math.floor(completionSnapshot.updateTime?.toMillis() ?? Infinity),

@@ -1,6 +1,3 @@
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
-
-import type { Assignment, Occurrence } from '@/logic/model/assignment';
 import type { Task } from '@/logic/model/task';
 import { getAssignmentId, getOccurrenceId } from '@/logic/paths';
 import {
@@ -15,22 +12,14 @@ import { addDays, getDayStartMs, getLocalDate, type LocalDate, MINUTE_MS } from 
 
 import { runConcurrently } from '../concurrency';
 import type { ServerContext } from '../context';
-import { getTeamCollection, getTeamRef, readDocument, readDocuments } from '../documents';
-import { createRosterLoader, getRosterStateRef, type RosterLoader, type RosterState } from './rosterState';
+import { getTeamCollection, getTeamRef, readAllDocuments, readDocument, readDocuments } from '../documents';
+import { createRosterLoader, getRosterStateRef, type RosterLoader } from './rosterState';
 
 /** The job leaves a change to the callable that made it for this long. */
 export const RECONCILE_GRACE_MS = 2 * MINUTE_MS;
 
 /** Players who join together all write the same occurrences. */
 const TRANSACTION_OPTIONS = { maxAttempts: 12 };
-
-async function readAll<Documents extends unknown[]>(
-  transaction: Transaction,
-  references: DocumentReference<object>[],
-) {
-  const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
-  return snapshots.map((snapshot) => snapshot.data()) as Partial<Documents>;
-}
 
 /** After a roster change alone, only the players who were added or removed need a look. */
 function selectPlayerIds(state: OccurrenceState, includesUnchanged: boolean): string[] {
@@ -61,7 +50,7 @@ export function createOccurrenceReconciler(
       getOccurrenceId(taskId, localDate),
     );
     return firestore.runTransaction(async (transaction) => {
-      const [task, rosterState, stored] = await readAll<[Task, RosterState, Occurrence]>(transaction, [
+      const [task, rosterState, stored] = await readAllDocuments(transaction, [
         taskRef,
         getRosterStateRef(context, teamId),
         occurrenceRef,
@@ -80,7 +69,7 @@ export function createOccurrenceReconciler(
       const references = playerIds.map((playerId) =>
         assignmentCollection.doc(getAssignmentId(occurrenceRef.id, playerId)),
       );
-      const storedAssignments = stored ? await readAll<Assignment[]>(transaction, references) : [];
+      const storedAssignments = stored ? await readAllDocuments(transaction, references) : [];
       const { occurrence, assignments } = diffAssignments(
         state,
         new Map(playerIds.map((playerId, index) => [playerId, storedAssignments[index]])),

@@ -7,7 +7,7 @@ import type { TeamClock } from '@/logic/planning/taskEdits';
 import { addDays, getDayStartMs } from '@/logic/time';
 
 import type { ServerContext } from '../context';
-import { getTeamCollection, getTeamRef, readDocument } from '../documents';
+import { getTeamCollection, getTeamRef, readAllDocuments } from '../documents';
 import { RECONCILE_GRACE_MS, reconcileTask } from './reconcile';
 
 /** The task as it is stored after a change: the next revision, awaiting reconciliation. */
@@ -44,9 +44,9 @@ export async function storeTask(
 ): Promise<{ revision: number }> {
   const taskRef = getTeamCollection(context, team.id, 'tasks').doc(taskId);
   const task = await context.firestore.runTransaction(async (transaction) => {
-    const [currentTeam, storedTask] = await Promise.all([
-      readDocument(getTeamRef(context, team.id), transaction),
-      readDocument(taskRef, transaction),
+    const [currentTeam, storedTask] = await readAllDocuments(transaction, [
+      getTeamRef(context, team.id),
+      taskRef,
     ]);
     if (currentTeam?.deletedAt !== null) throw new AppError('forbidden', `teamId ${team.id} is deleted`);
     const clock = { timeZone: currentTeam.timeZone, currentTimeMs: context.currentTimeMs };

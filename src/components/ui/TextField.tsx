@@ -117,6 +117,13 @@ const useStyles = createStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 76, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  // `fieldSizing` makes a browser's text area grow with its text, as a phone's does.
+  multiline: {
+    minHeight: 76,
+    maxHeight: 280,
+    fieldSizing: 'content',
+    paddingVertical: SPACING.md,
+    textAlignVertical: 'top',
+  },
   suffix: { flexShrink: 0 },
 }));

@@ -11,18 +11,13 @@ import { Button } from './Button';
 import { Row } from './Flex';
 import { Icon } from './Icon';
 
-const SHORT_DURATION_MS = 4000;
-const LONG_DURATION_MS = 8000;
-
 function ToastView({ toast }: { toast: Toast }) {
   const styles = useStyles();
   const { message, isError, action } = toast;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 
   return (
     <Row role={isError ? 'alert' : 'status'} style={styles.toast}>
