@@ -76,19 +76,16 @@ export function describeExerciseResult(
   return joinParts(setGroups.map(({ text, setCount }) => `${setCount} × ${text}`));
 }
 
-/** "2 intervals · 820 m in 3:25". */
+/** "820 m in 3:25". */
 export function describeRunResult(
-  { workIntervals, distanceM, movingSec }: RunResult,
+  { distanceM, movingSec }: RunResult,
   t: TFunction,
   formatter: Formatter,
 ): string {
   const distance = formatter.formatDistance(distanceM);
-  return joinParts([
-    workIntervals.length > 0 && t('results.details.intervalCount', { count: workIntervals.length }),
-    movingSec > 0
-      ? t('results.details.distanceInTime', { distance, duration: formatter.formatDuration(movingSec) })
-      : distance,
-  ]);
+  return movingSec > 0
+    ? t('results.details.distanceInTime', { distance, duration: formatter.formatDuration(movingSec) })
+    : distance;
 }
 
 /** "6 → 3": the first and the latest value of the series. */

@@ -1,10 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useFormatter } from '@/hooks/useFormatter';
-import { summarizeAlerts } from '@/i18n/describeAlert';
-import type { Alert } from '@/logic/results/alerts';
+import type { AlertType } from '@/logic/results/alerts';
 
 import { COLOR_BY_ALERT_TYPE } from './resultColors';
 import { AppText } from '../ui/AppText';
@@ -12,28 +9,40 @@ import { Card } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
+export const REASON_LINE_COUNT = 2;
+
 interface AlertSummaryCardProps {
   title: string;
-  /** Most urgent first. */
-  alerts: readonly Alert[];
+  /** They share `REASON_LINE_COUNT` lines. */
+  reasons: readonly string[];
+  mostUrgentType: AlertType;
   onPress(): void;
   isHighlighted?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function AlertSummaryCard({ title, alerts, onPress, ...cardProps }: AlertSummaryCardProps) {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
+export function AlertSummaryCard({
+  title,
+  reasons,
+  mostUrgentType,
+  onPress,
+  ...cardProps
+}: AlertSummaryCardProps) {
   return (
     <Card isPadded={false} {...cardProps}>
       <ListRow
-        leading={<IconTile icon={TriangleAlert} color={alerts[0] && COLOR_BY_ALERT_TYPE[alerts[0].type]} />}
+        leading={<IconTile icon={TriangleAlert} color={COLOR_BY_ALERT_TYPE[mostUrgentType]} />}
         title={title}
-        subtitle={
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {summarizeAlerts(alerts, t, formatter)}
+        subtitle={reasons.map((reason, index) => (
+          <AppText
+            key={index}
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={REASON_LINE_COUNT / reasons.length}
+          >
+            {reason}
           </AppText>
-        }
+        ))}
         onPress={onPress}
       />
     </Card>

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useTeamAlerts } from '@/hooks/results/useTeamAlerts';
+import { useFormatter } from '@/hooks/useFormatter';
+import { summarizeAlerts } from '@/i18n/describeAlert';
 
 import { AlertSummaryCard } from './AlertSummaryCard';
 
@@ -9,12 +11,15 @@ import { AlertSummaryCard } from './AlertSummaryCard';
 export function AttentionCard() {
   const { t } = useTranslation();
   const { data: alerts = [] } = useTeamAlerts();
-  if (alerts.length === 0) return null;
+  const formatter = useFormatter();
+  const [mostUrgentAlert] = alerts;
+  if (!mostUrgentAlert) return null;
   const playerCount = new Set(alerts.map(({ result }) => result.playerId)).size;
   return (
     <AlertSummaryCard
       title={t('results.alerts.playerCount', { count: playerCount })}
-      alerts={alerts}
+      reasons={[summarizeAlerts(alerts, t, formatter)]}
+      mostUrgentType={mostUrgentAlert.type}
       onPress={() => router.push('/alerts')}
     />
   );

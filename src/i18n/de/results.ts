@@ -52,7 +52,7 @@ export const results: typeof en.results = {
     note: 'Notiz',
     fade: 'Verlauf',
     rate: 'Quote',
-    trend: 'Trend: {{metric}}',
+    trend: 'Trend',
   },
   shortMetricNames: {
     distanceM: 'km',
@@ -197,7 +197,7 @@ export const results: typeof en.results = {
     nextPage: 'Spätere Termine',
     rateCounts: '{{completedCount}} von {{totalCount}}',
     legend:
-      'Die Quote zählt vergangene Termine, die erledigt, verspätet oder verpasst sind. Der Trend reicht vom ersten Ergebnis bis zum neuesten.',
+      'Die Quote zählt vergangene Termine, die erledigt, verspätet oder verpasst sind. Trend: {{metric}}, vom ersten Ergebnis bis zum neuesten.',
   },
   export: {
     title: 'Exportieren',

@@ -50,7 +50,7 @@ export const results = {
     note: 'Note',
     fade: 'Fade',
     rate: 'Rate',
-    trend: 'Trend: {{metric}}',
+    trend: 'Trend',
   },
   shortMetricNames: {
     distanceM: 'km',
@@ -189,7 +189,7 @@ export const results = {
     nextPage: 'Later dates',
     rateCounts: '{{completedCount}} of {{totalCount}}',
     legend:
-      'The rate counts past dates that are done, late or missed. The trend runs from the first result to the latest.',
+      'The rate counts past dates that are done, late or missed. Trend: {{metric}}, from the first result to the latest.',
   },
   export: {
     title: 'Export',

@@ -58,16 +58,17 @@ export function GridName({ player: { name, isFormer } }: { player: PlayerLabel }
   );
 }
 
-export function GridPlayerLink({ player }: { player: PlayerLabel }) {
+export function GridPlayerLink({ player, children }: { player: PlayerLabel; children: ReactNode }) {
   const { t } = useTranslation();
   return (
     <Touchable
       role="link"
-      aria-label={t('results.openPlayer', { name: player.name })}
+      accessibilityHint={t('results.playerPage')}
       onPress={() => router.push(`/players/${player.playerId}`)}
       style={styles.link}
     >
       <GridName player={player} />
+      {children}
     </Touchable>
   );
 }

@@ -15,8 +15,8 @@ import { getChangeColor } from '../resultColors';
 import { StatusCell } from '../StatusCell';
 import { CELL_FONT_SCALE } from '../tableView';
 
-export const TREND_WIDTH = 100;
-export const RATE_WIDTH = 64;
+export const TREND_WIDTH = 124;
+export const RATE_WIDTH = 52;
 
 interface SeriesGridRowProps {
   row: SeriesRow;
@@ -24,27 +24,38 @@ interface SeriesGridRowProps {
   occurrences: readonly Occurrence[];
   trendMetric: ResultMetric;
   layout: GridLayout;
+  /** Otherwise the trend stands under the name. */
+  hasTrendColumn: boolean;
   onOpenResult(occurrenceId: string, playerId: string): void;
 }
 
-export function SeriesGridRow({ row, occurrences, trendMetric, layout, onOpenResult }: SeriesGridRowProps) {
+export function SeriesGridRow({
+  row,
+  occurrences,
+  trendMetric,
+  layout,
+  hasTrendColumn,
+  onOpenResult,
+}: SeriesGridRowProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const textProps = { align: 'right', maxFontSizeMultiplier: CELL_FONT_SCALE } as const;
+  const trendText = (
+    <AppText variant="figureSmall" color={row.trend?.trend === 'worse' ? 'late' : getChangeColor(row.trend)}>
+      {describeTrend(row, trendMetric, formatter)}
+    </AppText>
+  );
   return (
     <GridLine
       layout={layout}
-      name={<GridPlayerLink player={row} />}
+      name={
+        <GridPlayerLink player={row}>
+          {!hasTrendColumn && row.latestValue !== undefined && trendText}
+        </GridPlayerLink>
+      }
       summary={
         <>
-          <AppText
-            {...textProps}
-            variant="figureSmall"
-            color={row.trend?.trend === 'worse' ? 'late' : getChangeColor(row.trend)}
-            fill
-          >
-            {describeTrend(row, trendMetric, formatter)}
-          </AppText>
+          {hasTrendColumn && <View style={styles.trend}>{trendText}</View>}
           <View style={styles.rate}>
             <AppText {...textProps} variant="figure">
               {formatter.formatPercent(row.ratio.rate)}
@@ -80,6 +91,7 @@ export function SeriesGridRow({ row, occurrences, trendMetric, layout, onOpenRes
 }
 
 const styles = StyleSheet.create({
+  trend: { width: TREND_WIDTH, alignItems: 'center' },
   rate: { width: RATE_WIDTH },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

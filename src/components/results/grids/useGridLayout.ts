@@ -14,26 +14,30 @@ interface GridSize {
   summaryWidth: number;
   /** The column that the first page shown must end with, if there are enough before it. */
   initialLastIndex?: number;
+  /** On a phone, moves the cells under the name if they need the room. */
+  canStack?: boolean;
 }
 
-/**
- * Fits players × columns into `tableWidth`. On a phone the cells move under the name if they need the
- * room. Columns that still do not fit are paged, which keeps the names in view and the rows virtualized.
- */
+export function isNarrowGrid(tableWidth: number): boolean {
+  return tableWidth < LAYOUT.dialogWidth;
+}
+
+/** Fits players × columns into `tableWidth`. Paging the columns keeps the names in view and the rows virtualized. */
 export function useGridLayout({
   tableWidth,
   columnCount,
   minCellWidth,
   summaryWidth,
   initialLastIndex = 0,
+  canStack = false,
 }: GridSize) {
   const [chosenStartIndex, setChosenStartIndex] = useState<number | null>(null);
   const contentWidth = tableWidth - 2 * SPACING.md;
-  const isNarrow = tableWidth < LAYOUT.dialogWidth;
+  const isNarrow = isNarrowGrid(tableWidth);
   const inlineCount = Math.floor(
     (contentWidth - (isNarrow ? NAME_WIDTH.minimum : NAME_WIDTH.wide) - summaryWidth) / minCellWidth,
   );
-  const isStacked = isNarrow && inlineCount < columnCount;
+  const isStacked = canStack && isNarrow && inlineCount < columnCount;
   const pageSize = Math.min(columnCount, isStacked ? Math.floor(contentWidth / minCellWidth) : inlineCount);
   const startIndex = Math.max(
     0,

@@ -31,6 +31,7 @@ export function useIntervalsTable(
     columnCount: intervalBlocks.length,
     minCellWidth: MIN_CELL_WIDTH,
     summaryWidth: SUMMARY_WIDTH,
+    canStack: true,
   });
   const recordedRows = useMemo(() => rows.filter(({ result }) => result.metrics?.intervalPaces), [rows]);
   const sortProps = { sortOrder, onSort: (nextOrder: SortOrder) => updateState({ sortOrder: nextOrder }) };

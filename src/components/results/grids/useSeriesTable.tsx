@@ -12,7 +12,7 @@ import { LAYOUT } from '@/theme';
 
 import { GridLine, GridPager } from './GridLine';
 import { RATE_WIDTH, SeriesGridRow, TREND_WIDTH } from './SeriesGridRow';
-import { useGridLayout } from './useGridLayout';
+import { isNarrowGrid, useGridLayout } from './useGridLayout';
 import { StatusPill } from '../../task/StatusPill';
 import { AppText } from '../../ui/AppText';
 import { Row } from '../../ui/Flex';
@@ -30,11 +30,12 @@ export function useSeriesTable(
   const [sortOrder, setSortOrder] = useState<SeriesSortOrder>({ columnId: 'name', direction: 'ascending' });
   const gridResult = useSeriesGrid(occurrence, isVisible);
   const grid = gridResult.data;
+  const hasTrendColumn = !isNarrowGrid(tableWidth);
   const layout = useGridLayout({
     tableWidth,
     columnCount: grid?.occurrences.length ?? 0,
     minCellWidth: LAYOUT.touchTarget,
-    summaryWidth: TREND_WIDTH + RATE_WIDTH,
+    summaryWidth: (hasTrendColumn ? TREND_WIDTH : 0) + RATE_WIDTH,
     initialLastIndex: grid?.occurrences.findIndex(({ id }) => id === occurrence.id),
   });
   const rows = useMemo(
@@ -48,6 +49,15 @@ export function useSeriesTable(
 
   const pageOccurrences = grid.occurrences.slice(layout.startIndex, layout.endIndex);
   const sortProps = { sortOrder, onSort: setSortOrder };
+  const trendHeader = (
+    <SortableHeader
+      {...sortProps}
+      columnId="trend"
+      label={t('results.columns.trend')}
+      align="center"
+      style={hasTrendColumn && styles.trend}
+    />
+  );
   return {
     playerIds,
     header: (
@@ -55,16 +65,15 @@ export function useSeriesTable(
         <GridPager layout={layout} subject="series" />
         <GridLine
           layout={layout}
-          name={<SortableHeader {...sortProps} columnId="name" label={t('results.columns.name')} />}
+          name={
+            <Row gap="none" justify="space-between" wrap>
+              <SortableHeader {...sortProps} columnId="name" label={t('results.columns.name')} />
+              {!hasTrendColumn && trendHeader}
+            </Row>
+          }
           summary={
             <>
-              <SortableHeader
-                {...sortProps}
-                columnId="trend"
-                label={t('results.columns.trend', { metric: describeMetricName(grid.trendMetric, t) })}
-                align="right"
-                style={styles.trend}
-              />
+              {hasTrendColumn && trendHeader}
               <SortableHeader
                 {...sortProps}
                 columnId="rate"
@@ -100,6 +109,7 @@ export function useSeriesTable(
               occurrences={pageOccurrences}
               trendMetric={grid.trendMetric}
               layout={layout}
+              hasTrendColumn={hasTrendColumn}
               onOpenResult={openResult}
             />
           </TableRow>
@@ -114,7 +124,7 @@ export function useSeriesTable(
           ))}
         </Row>
         <AppText variant="caption" color="textSecondary">
-          {t('results.series.legend')}
+          {t('results.series.legend', { metric: describeMetricName(grid.trendMetric, t) })}
         </AppText>
       </>
     ),

@@ -1,9 +1,12 @@
+import { groups } from 'd3-array';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { describeAlert, summarizeAlerts } from '@/i18n/describeAlert';
+import { joinParts } from '@/i18n/describeTask';
 import { sortAlerts } from '@/logic/results/alerts';
 import { needsAttention, type ResultRow } from '@/logic/results/resultRows';
 import { getFirstName } from '@/logic/text';
@@ -11,7 +14,7 @@ import { getFirstName } from '@/logic/text';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
-import { AlertSummaryCard } from '../AlertSummaryCard';
+import { AlertSummaryCard, REASON_LINE_COUNT } from '../AlertSummaryCard';
 
 const MAX_NAME_COUNT = 4;
 
@@ -25,17 +28,29 @@ interface OccurrenceAlertsCardProps {
 export function OccurrenceAlertsCard({ rows, ...cardProps }: OccurrenceAlertsCardProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { alerts, names } = useMemo(() => {
-    const rowsByPlayerId = new Map(rows.filter(needsAttention).map((row) => [row.playerId, row]));
-    const sortedAlerts = sortAlerts([...rowsByPlayerId.values()].flatMap((row) => row.alerts));
-    const playerIds = new Set(sortedAlerts.map(({ result }) => result.playerId));
+  const { alerts, names, reasons } = useMemo(() => {
+    const flaggedRows = rows.filter(needsAttention);
+    const namesByPlayerId = new Map(flaggedRows.map(({ playerId, name }) => [playerId, getFirstName(name)]));
+    const sortedAlerts = sortAlerts(flaggedRows.flatMap((row) => row.alerts));
+    const players = groups(sortedAlerts, ({ result }) => result.playerId).map(([playerId, playerAlerts]) => ({
+      name: namesByPlayerId.get(playerId) ?? '',
+      alerts: playerAlerts,
+    }));
     return {
       alerts: sortedAlerts,
-      names: [...playerIds].flatMap((id) => rowsByPlayerId.get(id)?.name ?? []).map(getFirstName),
+      names: players.map(({ name }) => name),
+      reasons:
+        players.length > REASON_LINE_COUNT
+          ? [summarizeAlerts(sortedAlerts, t, formatter)]
+          : players.map((player) => {
+              const text = joinParts(player.alerts.map((alert) => describeAlert(alert, t, formatter)));
+              return players.length > 1 ? `${player.name}: ${text}` : text;
+            }),
     };
-  }, [rows]);
+  }, [rows, t, formatter]);
 
-  if (alerts.length === 0) {
+  const [mostUrgentAlert] = alerts;
+  if (!mostUrgentAlert) {
     return (
       <Card isPadded={false} style={styles.card}>
         <ListRow
@@ -60,7 +75,8 @@ export function OccurrenceAlertsCard({ rows, ...cardProps }: OccurrenceAlertsCar
         count: names.length,
         names: formatter.formatList(listedNames),
       })}
-      alerts={alerts}
+      reasons={reasons}
+      mostUrgentType={mostUrgentAlert.type}
       style={styles.card}
     />
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { describeExerciseResult, describeRunResult } from '@/i18n/describeResult';
-import { describeExercise, describeRunPlan } from '@/i18n/describeTask';
+import { describeExercise, describeRunPlan, joinParts } from '@/i18n/describeTask';
 import { getSetCount } from '@/logic/exercises';
 import { countDoneSets } from '@/logic/metrics';
 import type { Assignment } from '@/logic/model/assignment';
@@ -70,7 +70,11 @@ export function PlanComparison({
           name={t('task.kinds.run')}
           plannedText={runResult.planned ? describeRunPlan(runResult.planned, t, formatter) : ''}
           actualText={describeRunResult(runResult, t, formatter)}
-          actualCaption={t(runId ? 'results.sources.recorded' : 'results.sources.selfReported')}
+          actualCaption={joinParts([
+            runResult.workIntervals.length > 0 &&
+              t('results.details.intervalCount', { count: runResult.workIntervals.length }),
+            t(runId ? 'results.sources.recorded' : 'results.sources.selfReported'),
+          ])}
         />
       )}
       {exerciseResults.map((exerciseResult, index) => (

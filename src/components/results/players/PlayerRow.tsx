@@ -121,6 +121,7 @@ export const PlayerRow = memo(function PlayerRow({ row, columns, isExpanded, onE
               <AppText
                 {...CELL_TEXT_PROPS}
                 align="left"
+                numberOfLines={2}
                 variant="caption"
                 color="textSecondary"
                 style={styles.timeCell}

@@ -23,6 +23,7 @@ export function PlayersHeader({ columns, repetitionCount, ...sortProps }: Player
   const { t } = useTranslation();
   const { isWide, nameWidth, secondaryColumns, keyColumn, hasRepetitions, hasRunLinks } = columns;
 
+  // The effort label is wider than its values. It is the first metric, so it can extend to the left.
   const renderMetricHeader = ({ metric, width }: MetricColumn) => (
     <SortableHeader
       key={metric.id}
@@ -34,7 +35,9 @@ export function PlayersHeader({ columns, repetitionCount, ...sortProps }: Player
       columnName={describeMetricName(metric, t)}
       initialDirection={getInitialDirection(metric)}
       align="right"
-      style={{ width }}
+      style={{
+        width: metric.key === 'effort' && metric !== keyColumn.metric && !isWide ? width + SPACING.lg : width,
+      }}
     />
   );
 

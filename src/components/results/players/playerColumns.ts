@@ -7,16 +7,21 @@ import { SPACING } from '@/theme';
 export const COLUMN_WIDTHS = {
   avatar: 52,
   status: 124,
-  completedAt: 108,
-  repetition: 54,
-  change: 112,
+  completedAt: 92,
+  repetition: 48,
+  change: 108,
   runLink: 44,
 };
 
 /** From this table width on, status, completion time and change have columns of their own. */
 const MIN_WIDE_TABLE_WIDTH = 720;
 const MIN_AVATAR_TABLE_WIDTH = 340;
-const MIN_NAME_WIDTH = { narrow: 104, wide: 132 };
+const MIN_NAME_WIDTH = { narrow: 112, wide: 124 };
+const NARROW_WIDTH_BY_METRIC: Partial<Record<ResultMetric['key'], number>> = {
+  effort: 40,
+  distanceM: 48,
+  test: 84,
+};
 
 export interface MetricColumn {
   metric: ResultMetric;
@@ -36,8 +41,8 @@ export interface PlayerColumns {
 }
 
 function getMetricWidth({ key }: ResultMetric, isWide: boolean): number {
-  if (key === 'test') return isWide ? 104 : 84;
-  return isWide || key === 'pain' || key === 'soreness' ? 68 : 52;
+  if (isWide) return key === 'test' ? 104 : 58;
+  return NARROW_WIDTH_BY_METRIC[key] ?? 52;
 }
 
 /** The columns that fit into `tableWidth`. The key metric and the sorted one always do; an open row shows the rest. */
@@ -51,7 +56,7 @@ export function selectPlayerColumns(
   const hasRunLinks = isWide && Object.values(occurrence.resultsByPlayerId).some(({ runId }) => runId);
   const keyColumn = {
     metric: keyMetric,
-    width: Math.max(isWide ? 84 : 80, getMetricWidth(keyMetric, isWide)),
+    width: Math.max(isWide ? 72 : 80, getMetricWidth(keyMetric, isWide)),
   };
   const minNameWidth =
     (hasAvatar ? COLUMN_WIDTHS.avatar : SPACING.md) + MIN_NAME_WIDTH[isWide ? 'wide' : 'narrow'];
