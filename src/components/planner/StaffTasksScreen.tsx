@@ -12,6 +12,7 @@ import { TaskListFooter } from './TaskListFooter';
 import { TaskListItem, useCardColumnCount } from './TaskListItem';
 import { WeekView } from './WeekView';
 import { NotificationPrompt } from '../notifications/NotificationPrompt';
+import { AttentionCard } from '../results/AttentionCard';
 import { Greeting } from '../shell/Greeting';
 import { ListScreen } from '../shell/ListScreen';
 import { FloatingButton } from '../ui/Button';
@@ -52,6 +53,7 @@ export function StaffTasksScreen() {
       listHeader={
         <>
           <Greeting />
+          <AttentionCard />
           <NotificationPrompt />
           <TaskControls
             key={resetCount}

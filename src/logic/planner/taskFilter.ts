@@ -5,7 +5,7 @@ import type { TaskContent, TaskKind } from '../model/taskContent';
 import { matchesSearchText } from '../text';
 
 export const OCCURRENCE_STATES = ['open', 'missed', 'completed'] as const;
-export type OccurrenceState = (typeof OCCURRENCE_STATES)[number];
+type OccurrenceState = (typeof OCCURRENCE_STATES)[number];
 
 /** Within a criterion any value matches, and an empty list matches everything. All criteria must match. */
 export interface TaskFilter {

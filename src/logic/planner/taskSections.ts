@@ -19,7 +19,7 @@ const SORT_DIRECTION_BY_SECTION = {
   earlier: 'descending',
 } as const satisfies Record<string, SortDirection>;
 
-export type SectionName = keyof typeof SORT_DIRECTION_BY_SECTION;
+type SectionName = keyof typeof SORT_DIRECTION_BY_SECTION;
 
 export interface TaskSection {
   name: SectionName;

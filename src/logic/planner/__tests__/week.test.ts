@@ -1,0 +1,53 @@
+import { buildOccurrence, listIds } from '@test/support/plannerDocuments';
+
+import { groupByDay, selectCopyableOccurrences, selectPlannedOccurrences } from '../week';
+
+test('an occurrence is on the team-time day of its due time, also after a move', () => {
+  const days = groupByDay(
+    [
+      buildOccurrence('afterMidnight', '2027-01-10T23:30Z'),
+      buildOccurrence('moved', '2027-01-15T17:00Z', { localDate: '2027-01-12' }),
+      buildOccurrence('beforeMidnight', '2027-01-17T22:59Z'),
+    ],
+    '2027-01-11',
+    'Europe/Berlin',
+  );
+  expect(days.map(({ localDate, occurrences }) => [localDate, ...listIds(occurrences)])).toEqual([
+    ['2027-01-11', 'afterMidnight'],
+    ['2027-01-12'],
+    ['2027-01-13'],
+    ['2027-01-14'],
+    ['2027-01-15', 'moved'],
+    ['2027-01-16'],
+    ['2027-01-17', 'beforeMidnight'],
+  ]);
+});
+
+test('of the cancelled dates, the week keeps only skipped ones that are still upcoming', () => {
+  const cancel = (cancelReason) => ({ cancelReason, cancelledAt: 1, statuses: [] });
+  const occurrences = [
+    buildOccurrence('past', '2027-01-11T17:00Z'),
+    buildOccurrence('skippedPast', '2027-01-12T17:00Z', cancel('skipped')),
+    buildOccurrence('skipped', '2027-01-15T17:00Z', cancel('skipped')),
+    buildOccurrence('archived', '2027-01-15T17:00Z', cancel('archived')),
+    buildOccurrence('removed', '2027-01-15T17:00Z', cancel('removed')),
+    buildOccurrence('archivedWithResult', '2027-01-16T17:00Z', {
+      cancelReason: 'archived',
+      statuses: ['done'],
+    }),
+  ];
+  expect(listIds(selectPlannedOccurrences(occurrences, Date.parse('2027-01-14T12:00Z')))).toEqual([
+    'past',
+    'skipped',
+    'archivedWithResult',
+  ]);
+});
+
+test('repeats and archived tasks are not copyable', () => {
+  const occurrences = [
+    buildOccurrence('oneOff', '2027-01-15T17:00Z'),
+    buildOccurrence('repeat', '2027-01-15T17:00Z', { repeatDays: [5] }),
+    buildOccurrence('archived', '2027-01-15T17:00Z', { cancelReason: 'archived' }),
+  ];
+  expect(listIds(selectCopyableOccurrences(occurrences))).toEqual(['oneOff']);
+});
