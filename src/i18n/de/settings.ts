@@ -61,7 +61,7 @@ export const settings: typeof en.settings = {
   privacy: {
     section: 'Privatsphäre',
     routes: 'Strecken fürs Trainerteam',
-    routesVisible: 'Sichtbar, aber ohne die ersten und letzten 200 m.',
+    routesVisible: 'Sichtbar, aber ohne die ersten und letzten 200\u00a0m.',
     routesHidden: 'Alle deine Strecken sind verborgen, auch frühere.',
     download: 'Meine Daten herunterladen',
     downloadHint: 'Deine Ergebnisse, Läufe und Beiträge in einer Datei.',
@@ -78,7 +78,7 @@ export const settings: typeof en.settings = {
       visible:
         'Es sieht deine Ergebnisse in diesem Team mit Anstrengung, Notizen, Schmerzen und Muskelkater sowie die Läufe, die du dort aufzeichnest, auch freie Läufe.',
       hidden:
-        'Es sieht nie deine E-Mail-Adresse, deine anderen Teams oder die ersten und letzten 200 m einer Strecke. In den Einstellungen kannst du deine Strecken ganz verbergen.',
+        'Es sieht nie deine E-Mail-Adresse, deine anderen Teams oder die ersten und letzten 200\u00a0m einer Strecke. In den Einstellungen kannst du deine Strecken ganz verbergen.',
     },
     lockScreen: {
       title: 'Dein Sperrbildschirm',

@@ -52,7 +52,7 @@ export const settings = {
   privacy: {
     section: 'Privacy',
     routes: 'Show routes to coaches',
-    routesVisible: 'Always without the first and last 200 m.',
+    routesVisible: 'Always without the first and last 200\u00a0m.',
     routesHidden: 'All your routes are hidden, earlier ones too.',
     download: 'Download my data',
     downloadHint: 'Your results, runs and posts in one file.',
@@ -68,7 +68,7 @@ export const settings = {
       visible:
         'They see your results in their team, with effort, notes, pain and soreness, and the runs you record there, free runs included.',
       hidden:
-        'They never see your email address, your other teams or the first and last 200 m of a route. You can hide your routes completely in Settings.',
+        'They never see your email address, your other teams or the first and last 200\u00a0m of a route. You can hide your routes completely in Settings.',
     },
     lockScreen: {
       title: 'Your lock screen',

@@ -18,7 +18,8 @@ export function createAccountAdapters({ bugsnagApiKey, googleClientIds }: AppCon
     notificationScheduler: createNotificationScheduler(),
     socialSignIn: {
       google: googleClientId ? createNativeGoogleSignIn(googleClientId) : null,
-      apple: platform === 'ios' ? appleSignIn : null,
+      // The App Store requires Apple beside Google, so one setting turns on both.
+      apple: platform === 'ios' && googleClientId ? appleSignIn : null,
     },
     installedApp: { version: getInstalledVersion(), platform },
   };
