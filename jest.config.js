@@ -44,6 +44,9 @@ module.exports = {
     createNodeProject('unit', ['<rootDir>/{src,dev,functions/src,test/config}/**/*.test.ts']),
     createPhoneProject('ios'),
     createPhoneProject('android'),
-    createNodeProject('server', ['<rootDir>/test/{rules,functions}/**/*.test.ts']),
+    {
+      ...createNodeProject('server', ['<rootDir>/test/{rules,functions}/**/*.test.ts']),
+      setupFilesAfterEnv: ['<rootDir>/test/support/requireServerIndexes.ts'],
+    },
   ],
 };
