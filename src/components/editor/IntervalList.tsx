@@ -9,6 +9,7 @@ import { useTaskForm, useTaskFormValue } from '@/hooks/editor/useTaskForm';
 import { formatNumberField } from '@/i18n/validation';
 import { LIMITS } from '@/logic/limits';
 import { estimateWorkSec } from '@/logic/runPlan';
+import { showUndoToast } from '@/store/overlays';
 import { SPACING } from '@/theme';
 
 import { FormNumberField } from './FormFields';
@@ -88,17 +89,27 @@ function IntervalFields({ index, onRemove }: { index: number; onRemove?: () => v
 export function IntervalList() {
   const { t } = useTranslation();
   const { control, getValues, setValue } = useTaskForm();
-  const { fields, append, remove } = useFieldArray({ control, name: 'taskContent.runPlan.intervals' });
+  const { fields, append, insert, remove } = useFieldArray({
+    control,
+    name: 'taskContent.runPlan.intervals',
+  });
   const repeats = useTaskFormValue('taskContent.runPlan.repeats');
   const maxRepeats = Math.floor(LIMITS.workIntervalsPerPlan / fields.length);
   const canAddBlock = (fields.length + 1) * repeats <= LIMITS.workIntervalsPerPlan;
+
+  function removeBlock(index: number): void {
+    const block = getValues(`taskContent.runPlan.intervals.${index}`);
+    remove(index);
+    showUndoToast(t('editor.runPlan.blockRemoved'), () => insert(index, block, { shouldFocus: false }));
+  }
+
   return (
     <ListCard>
       {fields.map(({ id }, index) => (
         <IntervalFields
           key={id}
           index={index}
-          onRemove={fields.length > 1 ? () => remove(index) : undefined}
+          onRemove={fields.length > 1 ? () => removeBlock(index) : undefined}
         />
       ))}
       <Button

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import type { TaskKind } from '@/logic/model/taskContent';
 import { SPACING } from '@/theme';
 
-import { ICON_BY_KIND } from '../task/kindIcons';
 import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Flex';
 
@@ -15,37 +15,37 @@ interface KindFilterProps {
   onChange(kind: TaskKind | null): void;
 }
 
-/** A row of chips that scrolls from edge to edge of a sheet. */
+/** Chips that scroll from edge to edge of a sheet. They wrap on wide screens, where a mouse cannot swipe. */
 export function KindFilter({ kinds, value, onChange }: KindFilterProps) {
   const { t } = useTranslation();
+  const isWideLayout = useIsWideLayout();
+  const chips = (
+    <Row role="radiogroup" aria-label={t('editor.library.kindFilter')} wrap={isWideLayout}>
+      {[null, ...kinds].map((kind) => (
+        <Chip
+          key={kind}
+          label={t(kind ? `task.kinds.${kind}` : 'editor.library.allKinds')}
+          isSelected={value === kind}
+          onPress={() => onChange(kind)}
+        />
+      ))}
+    </Row>
+  );
+  if (isWideLayout) return chips;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
+      contentContainerStyle={styles.content}
     >
-      <Row role="radiogroup" aria-label={t('editor.library.kindFilter')} style={styles.chips}>
-        <Chip
-          label={t('editor.library.allKinds')}
-          isSelected={value === null}
-          onPress={() => onChange(null)}
-        />
-        {kinds.map((kind) => (
-          <Chip
-            key={kind}
-            icon={ICON_BY_KIND[kind]}
-            label={t(`task.kinds.${kind}`)}
-            isSelected={value === kind}
-            onPress={() => onChange(kind)}
-          />
-        ))}
-      </Row>
+      {chips}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
-  chips: { paddingHorizontal: SPACING.lg },
+  content: { paddingHorizontal: SPACING.lg },
 });

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAssignmentPreview } from '@/hooks/editor/useAssignmentPreview';
 import { useTaskFormErrors } from '@/hooks/editor/useTaskForm';
+import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
+import { describeSchedule } from '@/i18n/describeAssignment';
 import { type AssigneeOptions, findEmptySelectionField } from '@/logic/editor/assigneeValues';
 import type { EditTarget } from '@/logic/editor/editTarget';
 import { useIsOffline } from '@/store/syncState';
@@ -31,10 +33,11 @@ interface SaveFooterProps {
   onSubmit(): Promise<unknown>;
 }
 
-/** The button that names the result of saving, below what still prevents it. */
+/** The button that names the result of saving, below the due time or the fields that are still invalid. */
 export function SaveFooter({ assigneeOptions, editTarget, onSubmit }: SaveFooterProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { timeZone } = useActiveTeam();
   const isOffline = useIsOffline();
   const errors = useTaskFormErrors();
   const { schedule, dateCount, assignees, playerCount } = useAssignmentPreview(assigneeOptions, editTarget);
@@ -62,11 +65,11 @@ export function SaveFooter({ assigneeOptions, editTarget, onSubmit }: SaveFooter
           {t('editor.save.check', { fields: formatter.formatList(invalidLabels) })}
         </AppText>
       ) : (
-        isOffline && (
-          <AppText variant="caption" color="textSecondary" align="center">
-            {t('editor.save.offline')}
-          </AppText>
-        )
+        <AppText variant="caption" color="textSecondary" align="center">
+          {isOffline
+            ? t('editor.save.offline')
+            : t('editor.save.due', { schedule: describeSchedule(schedule, timeZone, t, formatter) })}
+        </AppText>
       )}
       <Button label={getButtonLabel()} onPress={onSubmit} />
     </Column>

@@ -42,15 +42,18 @@ function SummaryNote({ text }: { text: string }) {
   );
 }
 
-function DateList({ localDates }: { localDates: LocalDate[] }) {
+function DateList({ localDates, dateCount }: { localDates: LocalDate[]; dateCount: number }) {
+  const { t } = useTranslation();
   const formatter = useFormatter();
-  const hiddenCount = localDates.length - MAX_LISTED_DATES;
+  const listedDates = localDates.slice(0, MAX_LISTED_DATES);
+  const hiddenCount = dateCount - listedDates.length;
   return (
     <Row wrap gap="xs">
-      {localDates.slice(0, MAX_LISTED_DATES).map((localDate) => (
+      <Pill label={t('editor.summary.dateCount', { count: dateCount })} />
+      {listedDates.map((localDate) => (
         <Pill key={localDate} color="textSecondary" label={formatter.formatDate(localDate, 'dayMonth')} />
       ))}
-      {hiddenCount > 0 && <Pill label={`+${hiddenCount}`} />}
+      {listedDates.length > 0 && hiddenCount > 0 && <Pill color="textSecondary" label={`+${hiddenCount}`} />}
     </Row>
   );
 }
@@ -75,10 +78,7 @@ export function SummaryCard({ assigneeOptions, editTarget }: SummaryCardProps) {
     return `${name} (${[...new Set([startDate, endDate])].map(formatDayMonth).join(' – ')})`;
   }
 
-  const scheduleText = joinParts([
-    describeSchedule(schedule, timeZone, t, formatter),
-    schedule.repeatDays && t('editor.summary.dateCount', { count: dateCount }),
-  ]);
+  const scheduleText = describeSchedule(schedule, timeZone, t, formatter);
   const assigneeText = joinParts([
     assignees.type !== 'players' &&
       abbreviateNames(getAssigneeNames(assignees, assigneeOptions, t), t, formatter),
@@ -93,7 +93,7 @@ export function SummaryCard({ assigneeOptions, editTarget }: SummaryCardProps) {
           label={t('editor.summary.when')}
           value={dateCount > 0 ? scheduleText : UNKNOWN_VALUE_TEXT}
         />
-        {schedule.repeatDays && localDates.length > 0 && <DateList localDates={localDates} />}
+        {schedule.repeatDays && dateCount > 0 && <DateList localDates={localDates} dateCount={dateCount} />}
         {skippedDates.length > 0 && (
           <SummaryNote
             text={t('editor.summary.skipped', {

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +23,8 @@ export function TemplateButton({ isInitiallyOpen }: { isInitiallyOpen: boolean }
     const previousContent = getValues('taskContent');
     setIsOpen(false);
     replaceContent(createContentValues(taskContent));
-    showUndoToast(t('editor.templates.applied'), () => replaceContent(previousContent));
+    const wasEmpty = isEqual(previousContent, { ...createContentValues(), kind });
+    if (!wasEmpty) showUndoToast(t('editor.templates.applied'), () => replaceContent(previousContent));
   }
 
   return (

@@ -11,6 +11,7 @@ import { type TaskDraft, taskDraftSchema } from '@/logic/editor/formValues';
 import { getDefaultDueAt } from '@/logic/editor/scheduleValues';
 import type { Occurrence } from '@/logic/model/assignment';
 import type { LocalDate } from '@/logic/time';
+import { hideToast } from '@/store/overlays';
 
 import { createFormValues } from './createFormValues';
 import { createTaskFormSchema } from './taskFormSchema';
@@ -92,6 +93,14 @@ export function useTaskDraft(source: EditorSource, assigneeOptions: AssigneeOpti
     return form.subscribe({ formState: { values: true }, callback: ({ type }) => handleChange(type) });
   }, [form, initialDraft, pristineValues, writeDraft]);
 
+  // The Undo of a toast cannot reach the form once it is unmounted.
+  useEffect(
+    () => () => {
+      if (!isClosedRef.current) hideToast();
+    },
+    [],
+  );
+
   return {
     form,
     taskId: initialDraft.taskId,
@@ -104,8 +113,6 @@ export function useTaskDraft(source: EditorSource, assigneeOptions: AssigneeOpti
       form.reset(pristineDraft.values);
       setState({ initialDraft: pristineDraft, pristineValues: pristineDraft.values, isRestored: false });
       return () => {
-        // Written directly as well, because the editor can be closed by now.
-        writeDraft({ ...initialDraft, values: discardedValues });
         form.reset(discardedValues);
         setState(state);
       };
