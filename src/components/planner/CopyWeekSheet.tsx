@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +17,7 @@ import { KindTile } from '../task/KindLabel';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card, ListCard } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { Stepper } from '../ui/Stepper';
@@ -45,6 +47,17 @@ export function CopyWeekSheet({ weekStart, occurrences, onClose }: CopyWeekSheet
     });
   }
 
+  if (occurrences.length === 0) {
+    return (
+      <Sheet title={t('planner.copy.title')} onClose={onClose}>
+        <EmptyState
+          icon={CopyPlus}
+          title={t('planner.copy.emptyTitle')}
+          message={t('planner.copy.emptyMessage')}
+        />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title={t('planner.copy.title')}

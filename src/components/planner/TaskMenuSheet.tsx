@@ -13,7 +13,9 @@ import { useTranslation } from 'react-i18next';
 
 import { saveTemplate } from '@/hooks/editor/useTemplates';
 import { archiveTask, restoreDate, restoreTask, skipDate } from '@/hooks/planner/taskCommands';
+import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useFormatter } from '@/hooks/useFormatter';
 import type { QueryResult } from '@/hooks/useLiveQuery';
 import type { Occurrence } from '@/logic/model/assignment';
 import type { Task } from '@/logic/model/task';
@@ -33,11 +35,14 @@ interface TaskMenuSheetProps {
 
 export function TaskMenuSheet({ occurrence, taskResult, onMove, onReschedule, onClose }: TaskMenuSheetProps) {
   const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { timeZone } = useActiveTeam();
   const currentTimeMs = useCurrentTime();
   const isOffline = useIsOffline();
   const { teamId, taskId, localDate, taskContent } = occurrence;
   const { title } = taskContent;
   const taskTitle = taskResult.data?.title ?? title;
+  const dueText = formatter.formatDueAt(occurrence.dueAt, timeZone, currentTimeMs);
   const editPath = `/tasks/${taskId}/edit` as const;
 
   async function saveAsTemplate(): Promise<void> {
@@ -46,17 +51,21 @@ export function TaskMenuSheet({ occurrence, taskResult, onMove, onReschedule, on
   }
 
   const itemByAction: Record<TaskAction, Omit<MenuItem, 'label'>> = {
-    restoreDate: { icon: CalendarCheck, onPress: () => restoreDate(occurrence) },
+    restoreDate: { icon: CalendarCheck, description: dueText, onPress: () => restoreDate(occurrence) },
     reschedule: {
       icon: CalendarSync,
       description: t('planner.actionHints.reschedule', { count: countUncompleted(occurrence) }),
       onPress: onReschedule,
     },
     editTask: { icon: Pencil, onPress: () => router.push(editPath) },
-    editDate: { icon: Pencil, onPress: () => router.push(`${editPath}?localDate=${localDate}`) },
+    editDate: {
+      icon: Pencil,
+      description: dueText,
+      onPress: () => router.push(`${editPath}?localDate=${localDate}`),
+    },
     editUpcoming: { icon: Repeat, onPress: () => router.push(editPath) },
     move: { icon: CalendarClock, description: t('planner.actionHints.move'), onPress: onMove },
-    skip: { icon: CalendarOff, onPress: () => skipDate(occurrence) },
+    skip: { icon: CalendarOff, description: dueText, onPress: () => skipDate(occurrence) },
     duplicate: {
       icon: Copy,
       onPress: () => router.push(`/tasks/new?duplicateOccurrenceId=${occurrence.id}`),

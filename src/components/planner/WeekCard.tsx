@@ -61,7 +61,7 @@ export function WeekCard({ occurrence, isNarrow }: WeekCardProps) {
         )}
         {!isCancelled && <RatioBar counts={counts} />}
       </Column>
-      <View style={styles.state}>
+      <View style={isNarrow ? styles.narrowState : styles.state}>
         {!isCancelled && <AppText variant={isNarrow ? 'figureSmall' : 'figure'}>{ratioText}</AppText>}
         {isCancelled && isNarrow && <Icon icon={CalendarOff} size={16} />}
         {cancellationText && !isNarrow && <Pill label={cancellationText} color="textSecondary" />}
@@ -102,7 +102,8 @@ const useStyles = createStyles((colors) => ({
     paddingRight: LAYOUT.touchTarget + SPACING.xs,
   },
   narrowBody: { gap: SPACING.sm, padding: SPACING.sm, paddingLeft: SPACING.md, paddingBottom: SPACING.md },
-  state: { minHeight: LAYOUT.touchTarget - 2 * SPACING.md, justifyContent: 'center' },
+  state: { minWidth: LAYOUT.touchTarget + SPACING.sm, alignItems: 'flex-end' },
+  narrowState: { minHeight: LAYOUT.touchTarget - 2 * SPACING.md, justifyContent: 'center' },
   menu: { position: 'absolute', right: 0, bottom: 0 },
   centeredMenu: { top: 0, justifyContent: 'center' },
   cancelledCard: {

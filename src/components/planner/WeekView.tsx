@@ -22,6 +22,7 @@ import { AppText } from '../ui/AppText';
 import { Button, IconButton } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
+import { Pill } from '../ui/Pill';
 import { QueryBoundary } from '../ui/QueryBoundary';
 
 interface WeekViewProps {
@@ -43,7 +44,6 @@ export function WeekView({ filter, searchText, onClearFilters }: WeekViewProps) 
   const [isCopySheetOpen, setIsCopySheetOpen] = useState(false);
   const weekEnd = addDays(weekStart, DAYS_PER_WEEK - 1);
   const result = useWeekOccurrences(weekStart);
-  const copyableOccurrences = selectCopyableOccurrences(result.data ?? []);
   const matchingOccurrences = filterOccurrences(result.data ?? [], filter, searchText);
   const days = groupByDay(matchingOccurrences, weekStart, timeZone);
 
@@ -69,22 +69,25 @@ export function WeekView({ filter, searchText, onClearFilters }: WeekViewProps) 
             onPress={() => setWeekStart(addDays(weekStart, DAYS_PER_WEEK))}
           />
         </Row>
-        {weekStart !== currentWeekStart && (
+        {weekStart === currentWeekStart ? (
+          <Pill label={t('planner.week.current')} />
+        ) : (
           <Button
-            variant="text"
-            label={t('planner.week.current')}
+            variant="secondary"
+            isCompact
+            label={t('common.today')}
             onPress={() => setWeekStart(currentWeekStart)}
           />
         )}
-        {copyableOccurrences.length > 0 && (
-          <Button
-            variant="text"
-            icon={CopyPlus}
-            label={t('planner.copy.title')}
-            onPress={() => setIsCopySheetOpen(true)}
-            style={styles.copyButton}
-          />
-        )}
+        <Button
+          variant="secondary"
+          isCompact
+          icon={CopyPlus}
+          label={t('planner.copy.title')}
+          disabled={!result.data}
+          onPress={() => setIsCopySheetOpen(true)}
+          style={styles.copyButton}
+        />
       </Row>
       {weekEnd > getGenerationEndDate(timeZone, currentTimeMs) && (
         <Notice message={t('planner.week.beyondGeneration')} />
@@ -115,7 +118,7 @@ export function WeekView({ filter, searchText, onClearFilters }: WeekViewProps) 
       {isCopySheetOpen && (
         <CopyWeekSheet
           weekStart={weekStart}
-          occurrences={copyableOccurrences}
+          occurrences={selectCopyableOccurrences(result.data ?? [])}
           onClose={() => setIsCopySheetOpen(false)}
         />
       )}

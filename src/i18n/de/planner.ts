@@ -110,6 +110,9 @@ export const planner: typeof en.planner = {
     title: 'Woche kopieren',
     message:
       'Diese einmaligen Aufgaben werden mit Wochentag, Uhrzeit und Spielern kopiert. Wiederholte Aufgaben laufen von selbst weiter.',
+    emptyTitle: 'Keine einmaligen Aufgaben',
+    emptyMessage:
+      'Plane welche in dieser Woche und kopiere sie dann in die Folgewochen. Wiederholte Aufgaben laufen von selbst weiter.',
     weekCount: 'Folgewochen',
     target: 'Ziel: {{dateRange}}',
     exceptions:

@@ -107,6 +107,9 @@ export const planner = {
     title: 'Copy week',
     message:
       'These one-off tasks are copied with the same weekday, time and players. Repeating tasks carry on by themselves.',
+    emptyTitle: 'No one-off tasks',
+    emptyMessage:
+      'Add some to this week, then copy them to the following weeks. Repeating tasks carry on by themselves.',
     weekCount: 'Following weeks',
     target: 'Copies to {{dateRange}}',
     exceptions: 'Archived tasks, dates that have passed and tasks that a week already has are left out.',
