@@ -7,13 +7,14 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { joinParts } from '@/i18n/describeTask';
 import { groupByRange, type Period } from '@/logic/statistics/periods';
 import type { PlayerAnalysis } from '@/logic/statistics/teamAnalysis';
+import { getFirstName } from '@/logic/text';
 import { LAYOUT, SPACING } from '@/theme';
 
 import { GridCell } from './GridCell';
 import type { GridLayout } from './gridLayout';
 import { GridRow } from './GridRow';
 import { AppText } from '../ui/AppText';
-import { Column } from '../ui/Flex';
+import { Column, Row } from '../ui/Flex';
 import { Touchable } from '../ui/Touchable';
 
 interface PlayerGridRowProps {
@@ -34,6 +35,7 @@ export const PlayerGridRow = memo(function PlayerGridRow({
   const { playerId, displayName, isFormerPlayer, loadSpike, results } = player;
   const { rate, completedCount, totalCount } = player.ratio;
   const name = displayName ?? t('common.formerPlayer');
+  const firstName = getFirstName(name);
   const flag = loadSpike
     ? t('analysis.loadSpike.flag')
     : isFormerPlayer && displayName !== null && t('common.formerPlayer');
@@ -65,9 +67,14 @@ export const PlayerGridRow = memo(function PlayerGridRow({
         cells={cells}
         name={
           <Column gap="none" justify="center" style={styles.text}>
-            <AppText variant="bodyBold" numberOfLines={2}>
-              {name}
-            </AppText>
+            {/* A word that is wider than the column is truncated; one text would break inside it. */}
+            <Row wrap gap="none" style={styles.name}>
+              {[firstName, name.slice(firstName.length + 1)].filter(Boolean).map((namePart, index) => (
+                <AppText key={index} variant="bodyBold" numberOfLines={1}>
+                  {namePart}
+                </AppText>
+              ))}
+            </Row>
             {flag && (
               <AppText variant="caption" color={loadSpike ? 'late' : 'textSecondary'}>
                 {flag}
@@ -88,4 +95,7 @@ export const PlayerGridRow = memo(function PlayerGridRow({
   );
 });
 
-const styles = StyleSheet.create({ text: { minHeight: LAYOUT.inputHeight, paddingVertical: SPACING.xs } });
+const styles = StyleSheet.create({
+  name: { columnGap: SPACING.xs },
+  text: { minHeight: LAYOUT.inputHeight, paddingVertical: SPACING.xs },
+});

@@ -1,4 +1,4 @@
-import { max } from 'd3-array';
+import { max, maxIndex } from 'd3-array';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
@@ -15,7 +15,7 @@ import { EmptyCard } from '../ui/EmptyCard';
 
 const PLOT_HEIGHT = 108;
 const VALUE_LABEL_HEIGHT = 20;
-const CHART_HEIGHT = PLOT_HEIGHT + VALUE_LABEL_HEIGHT + 34;
+const CHART_HEIGHT = PLOT_HEIGHT + VALUE_LABEL_HEIGHT + 26;
 const BAR_RADIUS = 4;
 const EARLIER_BAR_OPACITY = 0.6;
 
@@ -53,6 +53,7 @@ function Plot({ bars, fractionDigits = 0, axisTicks, width }: BarChartCardProps 
     plotWidth,
   );
   const valueWidth = estimateLabelWidth(bars.map(({ value }) => formatNumber(value, fractionDigits)));
+  const highestIndex = maxIndex(bars, ({ value }) => value);
 
   const data = bars.map(({ label, value, color = 'accent' }, index): barDataItem => {
     const isLabeled = labeledIndexes.includes(index);
@@ -62,7 +63,7 @@ function Plot({ bars, fractionDigits = 0, axisTicks, width }: BarChartCardProps 
         index === bars.length - 1 ? colors[color] : applyOpacity(colors[color], EARLIER_BAR_OPACITY),
       labelComponent: () => isLabeled && <ChartLabel text={label} width={labelWidth} color="textSecondary" />,
       topLabelComponent: () =>
-        (isLabeled || valueWidth <= slotWidth) && (
+        (valueWidth <= slotWidth || index === highestIndex) && (
           <ChartLabel text={formatNumber(value, fractionDigits)} width={valueWidth} color="text" />
         ),
     };
