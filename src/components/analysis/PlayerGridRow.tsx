@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinParts } from '@/i18n/describeTask';
@@ -14,7 +14,7 @@ import { GridCell } from './GridCell';
 import type { GridLayout } from './gridLayout';
 import { GridRow } from './GridRow';
 import { AppText } from '../ui/AppText';
-import { Column, Row } from '../ui/Flex';
+import { Column } from '../ui/Flex';
 import { Touchable } from '../ui/Touchable';
 
 interface PlayerGridRowProps {
@@ -68,13 +68,13 @@ export const PlayerGridRow = memo(function PlayerGridRow({
         name={
           <Column gap="none" justify="center" style={styles.text}>
             {/* A word that is wider than the column is truncated; one text would break inside it. */}
-            <Row wrap gap="none" style={styles.name}>
+            <View style={styles.name}>
               {[firstName, name.slice(firstName.length + 1)].filter(Boolean).map((namePart, index) => (
                 <AppText key={index} variant="bodyBold" numberOfLines={1}>
                   {namePart}
                 </AppText>
               ))}
-            </Row>
+            </View>
             {flag && (
               <AppText variant="caption" color={loadSpike ? 'late' : 'textSecondary'}>
                 {flag}
@@ -96,6 +96,6 @@ export const PlayerGridRow = memo(function PlayerGridRow({
 });
 
 const styles = StyleSheet.create({
-  name: { columnGap: SPACING.xs },
+  name: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
   text: { minHeight: LAYOUT.inputHeight, paddingVertical: SPACING.xs },
 });

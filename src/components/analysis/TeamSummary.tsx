@@ -3,7 +3,7 @@ import MoveRight from 'lucide-react-native/icons/move-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
@@ -51,24 +51,28 @@ export function TeamSummary({ analysis: { ratio, trend, volume, players } }: { a
   const kilometers = formatNumber(volume.distanceM / 1000, volume.distanceM < LONG_DISTANCE_M ? 1 : 0);
   return (
     <Card style={styles.card}>
-      <Row wrap gap="md" align="flex-end" justify="space-between">
-        <Figure
-          isLarge
-          color="accent"
-          value={formatPercent(ratio.rate)}
-          label={t('analysis.taskRatio', { completedCount: ratio.completedCount, count: ratio.totalCount })}
-        />
-        <Figure value={t('units.km', { value: kilometers })} label={t('analysis.summary.distance')} />
-        {isWide && (
+      <Row wrap gap="md" align="flex-end">
+        <View style={styles.rate}>
           <Figure
-            value={formatNumber(volume.sessionCount)}
-            label={t('analysis.summary.sessions', { count: volume.sessionCount })}
+            isLarge
+            color="accent"
+            value={formatPercent(ratio.rate)}
+            label={t('analysis.taskRatio', { completedCount: ratio.completedCount, count: ratio.totalCount })}
           />
-        )}
-        <Figure
-          value={formatNumber(freeRunCount)}
-          label={t('analysis.summary.freeRuns', { count: freeRunCount })}
-        />
+        </View>
+        <Row wrap gap="lg" justify="space-between" style={styles.totals}>
+          <Figure value={t('units.km', { value: kilometers })} label={t('analysis.summary.distance')} />
+          {isWide && (
+            <Figure
+              value={formatNumber(volume.sessionCount)}
+              label={t('analysis.summary.sessions', { count: volume.sessionCount })}
+            />
+          )}
+          <Figure
+            value={formatNumber(freeRunCount)}
+            label={t('analysis.summary.freeRuns', { count: freeRunCount })}
+          />
+        </Row>
       </Row>
       <RatioBar counts={ratio.counts} />
       {trend && <TrendLine trend={trend} />}
@@ -76,4 +80,8 @@ export function TeamSummary({ analysis: { ratio, trend, volume, players } }: { a
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.md } });
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  rate: { flexGrow: 1 },
+  totals: { flexGrow: 2 },
+});

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { describeAchievement } from '@/i18n/describeAchievement';
@@ -45,11 +45,13 @@ export function AchievementCard({ achievement, text, header, action }: Achieveme
         </Row>
         {text ? <AppText>{text}</AppText> : null}
         <Row align="flex-end">
-          <Row fill wrap style={styles.figures}>
+          <View style={styles.figures}>
             {figures.map((figure) => (
-              <Figure key={figure.label} {...figure} />
+              <View key={figure.label} style={styles.figure}>
+                <Figure {...figure} />
+              </View>
             ))}
-          </Row>
+          </View>
           {action}
         </Row>
       </LinearGradient>
@@ -59,5 +61,6 @@ export function AchievementCard({ achievement, text, header, action }: Achieveme
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg, gap: SPACING.sm },
-  figures: { columnGap: SPACING.xl },
+  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.sm },
+  figure: { flexGrow: 1 },
 });

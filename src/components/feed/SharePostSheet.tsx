@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { publishPost } from '@/hooks/feed/postActions';
@@ -18,8 +18,8 @@ import { useIsOffline } from '@/store/syncState';
 import { AchievementCard } from './AchievementCard';
 import { PostAuthor } from './PostAuthor';
 import { Button } from '../ui/Button';
+import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
-import { TextField } from '../ui/TextField';
 
 const formSchema = postSchema.pick({ text: true });
 
@@ -47,12 +47,6 @@ export function SharePostSheet({ onClose, onBeforeShare, onShared, ...subject }:
     defaultValues: { text: readDraft() ?? '' },
     resolver: zodResolver(formSchema, { error: describeIssue }),
   });
-  const { field, fieldState } = useController({ control, name: 'text' });
-
-  function changeText(text: string): void {
-    field.onChange(text);
-    writeDraft(text || undefined);
-  }
 
   async function sharePost({ text }: { text: string }): Promise<void> {
     await onBeforeShare?.();
@@ -73,13 +67,13 @@ export function SharePostSheet({ onClose, onBeforeShare, onShared, ...subject }:
         achievement={achievement}
         header={<PostAuthor name={displayName} caption={team.name} />}
       />
-      <TextField
+      <FormTextField
+        control={control}
+        name="text"
         multiline
         label={t('feed.share.textLabel')}
         hint={t('feed.share.privacyHint')}
-        error={fieldState.error?.message}
-        value={field.value}
-        onChangeText={changeText}
+        onChangeText={(text) => writeDraft(text || undefined)}
       />
     </Sheet>
   );

@@ -10,7 +10,10 @@ import { computeStreakLength } from '@/logic/statistics/streak';
 import { STREAK_APPEARANCE } from '../feed/achievementAppearance';
 import { Card } from '../ui/Card';
 import { Figure } from '../ui/Figure';
-import { Row } from '../ui/Flex';
+import { Column, Row } from '../ui/Flex';
+
+/** Holds "100 %" in the large figure font. */
+const MIN_RATE_WIDTH = 140;
 
 export function ProgressSummary({
   assignments,
@@ -33,13 +36,14 @@ export function ProgressSummary({
           value={formatNumber(streakLength)}
           label={t('progress.streakCaption', { count: streakLength })}
         />
-        <Figure
-          fill
-          isLarge
-          color="accent"
-          value={formatPercent(rate)}
-          label={t('progress.rateCaption', { completedCount, totalCount, dayCount: period.dayCount })}
-        />
+        <Column fill style={{ minWidth: MIN_RATE_WIDTH }}>
+          <Figure
+            isLarge
+            color="accent"
+            value={formatPercent(rate)}
+            label={t('progress.rateCaption', { completedCount, totalCount, dayCount: period.dayCount })}
+          />
+        </Column>
       </Row>
     </Card>
   );

@@ -1,7 +1,7 @@
 import type * as en from '../en/progress';
 
 export const progress: typeof en.progress = {
-  title: 'Mein Fortschritt',
+  title: 'Fortschritt',
   freeRun: 'Freier Lauf',
   weekOf: 'Woche ab {{date}}',
   streak_one: '{{count}} Aufgabe in Folge',
