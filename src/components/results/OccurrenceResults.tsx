@@ -57,7 +57,9 @@ export function OccurrenceResults({
     series: useSeriesTable(tableProps, view === 'series'),
   }[view];
 
-  const listRef = useRef<FlashListRef<string>>(null);
+  // Keyed by position, not by player: FlashList moves keyed rows visually only, which would leave the focus order unsorted.
+  const rowIndexes = useMemo(() => table.playerIds.map((_playerId, index) => index), [table.playerIds]);
+  const listRef = useRef<FlashListRef<number>>(null);
   const scrollIndex =
     scrollTarget?.occurrenceId === occurrence.id ? table.playerIds.indexOf(scrollTarget.playerId) : -1;
   useEffect(() => {
@@ -75,10 +77,10 @@ export function OccurrenceResults({
       isFullWidth
       headerActions={<ResultsHeaderActions summary={summary} rows={sortedRows} />}
       listRef={listRef}
-      items={table.playerIds}
-      getItemKey={(playerId) => `${view}:${playerId}`}
+      items={rowIndexes}
+      getItemKey={(rowIndex) => `${view}:${rowIndex}`}
       getItemType={() => view}
-      renderItem={(_playerId, index) => table.renderRow(index)}
+      renderItem={table.renderRow}
       listHeader={
         <>
           <ResultsOverview

@@ -24,7 +24,7 @@ function IntervalsFullScreen({ onClose, ...tableProps }: TableProps & { onClose(
       <View style={styles.header}>{table.header}</View>
       <FlashList
         data={table.playerIds}
-        keyExtractor={(playerId) => playerId}
+        keyExtractor={(_playerId, index) => String(index)}
         renderItem={({ index }) => <View style={styles.row}>{table.renderRow(index)}</View>}
         ListFooterComponent={<View style={styles.footer}>{table.footer}</View>}
         maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -1,0 +1,62 @@
+import { createInstance } from 'i18next';
+
+import type { SetResult } from '@/logic/model/completion';
+import { computeMetricChange, createResultMetric, listTaskMetrics } from '@/logic/results/resultMetrics';
+import { buildTaskContent } from '@dev/seed/taskContent';
+
+import { describeMetricChange, formatMetricValue } from '../describeMetric';
+import { describeExerciseResult } from '../describeResult';
+import { en } from '../en';
+import { createFormatter } from '../formatter';
+
+const i18n = createInstance();
+void i18n.init({ resources: { en: { translation: en } }, lng: 'en', initAsync: false });
+const t = i18n.getFixedT('en');
+const formatter = createFormatter('en', t, true);
+
+const [SPRINT] = listTaskMetrics(
+  buildTaskContent({
+    kind: 'athletic',
+    exercises: [{ name: 'Sprint', test: { unit: 'sec', betterDirection: 'lower' } }],
+  }),
+);
+
+test('case 7: 299.6 s per km shows as 5:00', () => {
+  expect(formatMetricValue(createResultMetric('paceSecPerKm'), 299.6, formatter)).toBe('5:00');
+});
+
+test.each([
+  ['6 s faster', createResultMetric('paceSecPerKm'), 208, 214],
+  ['+1,040 kg', createResultMetric('volumeKg'), 2000, 960],
+  ['−2', createResultMetric('pain'), 3, 5],
+  ['no change', createResultMetric('distanceM'), 5001, 4999],
+  ['0.12 s slower', SPRINT!, 4.52, 4.4],
+])('a change reads "%s"', (expectedText, metric, value, previousValue) => {
+  expect(describeMetricChange(metric, computeMetricChange(metric, value, previousValue)!, t, formatter)).toBe(
+    expectedText,
+  );
+});
+
+test.each<[string, SetResult[]]>([
+  [
+    '2 × 10 at 42.5 kg · 1 × 8 at 40 kg',
+    [
+      { done: true, reps: 10, weightKg: 42.5 },
+      { done: true, reps: 10, weightKg: 42.5 },
+      { done: true, reps: 8, weightKg: 40 },
+    ],
+  ],
+  [
+    '1 × 30 s',
+    [
+      { done: true, durationSec: 30 },
+      { done: false, durationSec: 30 },
+    ],
+  ],
+  ['2 sets', [{ done: true }, { done: true }]],
+  ['Not done', [{ done: false, reps: 10 }]],
+])('the sets of an exercise read "%s"', (expectedText, sets) => {
+  expect(describeExerciseResult({ planned: { name: 'Squat', sets: 3 }, sets }, t, formatter)).toBe(
+    expectedText,
+  );
+});
