@@ -6,6 +6,10 @@ import type { MetricChange, ResultMetric } from '@/logic/results/resultMetrics';
 import { describeTestValue } from './describeTask';
 import type { Formatter } from './formatter';
 
+function isTimeTrial(metric: ResultMetric): boolean {
+  return metric.key === 'test' && metric.unit === 'sec' && metric.betterDirection === 'lower';
+}
+
 /** "Pace", or a test's name. */
 export function describeMetricName(metric: ResultMetric, t: TFunction): string {
   if (metric.key === 'test') {
@@ -40,7 +44,7 @@ export function formatMetricValue(
     case 'volumeKg':
       return formatter.formatNumber(value);
     default:
-      return formatter.formatNumber(value, 2);
+      return formatter.formatNumber(value, 2, isTimeTrial(metric) ? 2 : 0);
   }
 }
 
@@ -78,13 +82,13 @@ export function describeMetricChange(
 ): string {
   if (difference === 0) return t('results.change.none');
   const magnitude = Math.abs(difference);
-  const testUnit = metric.key === 'test' ? metric.unit : null;
-  if (metric.key === 'paceSecPerKm' || (testUnit === 'sec' && metric.betterDirection === 'lower')) {
+
+  if (metric.key === 'paceSecPerKm' || isTimeTrial(metric)) {
     const amount = describeTestValue(magnitude, 'sec', t, formatter);
     return t(difference < 0 ? 'results.change.faster' : 'results.change.slower', { amount });
   }
   const amount =
-    testUnit === 'level'
+    metric.key === 'test' && metric.unit === 'level'
       ? formatMetricValue(metric, magnitude, formatter)
       : describeMetricValue(metric, magnitude, t, formatter);
   return `${difference < 0 ? '−' : '+'}${amount}`;

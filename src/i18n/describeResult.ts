@@ -4,11 +4,18 @@ import { getSetCount } from '@/logic/exercises';
 import { UNKNOWN_VALUE_TEXT } from '@/logic/formatDuration';
 import type { PlayerResult } from '@/logic/model/assignment';
 import type { ExerciseResult, RunResult, SetResult } from '@/logic/model/completion';
-import { getMetricValue, type ResultMetric } from '@/logic/results/resultMetrics';
+import { getMetricValue, getPlannedCount, type ResultMetric } from '@/logic/results/resultMetrics';
+import { computeAttemptChange, type ResultRow } from '@/logic/results/resultRows';
 import type { SeriesRow } from '@/logic/results/series';
 import { DAY_MS } from '@/logic/time';
 
-import { describeMetricName, describeMetricUnit, formatMetricValue } from './describeMetric';
+import {
+  describeMetricChange,
+  describeMetricValue,
+  describeMetricName,
+  describeMetricUnit,
+  formatMetricValue,
+} from './describeMetric';
 import { describeTestValue, joinParts } from './describeTask';
 import type { Formatter } from './formatter';
 
@@ -28,9 +35,7 @@ export function describeMedianLabel(metric: ResultMetric, t: TFunction): string 
 
 /** A player's value without its unit. Sets and exercises show actual against planned: "8/9". */
 export function formatResultValue(result: PlayerResult, metric: ResultMetric, formatter: Formatter): string {
-  const { setsPlanned, exercisesPlanned } = result.metrics ?? {};
-  const plannedCount =
-    (metric.key === 'setsDone' && setsPlanned) || (metric.key === 'exercisesDone' && exercisesPlanned);
+  const plannedCount = getPlannedCount(result, metric);
   const valueText = formatMetricValue(metric, getMetricValue(result, metric), formatter);
   return plannedCount ? `${valueText}/${plannedCount}` : valueText;
 }
@@ -43,6 +48,32 @@ export function formatResultTime(timeMs: number | undefined, dueAt: number, form
   if (timeMs === undefined) return UNKNOWN_VALUE_TEXT;
   const dateStyle = Math.abs(timeMs - dueAt) <= WEEKDAY_RANGE_MS ? 'weekday' : 'dayMonth';
   return `${formatter.formatDate(timeMs, dateStyle)} ${formatter.formatTime(timeMs)}`;
+}
+
+/** A table row for screen readers: "Mia Kern, Done, Tue 16:10, Effort 8, Pace 3:28/km, 6 s faster". */
+export function describeResultRow(
+  row: ResultRow,
+  otherMetrics: readonly ResultMetric[],
+  keyMetric: ResultMetric,
+  t: TFunction,
+  formatter: Formatter,
+): string {
+  const { status, completedAt, dueAt } = row.result;
+  const change = computeAttemptChange(row, keyMetric);
+  const parts = [
+    row.name,
+    t(`common.statuses.${status}`),
+    completedAt && formatResultTime(completedAt, dueAt, formatter),
+    ...[...otherMetrics, keyMetric].map((metric) => {
+      const value = getMetricValue(row.result, metric);
+      return (
+        value !== undefined &&
+        `${describeMetricName(metric, t)} ${describeMetricValue(metric, value, t, formatter)}`
+      );
+    }),
+    change && describeMetricChange(keyMetric, change, t, formatter),
+  ];
+  return parts.filter(Boolean).join(', ');
 }
 
 function describeSet({ reps, durationSec, weightKg }: SetResult, t: TFunction, formatter: Formatter): string {

@@ -214,6 +214,7 @@ test('a new result appears live and leaves the scroll position', async ({ openAp
   await expect.poll(() => row.boundingBox()).toEqual(initialBox);
 
   await page.getByRole('textbox', { name: 'Search players' }).fill('23');
+  await expect(getButton(page, /^Player \d+,/)).toHaveCount(1);
   await expect(getButton(page, /^Player \d+,/)).toHaveAccessibleName(/^Player 23, Done, .*Effort 8/);
 });
 

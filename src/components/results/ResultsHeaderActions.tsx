@@ -35,7 +35,7 @@ export function ResultsHeaderActions({ summary, rows }: HeaderActionsProps) {
       {getPlayerLabel && rows.length > 0 && (
         <ResultsExportButton summary={summary} rows={rows} getPlayerLabel={getPlayerLabel} />
       )}
-      {isWide && <RemindButton occurrence={summary.occurrence} />}
+      <RemindButton occurrence={summary.occurrence} isIconOnly={!isWide} />
       <TaskMenuButton occurrence={summary.occurrence} isOutlined />
     </>
   );

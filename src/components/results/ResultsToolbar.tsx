@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,6 +31,8 @@ export function ResultsToolbar({ views, view, allRows, tableProps }: ResultsTool
   const { summary, rows, sortOrder, viewState } = tableProps;
   const { filter, updateState } = viewState;
   const setSearchText = useCallback((searchText: string) => updateState({ searchText }), [updateState]);
+  // The field holds its own text, which is lost when another date has to be loaded.
+  useEffect(() => () => setSearchText(''), [setSearchText]);
   const filterLabel =
     filter &&
     t('results.filtered', {
@@ -50,7 +52,7 @@ export function ResultsToolbar({ views, view, allRows, tableProps }: ResultsTool
           />
         </View>
       )}
-      {allRows.length >= MIN_SEARCHABLE_ROW_COUNT && (
+      {(allRows.length >= MIN_SEARCHABLE_ROW_COUNT || viewState.searchText !== '') && (
         <View style={isWide ? styles.wideSearch : styles.fullLine}>
           <SearchField label={t('results.searchPlayers')} onSearch={setSearchText} />
         </View>

@@ -31,6 +31,11 @@ export interface TableProps {
 
 /** Cells have fixed widths, so their text grows less than other text. An open row repeats it at full scale. */
 export const CELL_FONT_SCALE = 1.15;
+export const CELL_TEXT_PROPS = {
+  align: 'right',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: CELL_FONT_SCALE,
+} as const;
 
 /** Known before layout, so that the first render already has the right columns. */
 export function useTableWidth(): number {

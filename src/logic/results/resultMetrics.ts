@@ -44,6 +44,12 @@ export function getMetricValue(result: MeasuredResult, metric: ResultMetric): nu
   return metric.key === 'effort' ? (result.effort ?? undefined) : result.metrics?.[metric.key];
 }
 
+/** The number of sets or exercises that the player was given; undefined for other metrics. */
+export function getPlannedCount({ metrics }: MeasuredResult, { key }: ResultMetric): number | undefined {
+  if (key === 'setsDone') return metrics?.setsPlanned;
+  return key === 'exercisesDone' ? metrics?.exercisesPlanned : undefined;
+}
+
 /** The first of `metrics` that any result has a value for, so that a bodyweight session is not ranked by volume. */
 export function selectKeyMetric(
   metrics: readonly ResultMetric[],

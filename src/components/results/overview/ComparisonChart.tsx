@@ -103,11 +103,18 @@ export const ComparisonChart = memo(function ComparisonChart({
           ))}
         </Row>
         <View style={styles.plot} onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}>
+          {/* Offset by one line width, so that both lines show when the median equals the target. */}
           {plotWidth > 0 &&
-            referenceLines.map(({ color, value }) => (
+            referenceLines.map(({ color, value }, index) => (
               <View
                 key={color}
-                style={[styles.line, { left: getX(value) - LINE_WIDTH / 2, backgroundColor: colors[color] }]}
+                style={[
+                  styles.line,
+                  {
+                    left: getX(value) + (index - referenceLines.length / 2) * LINE_WIDTH,
+                    backgroundColor: colors[color],
+                  },
+                ]}
               />
             ))}
           <ComparisonMarkers

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
-import { describeMetricChange, describeMetricName, describeMetricValue } from '@/i18n/describeMetric';
-import { formatResultTime, formatResultValue } from '@/i18n/describeResult';
+import { describeResultRow, formatResultTime } from '@/i18n/describeResult';
 import { UNKNOWN_VALUE_TEXT } from '@/logic/formatDuration';
-import { getMetricValue } from '@/logic/results/resultMetrics';
+import type { DisplayStatus } from '@/logic/model/assignment';
 import { computeAttemptChange, getViewableRunId, type ResultRow } from '@/logic/results/resultRows';
 import { createStyles, LAYOUT, SPACING } from '@/theme';
 
@@ -21,7 +20,8 @@ import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 import { ChangeText } from '../ChangeText';
 import { RepetitionCell } from '../grids/RepetitionCell';
-import { CELL_FONT_SCALE } from '../tableView';
+import { CELL_TEXT_PROPS } from '../tableView';
+import { MetricValueText } from './MetricValueText';
 
 interface PlayerRowProps {
   row: ResultRow;
@@ -31,7 +31,22 @@ interface PlayerRowProps {
   onExpand(playerId: string | null): void;
 }
 
-const CELL_TEXT_PROPS = { align: 'right', numberOfLines: 1, maxFontSizeMultiplier: CELL_FONT_SCALE } as const;
+function StatusLine({ status, timeText }: { status: DisplayStatus; timeText: string | false }) {
+  const { t } = useTranslation();
+  return (
+    <View style={useStyles().statusLine}>
+      <Icon icon={ICON_BY_STATUS[status]} color={status} size={12} />
+      <AppText variant="caption" color={status}>
+        {t(`common.statuses.${status}`)}
+      </AppText>
+      {timeText && (
+        <AppText variant="caption" color="textSecondary">
+          {timeText}
+        </AppText>
+      )}
+    </View>
+  );
+}
 
 /** Up to three controls side by side: the player's page, the result's details, and the recorded run. */
 export const PlayerRow = memo(function PlayerRow({ row, columns, isExpanded, onExpand }: PlayerRowProps) {
@@ -44,24 +59,7 @@ export const PlayerRow = memo(function PlayerRow({ row, columns, isExpanded, onE
   const { isWide, hasAvatar, nameWidth, secondaryColumns, keyColumn, hasRepetitions, hasRunLinks } = columns;
   const keyMetric = keyColumn.metric;
   const change = computeAttemptChange(row, keyMetric);
-  const statusText = t(`common.statuses.${status}`);
   const timeText = formatResultTime(completedAt, result.dueAt, formatter);
-
-  const accessibleName = [
-    name,
-    statusText,
-    completedAt && timeText,
-    ...[...secondaryColumns, keyColumn].map(({ metric }) => {
-      const value = getMetricValue(result, metric);
-      return (
-        value !== undefined &&
-        `${describeMetricName(metric, t)} ${describeMetricValue(metric, value, t, formatter)}`
-      );
-    }),
-    change && describeMetricChange(keyMetric, change, t, formatter),
-  ]
-    .filter(Boolean)
-    .join(', ');
 
   const nameText = (
     <AppText
@@ -76,13 +74,7 @@ export const PlayerRow = memo(function PlayerRow({ row, columns, isExpanded, onE
     <View style={[styles.keyCell, { width: keyColumn.width }]}>
       <View style={styles.keyValue}>
         {runId && !isWide && <Icon icon={Route} color="run" size={14} />}
-        <AppText
-          {...CELL_TEXT_PROPS}
-          variant="figure"
-          color={getMetricValue(result, keyMetric) === undefined ? 'textSecondary' : 'accent'}
-        >
-          {formatResultValue(result, keyMetric, formatter)}
-        </AppText>
+        <MetricValueText result={result} metric={keyMetric} color="accent" />
       </View>
       {!isWide && <ChangeText {...CELL_TEXT_PROPS} numberOfLines={2} metric={keyMetric} change={change} />}
     </View>
@@ -104,7 +96,13 @@ export const PlayerRow = memo(function PlayerRow({ row, columns, isExpanded, onE
           </Touchable>
         )}
         <Touchable
-          aria-label={accessibleName}
+          aria-label={describeResultRow(
+            row,
+            secondaryColumns.map(({ metric }) => metric),
+            keyMetric,
+            t,
+            formatter,
+          )}
           aria-expanded={isExpanded}
           onPress={() => onExpand(isExpanded ? null : playerId)}
           style={[
@@ -132,29 +130,16 @@ export const PlayerRow = memo(function PlayerRow({ row, columns, isExpanded, onE
           ) : (
             <View style={styles.nameCell}>
               {nameText}
-              <View style={styles.statusLine}>
-                <Icon icon={ICON_BY_STATUS[status]} color={status} size={12} />
-                <AppText variant="caption" color={status}>
-                  {statusText}
-                </AppText>
-                {completedAt !== undefined && (
-                  <AppText variant="caption" color="textSecondary">
-                    {timeText}
-                  </AppText>
-                )}
-              </View>
+              <StatusLine status={status} timeText={completedAt !== undefined && timeText} />
             </View>
           )}
           {secondaryColumns.map(({ metric, width }) => (
-            <AppText
+            <MetricValueText
               key={metric.id}
-              {...CELL_TEXT_PROPS}
-              variant="figure"
-              color={getMetricValue(result, metric) === undefined ? 'textSecondary' : 'text'}
+              result={result}
+              metric={metric}
               style={[styles.fixedCell, { width }]}
-            >
-              {formatResultValue(result, metric, formatter)}
-            </AppText>
+            />
           ))}
           {hasRepetitions && (
             <View

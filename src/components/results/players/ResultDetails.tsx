@@ -44,6 +44,7 @@ export function ResultDetails({ row, metrics, localReview, onReply }: ResultDeta
   const review = localReview ?? assignment?.latestReview ?? null;
   const sentText = review?.authorId === userId ? review.text : '';
   const knownMetrics = metrics.filter((metric) => getMetricValue(result, metric) !== undefined);
+  const hasTests = knownMetrics.some(({ key }) => key === 'test');
 
   function renderComparison() {
     if (assignment) return <PlanComparison assignment={assignment} />;
@@ -63,7 +64,7 @@ export function ResultDetails({ row, metrics, localReview, onReply }: ResultDeta
           {knownMetrics.length > 0 ? (
             <Row align="flex-start" wrap style={styles.figures}>
               {knownMetrics.map((metric) => (
-                <View key={metric.id} style={styles.figure}>
+                <View key={metric.id} style={[styles.figure, hasTests && styles.halfFigure]}>
                   <Figure
                     value={formatResultValue(result, metric, formatter)}
                     label={describeMetricHeading(metric, t)}
@@ -99,4 +100,5 @@ const useStyles = createStyles((colors) => ({
   wideDetails: { flexDirection: 'row', gap: SPACING.xxl, padding: SPACING.lg },
   figures: { columnGap: SPACING.lg },
   figure: { flexGrow: 1, maxWidth: '100%' },
+  halfFigure: { flexBasis: '40%' },
 }));
