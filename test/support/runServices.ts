@@ -1,22 +1,22 @@
-/** `locationSource.deliverFixes(fixes)` sets the clock to the last fix and calls the recorder, as a phone does. */
+/** `locationSource.deliverFixes(fixes)` moves the clock to the last fix and calls the recorder, as a phone does. */
 export function createRunTestServices() {
   let handleFixes = null;
   let clockMs = null;
   let hasStartedUpdates = false;
   return {
     locationSource: {
-      checkAccess: jest.fn(async () => 'granted'),
-      checkBackgroundAccess: jest.fn(async () => 'granted'),
-      openSettings: jest.fn(async () => {}),
+      checkAccess: async () => 'granted',
+      checkBackgroundAccess: async () => 'granted',
+      async openSettings() {},
       getCurrentTimeMs: () => clockMs ?? Date.now(),
       observeFixes: () => () => {},
       defineBackgroundTask(handler) {
         handleFixes = handler;
       },
-      startUpdates: jest.fn(async (handler) => {
+      async startUpdates(handler) {
         handleFixes = handler;
         hasStartedUpdates = true;
-      }),
+      },
       async stopUpdates() {
         hasStartedUpdates = false;
       },
@@ -30,11 +30,11 @@ export function createRunTestServices() {
       },
     },
     stepCounter: {
-      checkAccess: jest.fn(async () => 'granted'),
-      startCounting: jest.fn(),
-      stopCounting: jest.fn(),
-      readSamples: jest.fn(async () => []),
-      readHistory: jest.fn(async () => null),
+      checkAccess: async () => 'granted',
+      startCounting() {},
+      stopCounting() {},
+      readSamples: async () => [],
+      readHistory: async () => null,
     },
     RouteMap: null,
   };
