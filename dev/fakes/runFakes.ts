@@ -36,6 +36,8 @@ const FULL_ACCESS = {
 } as const;
 const SPEED_MPS_BY_PROFILE = { intervals: 4, steady: 1000 / 300, poorSignal: 1000 / 300, standing: 0 };
 const LAP_LENGTH_M = 1700;
+const MAX_BATCH_SIZE = 5;
+const MAX_BATCHES_PER_SEC = 12;
 
 export const useSimulatorSettings = create<SimulatorSettings>(() => ({
   source: 'simulator',
@@ -60,26 +62,33 @@ function createSimulator() {
   let recording: { handleFixes: FixHandler; clockMs: number } | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  function simulateFix(t: number): GpsFix {
+    const { profile } = getSettings();
+    const state = useLiveRunState.getState().run?.state;
+    const isResting = profile === 'intervals' && state && shouldStand(state);
+    runner = advanceRunner(runner, isResting ? 0 : SPEED_MPS_BY_PROFILE[profile]);
+    return measureProfileFix(runner, t);
+  }
+
   function advanceTime(durationSec: number): Promise<void> {
     return runSerially(async () => {
-      for (let second = 0; second < durationSec && recording; second++) {
-        const { profile } = getSettings();
-        const state = useLiveRunState.getState().run?.state;
-        const isResting = profile === 'intervals' && state && shouldStand(state);
-        runner = advanceRunner(runner, isResting ? 0 : SPEED_MPS_BY_PROFILE[profile]);
-        recording.clockMs += 1000;
-        await recording.handleFixes([measureProfileFix(runner, recording.clockMs)]);
+      for (let remainingSec = durationSec; remainingSec > 0 && recording; remainingSec -= MAX_BATCH_SIZE) {
+        const { clockMs, handleFixes } = recording;
+        const length = Math.min(remainingSec, MAX_BATCH_SIZE);
+        recording.clockMs += length * 1000;
+        await handleFixes(Array.from({ length }, (_, index) => simulateFix(clockMs + (index + 1) * 1000)));
       }
     });
   }
 
-  function scheduleSecond(): void {
+  function scheduleBatch(): void {
     clearTimeout(timer);
     const { timeScale } = getSettings();
-    if (recording && timeScale > 0)
-      timer = setTimeout(() => void advanceTime(1).then(scheduleSecond), 1000 / timeScale);
+    if (!recording || timeScale === 0) return;
+    const batchSec = Math.ceil(timeScale / MAX_BATCHES_PER_SEC);
+    timer = setTimeout(() => void advanceTime(batchSec).then(scheduleBatch), (1000 * batchSec) / timeScale);
   }
-  useSimulatorSettings.subscribe(scheduleSecond);
+  useSimulatorSettings.subscribe(scheduleBatch);
 
   const locationSource: LocationSource = {
     checkAccess: async () => getSettings().locationAccess,
@@ -99,7 +108,7 @@ function createSimulator() {
       // After a reload, an accelerated run is ahead of the real clock.
       const runTimeMs = useLiveRunState.getState().run?.state.currentTimeMs ?? 0;
       recording ??= { handleFixes, clockMs: Math.max(Date.now(), runTimeMs) };
-      scheduleSecond();
+      scheduleBatch();
     },
     async stopUpdates() {
       recording = null;

@@ -42,17 +42,17 @@ export function createRunJournal(
     observer.onRunChanged(run);
   }
 
-  /** A full disk does not stop the run: the events are tried again with the next ones. */
-  async function storeEvents(events: readonly RunEvent[]): Promise<void> {
+  /** Resolves to false on a full disk, which does not stop the run: the events are tried again with the next ones. */
+  async function storeEvents(events: readonly RunEvent[], currentTimeMs: number): Promise<boolean> {
     unstoredEvents = unstoredEvents.concat(events);
     try {
       await storage.appendEvents(session.runId, unstoredEvents);
       unstoredEvents = [];
-      storedTimeMs = run.state.currentTimeMs;
-      if (run.hasStorageError) updateRun({ hasStorageError: false });
+      storedTimeMs = currentTimeMs;
+      return true;
     } catch (error) {
       if (!run.hasStorageError) observer.onError(error);
-      updateRun({ hasStorageError: true });
+      return false;
     }
   }
 
@@ -69,8 +69,10 @@ export function createRunJournal(
         announcements.length > 0 ||
         events.some(({ type }) => type !== 'tick') ||
         state.currentTimeMs - storedTimeMs >= TICK_STORAGE_INTERVAL_MS;
-      updateRun({ state });
-      if (shouldStore) await storeEvents(events);
+      const hasStorageError = shouldStore
+        ? !(await storeEvents(events, state.currentTimeMs))
+        : run.hasStorageError;
+      updateRun({ state, hasStorageError });
     },
   };
 }

@@ -8,10 +8,19 @@ import { TOOL_ENVIRONMENT } from '@dev/settings';
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 
 async function runJsonCommand(binaryName, args) {
-  const { stdout } = await promisify(execFile)(path.join(ROOT_DIRECTORY, 'node_modules/.bin', binaryName), [...args, '--json'], {
-    cwd: ROOT_DIRECTORY,
-    env: { ...process.env, ...TOOL_ENVIRONMENT, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_ANDROID_MAPS_API_KEY: 'maps-key' },
-  });
+  const { stdout } = await promisify(execFile)(
+    path.join(ROOT_DIRECTORY, 'node_modules/.bin', binaryName),
+    [...args, '--json'],
+    {
+      cwd: ROOT_DIRECTORY,
+      env: {
+        ...process.env,
+        ...TOOL_ENVIRONMENT,
+        EXPO_NO_DOTENV: '1',
+        EXPO_PUBLIC_ANDROID_MAPS_API_KEY: 'maps-key',
+      },
+    },
+  );
   return JSON.parse(stdout);
 }
 
@@ -42,7 +51,11 @@ describe('the generated native configuration', () => {
       'NSLocationWhenInUseUsageDescription',
       'NSMotionUsageDescription',
     ];
-    expect(Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription')).sort()).toEqual(expectedKeys);
+    expect(
+      Object.keys(infoPlist)
+        .filter((key) => key.endsWith('UsageDescription'))
+        .sort(),
+    ).toEqual(expectedKeys);
     expect(Object.keys(config.locales.de.ios).sort()).toEqual(expectedKeys);
     expect(infoPlist).toMatchObject(config.locales.en.ios);
   });
@@ -60,7 +73,11 @@ describe('the generated native configuration', () => {
   });
 
   test('Android declares no microphone, media playback or exact alarms', () => {
-    expect(listAndroidPermissions().filter((name) => /RECORD_AUDIO|MICROPHONE|MEDIA_PLAYBACK|EXACT_ALARM/.test(name))).toEqual([]);
+    expect(
+      listAndroidPermissions().filter((name) =>
+        /RECORD_AUDIO|MICROPHONE|MEDIA_PLAYBACK|EXACT_ALARM/.test(name),
+      ),
+    ).toEqual([]);
     expect(JSON.stringify(manifest.application)).not.toContain('expo.modules.audio');
   });
 
@@ -73,14 +90,25 @@ describe('the generated native configuration', () => {
 
 describe('autolinking', () => {
   async function findStepCounter(...args) {
-    const { modules } = await runJsonCommand('expo-modules-autolinking', ['resolve', '--platform', 'android', ...args]);
+    const { modules } = await runJsonCommand('expo-modules-autolinking', [
+      'resolve',
+      '--platform',
+      'android',
+      ...args,
+    ]);
     return modules.find(({ packageName }) => packageName === 'step-counter');
   }
 
   test('Android links the step counter class that the adapter asks for', async () => {
     const [{ sourceDir, modules }] = (await findStepCounter()).projects;
-    const sourcePath = path.join(sourceDir, 'src/main/java', `${modules[0].classifier.replaceAll('.', '/')}.kt`);
-    const declaredNames = [...readFileSync(sourcePath, 'utf8').matchAll(/(?:Name|Function)\("(\w+)"\)/g)].map(([, name]) => name);
+    const sourcePath = path.join(
+      sourceDir,
+      'src/main/java',
+      `${modules[0].classifier.replaceAll('.', '/')}.kt`,
+    );
+    const declaredNames = [...readFileSync(sourcePath, 'utf8').matchAll(/(?:Name|Function)\("(\w+)"\)/g)].map(
+      ([, name]) => name,
+    );
     expect(declaredNames).toEqual(['StepCounter', 'startCounting', 'stopCounting', 'drainSamples']);
   });
 

@@ -2,7 +2,7 @@ import { createRecentCompletionsQuery } from '@/firebase/queries/assignments';
 import { createAssignmentQuery } from '@/firebase/queries/core';
 import { i18n } from '@/i18n';
 import type { Assignment } from '@/logic/model/assignment';
-import { pickReport } from '@/logic/model/completion';
+import type { CompletionReport } from '@/logic/model/completion';
 import type { Run } from '@/logic/model/run';
 import { getTeamCollectionPath, getTeamDocumentPath } from '@/logic/paths';
 import { createRunReport, detachRun, type RunDocuments } from '@/logic/run/documents';
@@ -25,13 +25,17 @@ export function getRunTitle({ taskTitle }: Run): string {
 }
 
 /** Queues the run and then its completion. The recording is deleted only once both are stored. */
-export async function saveRecordedRun(documents: RunDocuments, assignment: Assignment | null): Promise<void> {
+export async function saveRecordedRun(
+  documents: RunDocuments,
+  assignment: Assignment | null,
+  baseReport: CompletionReport,
+): Promise<void> {
   const { run } = documents;
   const label = getRunTitle(run);
   await enqueueUpload(createRunUpload(documents, label));
   if (assignment) {
     const runReport = createRunReport(run, assignment.taskContent.runPlan);
-    const report = { ...pickReport(assignment), durationSec: null, ...runReport };
+    const report = { ...baseReport, durationSec: null, ...runReport };
     await enqueueUpload({
       ...createCompletionUpload(assignment, report, run.endedAt),
       fallback: createFreeRunFallback(run.id, label),

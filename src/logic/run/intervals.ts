@@ -1,14 +1,11 @@
 import type { IntervalBlock, RunPlan } from '../model/taskContent';
 import { expandIntervals } from '../runPlan';
-import { AUTO_PAUSE_WINDOW_MS } from './autoPause';
 import type { Announcement } from './events';
 import type { TimeRange } from './series';
 import { findCrossingTime, getDistanceAtTime, getDistanceM, type Track } from './track';
 
 /** Smoothing shortens a lap, so a runner who stops at this share of a distance has finished it. */
 const MIN_STOP_RATIO = 0.95;
-/** Smoothing and auto-pause no longer change a point that is this much older than the newest. */
-const TRACK_SETTLING_MS = 2 * AUTO_PAUSE_WINDOW_MS;
 
 /** A work interval or the rest after it. `idx` is the number of the work interval, from 1. */
 export interface Phase {
@@ -28,8 +25,8 @@ export interface IntervalProgress {
   /** One entry per finished phase. */
   phaseEnds: readonly PhaseEnd[];
   phaseStartMs: number;
-  /** The run's distance at `phaseStartMs`, once it can no longer change. */
-  settledStartDistanceM: number | null;
+  /** The live distance at `phaseStartMs`; null until a fix of that time has arrived. */
+  startDistanceM: number | null;
 }
 
 export function createIntervalProgress(plan: RunPlan | null, startedAt: number): IntervalProgress {
@@ -37,7 +34,7 @@ export function createIntervalProgress(plan: RunPlan | null, startedAt: number):
     const workPhase: Phase = { kind: 'work', idx: index + 1, block };
     return block.restSec > 0 ? [workPhase, { ...workPhase, kind: 'rest' }] : [workPhase];
   });
-  return { phases, phaseEnds: [], phaseStartMs: startedAt, settledStartDistanceM: 0 };
+  return { phases, phaseEnds: [], phaseStartMs: startedAt, startDistanceM: 0 };
 }
 
 /** undefined without an interval plan and after its last phase. */
@@ -53,7 +50,7 @@ export function getPhaseTarget({ kind, block }: Phase): { unit: 'm' | 'sec'; amo
 }
 
 export function getPhaseStartDistanceM(progress: IntervalProgress, track: Track): number {
-  return progress.settledStartDistanceM ?? getDistanceAtTime(track, progress.phaseStartMs);
+  return progress.startDistanceM ?? getDistanceAtTime(track, progress.phaseStartMs);
 }
 
 export function countWorkIntervals({ phases }: IntervalProgress): number {
@@ -74,7 +71,7 @@ function setPhaseEnd(progress: IntervalProgress, phaseIndex: number, phaseEnd: P
     ...progress,
     phaseEnds: [...progress.phaseEnds.slice(0, phaseIndex), phaseEnd],
     phaseStartMs: phaseEnd.t,
-    settledStartDistanceM: null,
+    startDistanceM: null,
   };
 }
 
@@ -130,8 +127,8 @@ export function advanceIntervals(previousProgress: IntervalProgress, input: Inte
   for (let end = findPhaseEnd(progress, input); end; end = findPhaseEnd(progress, input)) {
     progress = setPhaseEnd(progress, progress.phaseEnds.length, end);
   }
-  const isStartSettled = (input.track.points?.value.t ?? 0) > progress.phaseStartMs + TRACK_SETTLING_MS;
-  return isStartSettled && input.stoppedAt === null
-    ? { ...progress, settledStartDistanceM: getPhaseStartDistanceM(progress, input.track) }
+  const hasStartFix = (input.track.points?.value.t ?? 0) >= progress.phaseStartMs;
+  return hasStartFix
+    ? { ...progress, startDistanceM: getPhaseStartDistanceM(progress, input.track) }
     : progress;
 }

@@ -100,6 +100,8 @@ export function summarizeRun(state: RunState): RunSummary {
   );
   const movingMs = getUnpausedMs(runRange, pauses);
   const distanceM = roundNumber(getDistanceM(track), 1);
+  const bucketSec = getBucketSec(state);
+  const buckets = listBuckets(state);
 
   return {
     metrics: {
@@ -118,11 +120,12 @@ export function summarizeRun(state: RunState): RunSummary {
       best5KmSec: findBestTimeSec(segments, 5000),
     },
     chart: {
-      bucketSec: getBucketSec(state),
-      speedsMps: listBuckets(state).map((bucket) =>
-        roundNumber(measureDistanceM(points, bucket) / getBucketSec(state), 2),
+      bucketSec,
+      // The drift between the two ends of a pause is no speed.
+      speedsMps: buckets.map((bucket) =>
+        getUnpausedMs(bucket, pauses) > 0 ? roundNumber(measureDistanceM(points, bucket) / bucketSec, 2) : 0,
       ),
-      steps: listBuckets(state).map((bucket) => countSteps(stepSamples, bucket)),
+      steps: buckets.map((bucket) => countSteps(stepSamples, bucket)),
       pauses: pauses.slice(0, MAX_SAMPLE_COUNT).map(({ startMs, endMs }) => ({
         startSec: convertToSec(startMs - startedAt),
         durationSec: convertToSec(endMs - startMs),

@@ -70,7 +70,11 @@ test('case 23: an app killed at 2,000 m offers to resume the same run', async ()
   await startRun(FREE_RUN, fixes.slice(0, 501));
 
   const app = await relaunchAt(600);
-  expect(app.run).toMatchObject({ session: { runId: 'run' }, state: { status: 'paused' }, isInterrupted: true });
+  expect(app.run).toMatchObject({
+    session: { runId: 'run' },
+    state: { status: 'paused' },
+    isInterrupted: true,
+  });
   expect(getDistanceM(app)).toBe(2000);
   expect(app.announcements).toEqual([]);
   expect(await locationSource.hasStartedUpdates()).toBe(false);
@@ -78,7 +82,11 @@ test('case 23: an app killed at 2,000 m offers to resume the same run', async ()
   await app.recorder.resumeRun();
   await locationSource.deliverFixes(fixes.slice(600));
   await app.recorder.finishRun();
-  expect(summarizeRun(app.run.state).metrics).toMatchObject({ distanceM: 2400, movingSec: 600, pausedSec: 100 });
+  expect(summarizeRun(app.run.state).metrics).toMatchObject({
+    distanceM: 2400,
+    movingSec: 600,
+    pausedSec: 100,
+  });
 });
 
 test('a headless start continues the run and repeats no announcement', async () => {
@@ -106,9 +114,13 @@ test('without fixes the timer announces a boundary, and a relaunch does not repe
 test('overlapping and repeated deliveries store each fix once', async () => {
   const fixes = buildFixes([100, 3]);
   const app = await startRun(FREE_RUN);
-  await Promise.all([fixes.slice(0, 60), fixes.slice(0, 60), fixes.slice(40)].map(locationSource.deliverFixes));
+  await Promise.all(
+    [fixes.slice(0, 60), fixes.slice(0, 60), fixes.slice(40)].map(locationSource.deliverFixes),
+  );
   expect(getDistanceM(app)).toBe(300);
-  expect(await database.selectRows("SELECT COUNT(*) AS fixCount FROM run_events WHERE type = 'fix'")).toEqual([{ fixCount: 101 }]);
+  expect(await database.selectRows("SELECT COUNT(*) AS fixCount FROM run_events WHERE type = 'fix'")).toEqual(
+    [{ fixCount: 101 }],
+  );
 });
 
 test('location updates continue through Pause and stop at Finish', async () => {
@@ -121,12 +133,18 @@ test('location updates continue through Pause and stop at Finish', async () => {
 });
 
 test('a finished run is offered again, with its step history, until it is cleared', async () => {
-  jest.spyOn(stepCounter, 'readHistory').mockImplementation(async (timesMs) => timesMs.map((t) => ({ t, count: (t - STARTED_AT) * 0.003 })));
+  jest
+    .spyOn(stepCounter, 'readHistory')
+    .mockImplementation(async (timesMs) => timesMs.map((t) => ({ t, count: (t - STARTED_AT) * 0.003 })));
   const { recorder } = await startRun(TIMED_RUN, buildFixes([150, 3]));
   await recorder.finishRun();
 
   const app = await relaunchAt(90_000);
-  expect(summarizeRun(app.run.state).metrics).toMatchObject({ distanceM: 450, steps: 450, intervals: [{ steps: 360 }, { steps: 90 }] });
+  expect(summarizeRun(app.run.state).metrics).toMatchObject({
+    distanceM: 450,
+    steps: 450,
+    intervals: [{ steps: 360 }, { steps: 90 }],
+  });
   await app.recorder.clearRun();
   expect((await relaunchAt(90_001)).run).toBeNull();
   expect(await database.selectRows('SELECT * FROM run_events')).toEqual([]);

@@ -23,8 +23,9 @@ async function checkAccess(mode: AccessMode): Promise<StepAccess> {
 }
 
 /** A query rejects when motion access is denied. */
-function readIosHistory(timesMs: readonly number[]): Promise<StepSample[] | null> {
+async function readIosHistory(timesMs: readonly number[]): Promise<StepSample[] | null> {
   const [startMs = 0] = timesMs;
+  if (timesMs.every((t) => t <= startMs)) return null;
   return Promise.all(
     timesMs.map(async (t) => ({
       t,

@@ -23,7 +23,14 @@ const PIXELS_PER_TIME_TICK = 64;
 const PIXELS_PER_VALUE_TICK = 44;
 const PAUSE_LABEL_WIDTH = 32;
 const MIN_AXIS_SPEED_KMH = 10;
-const MAX_AXIS_STEPS_PER_MIN = 300;
+const MIN_AXIS_STEPS_PER_MIN = 270;
+const AXIS_RATIO_STEP = 5;
+
+/** A round multiple of the speed axis, so that each grid line has a round value on both axes. */
+function getMaxStepsPerMin(maxSpeedKmh: number): number {
+  const unit = AXIS_RATIO_STEP * maxSpeedKmh;
+  return Math.ceil(MIN_AXIS_STEPS_PER_MIN / unit) * unit;
+}
 
 /** The pauses in the plot. A label is left out where it would overlap the previous one. */
 function listPauseBands(
@@ -62,7 +69,7 @@ export const SpeedChart = memo(function SpeedChart({ chart, window, width, heigh
   const timeScale = scaleLinear([window.startSec, window.endSec], [left, right]);
   const maxSpeedKmh = Math.max(MIN_AXIS_SPEED_KMH, 1.05 * (max(speedPoints, (point) => point.speedKmh) ?? 0));
   const speedScale = scaleLinear([0, maxSpeedKmh], [bottom, top]).nice(valueTickCount);
-  const stepScale = scaleLinear([0, MAX_AXIS_STEPS_PER_MIN], [bottom, top]);
+  const stepScale = scaleLinear([0, getMaxStepsPerMin(speedScale.invert(top))], [bottom, top]);
   const getX = (point: ChartPoint) => timeScale(point.timeSec);
   const speedArea = area(getX, bottom, (point: ChartPoint) => speedScale(point.speedKmh)).curve(
     curveMonotoneX,

@@ -14,9 +14,9 @@ import { ChartLegend } from './ChartLegend';
 import { SpeedChart } from './SpeedChart';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Flex';
+import { FullScreenModal } from '../../ui/FullScreenModal';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
-import { FullScreenModal } from '../FullScreenModal';
 
 interface ZoomModule {
   ZoomableChart: ComponentType<{ chart: ChartSamples }>;

@@ -75,9 +75,9 @@ export function ZoomableChart({ chart }: { chart: ChartSamples }) {
   const isZoomed = spanSec < fullWindow.endSec;
   const controls = [
     { key: 'earlier', icon: ChevronLeft, onPress: () => panBy(-BUTTON_PAN_RATIO) },
-    { key: 'zoomOut', icon: ZoomOut, onPress: () => zoomBy(1 / BUTTON_ZOOM_SCALE, cursorRatio) },
+    { key: 'zoomOut', icon: ZoomOut, onPress: () => zoomBy(1 / BUTTON_ZOOM_SCALE, 0.5) },
     { key: 'reset', icon: RotateCcw, onPress: () => zoomBy(0, 0) },
-    { key: 'zoomIn', icon: ZoomIn, onPress: () => zoomBy(BUTTON_ZOOM_SCALE, cursorRatio) },
+    { key: 'zoomIn', icon: ZoomIn, onPress: () => zoomBy(BUTTON_ZOOM_SCALE, 0.5) },
     { key: 'later', icon: ChevronRight, onPress: () => panBy(BUTTON_PAN_RATIO) },
   ] as const;
 

@@ -14,8 +14,8 @@ import { AppText } from '../../ui/AppText';
 import { Card, ListCard } from '../../ui/Card';
 import { Figure } from '../../ui/Figure';
 import { Column, Row } from '../../ui/Flex';
+import { FullScreenModal } from '../../ui/FullScreenModal';
 import { Pill } from '../../ui/Pill';
-import { FullScreenModal } from '../FullScreenModal';
 
 interface IntervalRowProps {
   work: SplitRow;

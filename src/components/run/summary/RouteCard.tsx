@@ -14,10 +14,10 @@ import { createStyles, RADIUS, SPACING } from '@/theme';
 import { RouteDrawing } from './RouteDrawing';
 import { AppText } from '../../ui/AppText';
 import { Column, Row } from '../../ui/Flex';
+import { FullScreenModal } from '../../ui/FullScreenModal';
 import { Icon } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
 import { Touchable } from '../../ui/Touchable';
-import { FullScreenModal } from '../FullScreenModal';
 
 /** Holds the space of a route that has not loaded yet. */
 export function RoutePlaceholder() {

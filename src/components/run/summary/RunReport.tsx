@@ -22,10 +22,12 @@ interface RunReportProps {
   run: Run;
   routeCard: ReactNode;
   chartCard: ReactNode;
+  /** Effort and note, between the totals and the chart. */
+  children: ReactNode;
 }
 
 /** What every viewer sees of a run, saved or not. */
-export function RunReport({ run, routeCard, chartCard }: RunReportProps) {
+export function RunReport({ run, routeCard, chartCard, children }: RunReportProps) {
   const { t } = useTranslation();
   const { formatDay, formatTime, formatDuration, formatKilometers, formatNumber } = useFormatter();
   const currentTimeMs = useCurrentTime();
@@ -74,6 +76,7 @@ export function RunReport({ run, routeCard, chartCard }: RunReportProps) {
         />
         <Figure align="center" label={t('runSummary.figures.steps')} value={formatNumber(run.steps)} />
       </Row>
+      {children}
       {chartCard}
       <SplitsSection run={run} />
     </>

@@ -32,16 +32,15 @@ function SavedRoute({ routeResult: { data: route, error, retryQuery } }: Pick<Ru
 export function SavedRunReport({ run, chartResult, routeResult }: RunDetails & { run: Run }) {
   const { t } = useTranslation();
   return (
-    <>
-      <RunReport
-        run={run}
-        routeCard={<SavedRoute routeResult={routeResult} />}
-        chartCard={
-          chartResult.data !== null && (
-            <QueryBoundary result={chartResult}>{(chart) => <SpeedChartCard chart={chart} />}</QueryBoundary>
-          )
-        }
-      />
+    <RunReport
+      run={run}
+      routeCard={<SavedRoute routeResult={routeResult} />}
+      chartCard={
+        chartResult.data !== null && (
+          <QueryBoundary result={chartResult}>{(chart) => <SpeedChartCard chart={chart} />}</QueryBoundary>
+        )
+      }
+    >
       {(run.effort !== null || run.note !== '') && (
         <Card>
           {run.effort !== null && (
@@ -50,6 +49,6 @@ export function SavedRunReport({ run, chartResult, routeResult }: RunDetails & {
           {run.note !== '' && <AppText color="textSecondary">{run.note}</AppText>}
         </Card>
       )}
-    </>
+    </RunReport>
   );
 }

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDraftReportReader } from '@/hooks/player/useReportForm';
 import { saveRecordedRun } from '@/hooks/run/runActions';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDraft } from '@/hooks/useDraft';
-import { noteSchema } from '@/logic/model/completion';
+import { EMPTY_REPORT, noteSchema } from '@/logic/model/completion';
 import type { Run } from '@/logic/model/run';
 import {
   createRunDocuments,
@@ -30,8 +31,6 @@ import { SpeedChartCard } from '../chart/SpeedChartCard';
 
 type RunRating = Pick<Run, 'effort' | 'note'>;
 
-const EMPTY_RATING: RunRating = { effort: null, note: '' };
-
 function returnToTasks(): void {
   router.dismissTo('/');
 }
@@ -40,7 +39,10 @@ export function UnsavedRunScreen({ liveRun: { session, state } }: { liveRun: Liv
   const { t } = useTranslation();
   const { id: userId } = useCurrentUser();
   const isOffline = useIsOffline();
-  const [rating = EMPTY_RATING, setRating] = useDraft<RunRating>(`run:${session.runId}`);
+  // What the player entered in Task Detail before the run, such as ticked warm-up exercises.
+  const baseReport = useDraftReportReader(session.assignment)() ?? session.assignment ?? EMPTY_REPORT;
+  const [draftRating, setRating] = useDraft<RunRating>(`run:${session.runId}`);
+  const rating = draftRating ?? { effort: baseReport.effort, note: baseReport.note };
   const summary = useMemo(() => summarizeRun(state), [state]);
   const isTooShort = session.assignment !== null && !meetsTaskMinimum(summary.metrics);
   const assignment = isTooShort ? null : session.assignment;
@@ -57,7 +59,7 @@ export function UnsavedRunScreen({ liveRun: { session, state } }: { liveRun: Liv
   const canShare = useCanShareRun(documents.run);
 
   async function saveRun(): Promise<void> {
-    await saveRecordedRun(documents, assignment);
+    await saveRecordedRun(documents, assignment, baseReport);
     setRating(undefined);
   }
 
@@ -121,8 +123,9 @@ export function UnsavedRunScreen({ liveRun: { session, state } }: { liveRun: Liv
         run={documents.run}
         routeCard={<RouteCard route={summary.route} />}
         chartCard={<SpeedChartCard chart={summary.chart} />}
-      />
-      <EffortFields {...rating} onChange={(changes) => setRating({ ...rating, ...changes })} />
+      >
+        <EffortFields {...rating} onChange={(changes) => setRating({ ...rating, ...changes })} />
+      </RunReport>
     </Screen>
   );
 }

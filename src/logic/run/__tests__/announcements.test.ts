@@ -13,7 +13,13 @@ const listTimes = ({ announcements }) => announcements.map(({ second, type }) =>
 describe('intervals', () => {
   test('case 19: standing rests end on time from fixes alone, with each announcement once', () => {
     const result = recordRun(buildFixes([120, 3], [60, 0], [120, 3], [70, 0]), TIMED_PLAN);
-    expect(listTimes(result)).toEqual(['0 work', '120 rest', '180 work', '300 rest', '360 intervalsFinished']);
+    expect(listTimes(result)).toEqual([
+      '0 work',
+      '120 rest',
+      '180 work',
+      '300 rest',
+      '360 intervalsFinished',
+    ]);
     expect(result.metrics.intervals.map(({ idx, kind, sec }) => [idx, kind, sec])).toEqual([
       [1, 'work', 120],
       [1, 'rest', 60],
@@ -30,7 +36,13 @@ describe('intervals', () => {
   test('a manual pause stops the interval clock', () => {
     const fixes = buildFixes([200, 3]);
     const result = recordRun(
-      [...fixes.slice(0, 101), buildEvent('pause', 100), ...fixes.slice(101, 145), buildEvent('resume', 145), ...fixes.slice(145)],
+      [
+        ...fixes.slice(0, 101),
+        buildEvent('pause', 100),
+        ...fixes.slice(101, 145),
+        buildEvent('resume', 145),
+        ...fixes.slice(145),
+      ],
       TIMED_PLAN,
     );
     expect(listTimes(result)).toEqual(['0 work', '165 rest']);
@@ -81,14 +93,24 @@ describe('intervals', () => {
 
   test('Finish at 97% of the last interval completes it', () => {
     const plan = { intervals: [{ workMeters: 400, restSec: 0 }], repeats: 1 };
-    expect(recordRun(buildFixes([97, 4]), plan).metrics.intervals).toMatchObject([{ sec: 97, meters: 388, finished: true }]);
+    expect(recordRun(buildFixes([97, 4]), plan).metrics.intervals).toMatchObject([
+      { sec: 97, meters: 388, finished: true },
+    ]);
   });
 
-  test.each([1, 2, 3])('a noisy 4 × 400 m at 4:00 per km gives four intervals near 96 s (seed %d)', (seed) => {
-    const state = simulateRun({ startedAt: STARTED_AT, paceSecPerKm: 240, plan: FOUR_BY_400_PLAN, seed });
-    const workIntervals = summarizeRun(state).metrics.intervals.filter(({ kind }) => kind === 'work');
-    expect(workIntervals.map(({ sec, finished }) => finished && Math.abs(sec - 96) < 6)).toEqual([true, true, true, true]);
-  });
+  test.each([1, 2, 3])(
+    'a noisy 4 × 400 m at 4:00 per km gives four intervals near 96 s (seed %d)',
+    (seed) => {
+      const state = simulateRun({ startedAt: STARTED_AT, paceSecPerKm: 240, plan: FOUR_BY_400_PLAN, seed });
+      const workIntervals = summarizeRun(state).metrics.intervals.filter(({ kind }) => kind === 'work');
+      expect(workIntervals.map(({ sec, finished }) => finished && Math.abs(sec - 96) < 6)).toEqual([
+        true,
+        true,
+        true,
+        true,
+      ]);
+    },
+  );
 });
 
 describe('kilometres and limits', () => {
@@ -116,13 +138,21 @@ describe('kilometres and limits', () => {
   });
 
   test('a run finishes after six hours and is kept', () => {
-    const result = recordRun([...buildFixes([100, 3]), buildEvent('tick', 21_700), buildEvent('tick', 21_800)]);
+    const result = recordRun([
+      ...buildFixes([100, 3]),
+      buildEvent('tick', 21_700),
+      buildEvent('tick', 21_800),
+    ]);
     expect(listTimes(result)).toEqual(['21700 timeLimitReached']);
     expect(result.metrics).toMatchObject({ distanceM: 300, endedAt: STARTED_AT + 21_600_000 });
   });
 
   test('a run that is finished while paused ends at the pause', () => {
-    const { metrics } = recordRun([...buildFixes([100, 3]), buildEvent('pause', 100), buildEvent('tick', 5000)]);
+    const { metrics } = recordRun([
+      ...buildFixes([100, 3]),
+      buildEvent('pause', 100),
+      buildEvent('tick', 5000),
+    ]);
     expect(metrics).toMatchObject({ endedAt: STARTED_AT + 100_000, movingSec: 100, pausedSec: 0 });
   });
 });
@@ -140,7 +170,9 @@ describe('live metrics', () => {
   });
 
   test('a standing rest counts down seconds and has no pace', () => {
-    expect(computeLiveMetrics(recordRun(buildFixes([100, 4], [25, 0]), FOUR_BY_400_PLAN).state)).toMatchObject({
+    expect(
+      computeLiveMetrics(recordRun(buildFixes([100, 4], [25, 0]), FOUR_BY_400_PLAN).state),
+    ).toMatchObject({
       paceSecPerKm: null,
       isAutoPaused: true,
       countdown: { unit: 'sec', amount: 60, remainingAmount: 35 },

@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 
 import { advanceRunner, createRunner, measureFix } from '@dev/simulation/runner';
-import { buildFix, buildFixes, FOUR_BY_400_PLAN, METERS_PER_DEGREE, STARTED_AT } from '@test/support/runFixes';
+import {
+  buildFix,
+  buildFixes,
+  FOUR_BY_400_PLAN,
+  METERS_PER_DEGREE,
+  STARTED_AT,
+} from '@test/support/runFixes';
 
 import { buildEvent, recordRun } from './recordRun';
 import { runChartSchema, runRouteSchema, runSchema } from '../../model/run';
@@ -15,7 +21,9 @@ describe('filter and smoothing', () => {
   test('the window is centred and shrinks to 1, 3, 5, 5, 3, 1 points', () => {
     const { route } = recordRun([0, 9, 12, 15, 24, 30].map((northM, second) => buildFix(second, northM)));
     const [points] = decodeRoute(route, STARTED_AT);
-    expect(points.map(({ lat }) => Math.round((lat - 48) * METERS_PER_DEGREE))).toEqual([0, 7, 12, 18, 23, 30]);
+    expect(points.map(({ lat }) => Math.round((lat - 48) * METERS_PER_DEGREE))).toEqual([
+      0, 7, 12, 18, 23, 30,
+    ]);
   });
 
   test.each([
@@ -57,7 +65,9 @@ describe('filter and smoothing', () => {
   });
 
   test('three consistent fixes after a jump start a segment, with no distance across the jump', () => {
-    const { metrics, route } = recordRun(buildFixes([201, 3]).map((fix, second) => shiftNorth(fix, second > 100 ? 500 : 0)));
+    const { metrics, route } = recordRun(
+      buildFixes([201, 3]).map((fix, second) => shiftNorth(fix, second > 100 ? 500 : 0)),
+    );
     expect(metrics.distanceM).toBe(600);
     expect(route.segmentStartIndexes).toEqual([0, 101]);
   });
@@ -93,7 +103,9 @@ describe.each([
   ['without device speeds', removeSpeeds],
 ])('auto-pause %s', (_description, prepareFixes) => {
   test('case 15: 15 s of 40 m accuracy at 3 m/s are no pause', () => {
-    const fixes = buildFixes([200, 3]).map((fix, second) => (second > 60 && second <= 75 ? { ...fix, accuracyM: 40 } : fix));
+    const fixes = buildFixes([200, 3]).map((fix, second) =>
+      second > 60 && second <= 75 ? { ...fix, accuracyM: 40 } : fix,
+    );
     expect(recordRun(prepareFixes(fixes)).metrics).toMatchObject({ distanceM: 600, pausedSec: 0 });
   });
 
@@ -112,30 +124,50 @@ describe.each([
   });
 
   test('walking at 0.8 m/s is no pause', () => {
-    expect(recordRun(prepareFixes(buildFixes([100, 0.8]))).metrics).toMatchObject({ distanceM: 80, pausedSec: 0 });
+    expect(recordRun(prepareFixes(buildFixes([100, 0.8]))).metrics).toMatchObject({
+      distanceM: 80,
+      pausedSec: 0,
+    });
   });
 
   test('case 17: standing 120 s without fixes leaves 660 s of moving time', () => {
-    const fixes = buildFixes([600, 3], [120, 0], [60, 3]).filter((_fix, second) => second <= 600 || second >= 720);
+    const fixes = buildFixes([600, 3], [120, 0], [60, 3]).filter(
+      (_fix, second) => second <= 600 || second >= 720,
+    );
     expect(recordRun(prepareFixes(fixes)).metrics).toMatchObject({ movingSec: 660, pausedSec: 120 });
   });
 
-  test.each([1, 2, 3, 4, 5])('case 18: standing 10 minutes with 3 m of drift gives at most 15 m (seed %d)', (seed) => {
-    // 3 m in the plane are 3 / √2 on each axis.
-    let runner = createRunner({ seed, noiseM: 3 / Math.SQRT2, lapLengthM: 400 });
-    const fixes = Array.from({ length: 601 }, (_, second) => {
-      runner = advanceRunner(runner, 0);
-      return measureFix(runner, STARTED_AT + second * 1000);
-    });
-    const { metrics } = recordRun(prepareFixes(fixes));
-    expect(metrics.distanceM).toBeLessThanOrEqual(15);
-    expect(meetsTaskMinimum(metrics)).toBe(false);
-  });
+  test.each([1, 2, 3, 4, 5])(
+    'case 18: standing 10 minutes with 3 m of drift gives at most 15 m (seed %d)',
+    (seed) => {
+      // 3 m in the plane are 3 / √2 on each axis.
+      let runner = createRunner({ seed, noiseM: 3 / Math.SQRT2, lapLengthM: 400 });
+      const fixes = Array.from({ length: 601 }, (_, second) => {
+        runner = advanceRunner(runner, 0);
+        return measureFix(runner, STARTED_AT + second * 1000);
+      });
+      const { metrics } = recordRun(prepareFixes(fixes));
+      expect(metrics.distanceM).toBeLessThanOrEqual(15);
+      expect(meetsTaskMinimum(metrics)).toBe(false);
+    },
+  );
 });
 
 test('any sequence of events gives documents that satisfy the schemas', () => {
   const stepArbitrary = fc.record({
-    type: fc.constantFrom('fix', 'fix', 'fix', 'fix', 'fix', 'fix', 'tick', 'pause', 'resume', 'resume', 'steps'),
+    type: fc.constantFrom(
+      'fix',
+      'fix',
+      'fix',
+      'fix',
+      'fix',
+      'fix',
+      'tick',
+      'pause',
+      'resume',
+      'resume',
+      'steps',
+    ),
     durationSec: fc.constantFrom(-5, 0, 0.2, 1, 1, 1, 1, 4, 30, 120),
     speed: fc.constantFrom(0, 0.2, 4, 4, 11, 500, NaN),
     delaySec: fc.constantFrom(0, 0, -2, 20),

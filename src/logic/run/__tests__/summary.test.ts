@@ -1,4 +1,10 @@
-import { buildFix, buildFixes, FOUR_BY_400_PLAN, METERS_PER_DEGREE, STARTED_AT } from '@test/support/runFixes';
+import {
+  buildFix,
+  buildFixes,
+  FOUR_BY_400_PLAN,
+  METERS_PER_DEGREE,
+  STARTED_AT,
+} from '@test/support/runFixes';
 
 import { buildEvent, recordRun } from './recordRun';
 import { listChartPoints, listTimeTicks, readChartAtTime } from '../chartPoints';
@@ -22,7 +28,10 @@ function listReadings(durationSec) {
 
 describe('steps', () => {
   test('steps are split at kilometre and interval boundaries', () => {
-    const { metrics, chart } = recordRun([...buildFixes([300, 4]), buildStepEvent(listReadings(300))], FOUR_BY_400_PLAN);
+    const { metrics, chart } = recordRun(
+      [...buildFixes([300, 4]), buildStepEvent(listReadings(300))],
+      FOUR_BY_400_PLAN,
+    );
     expect(metrics.steps).toBe(900);
     expect(metrics.intervals.map(({ steps }) => steps)).toEqual([300, 180, 300, 120]);
     expect(listKilometerRows(metrics)).toEqual([
@@ -34,24 +43,40 @@ describe('steps', () => {
 
   test('case 24: 1,600 steps that arrive as one total are not spread over the intervals', () => {
     const plan = { intervals: [{ workMeters: 400, restSec: 0 }], repeats: 4 };
-    const { metrics } = recordRun([buildStepEvent([[0, 0]]), ...buildFixes([400, 4]), buildStepEvent([[400, 1600]])], plan);
+    const { metrics } = recordRun(
+      [buildStepEvent([[0, 0]]), ...buildFixes([400, 4]), buildStepEvent([[400, 1600]])],
+      plan,
+    );
     expect(metrics.steps).toBe(1600);
     expect(metrics.intervals.map(({ steps }) => steps)).toEqual([null, null, null, null]);
     expect(listKilometerRows(metrics).map(({ steps }) => steps)).toEqual([null, null]);
   });
 
   test('a reset of the counter keeps the steps counted so far', () => {
-    const readings = [[0, 9000], [50, 9150], [60, 0], [100, 120]];
+    const readings = [
+      [0, 9000],
+      [50, 9150],
+      [60, 0],
+      [100, 120],
+    ];
     expect(recordRun([...buildFixes([100, 3]), buildStepEvent(readings)]).metrics.steps).toBe(270);
   });
 
   test('steps during a manual pause do not count', () => {
-    const events = [buildEvent('pause', 40), buildEvent('resume', 60), buildEvent('tick', 100), buildStepEvent(listReadings(100))];
+    const events = [
+      buildEvent('pause', 40),
+      buildEvent('resume', 60),
+      buildEvent('tick', 100),
+      buildStepEvent(listReadings(100)),
+    ];
     expect(recordRun(events).metrics.steps).toBe(240);
   });
 
   test('the step history replaces the live readings', () => {
-    const liveEvent = buildStepEvent([[0, 0], [100, 280]]);
+    const liveEvent = buildStepEvent([
+      [0, 0],
+      [100, 280],
+    ]);
     const events = [liveEvent, buildEvent('finish', 100), buildStepEvent(listReadings(100), 'stepHistory')];
     expect(recordRun(events).metrics.steps).toBe(300);
   });
@@ -62,7 +87,10 @@ describe('routes', () => {
 
   test('irregular times survive encoding', () => {
     const seconds = [4, 5, 6, 7, 20, 27.5, 100, 101];
-    const [points] = decodeRoute(recordRun(seconds.map((second) => buildFix(second, 4 * second))).route, STARTED_AT);
+    const [points] = decodeRoute(
+      recordRun(seconds.map((second) => buildFix(second, 4 * second))).route,
+      STARTED_AT,
+    );
     expect(points.map(({ t }) => (t - STARTED_AT) / 1000)).toEqual(seconds);
     expect(points.map(getNorthM)).toEqual([16, 20, 24, 28, 80, 110, 400, 404]);
   });
@@ -73,17 +101,28 @@ describe('routes', () => {
   });
 
   test('the staff route of a run under 400 m is empty', () => {
-    expect(recordRun(buildFixes([130, 3])).staffRoute).toEqual({ points: '', times: '', segmentStartIndexes: [] });
+    expect(recordRun(buildFixes([130, 3])).staffRoute).toEqual({
+      points: '',
+      times: '',
+      segmentStartIndexes: [],
+    });
   });
 
   test('bounds can span the antimeridian', () => {
-    expect(computeBounds([{ lat: 1, lon: 179 }, { lat: 3, lon: -177 }])).toEqual({ center: { lat: 2, lon: -179 }, latSpan: 2, lonSpan: 4 });
+    expect(
+      computeBounds([
+        { lat: 1, lon: 179 },
+        { lat: 3, lon: -177 },
+      ]),
+    ).toEqual({ center: { lat: 2, lon: -179 }, latSpan: 2, lonSpan: 4 });
   });
 
   test('GPX has one trkseg per segment and an escaped name', () => {
     const gpx = createGpx('Hills & <sprints>', [[{ lat: 48, lon: 11.5, t: STARTED_AT }], [buildFix(9, 0)]]);
     expect(gpx).toContain('<name>Hills &#38; &#60;sprints&#62;</name>');
-    expect(gpx).toContain('<trkpt lat="48.000000" lon="11.500000"><time>2027-01-14T17:00:00.000Z</time></trkpt>');
+    expect(gpx).toContain(
+      '<trkpt lat="48.000000" lon="11.500000"><time>2027-01-14T17:00:00.000Z</time></trkpt>',
+    );
     expect(gpx.match(/<trkseg>/g)).toHaveLength(2);
   });
 });
@@ -99,7 +138,9 @@ describe('saving to a task', () => {
 
   test('the report lists only finished work intervals', () => {
     const { metrics } = recordRun(buildFixes([200, 4]), FOUR_BY_400_PLAN);
-    expect(createRunReport({ ...metrics, id: 'run', effort: 7, note: '' }, FOUR_BY_400_PLAN).runResult).toEqual({
+    expect(
+      createRunReport({ ...metrics, id: 'run', effort: 7, note: '' }, FOUR_BY_400_PLAN).runResult,
+    ).toEqual({
       planned: FOUR_BY_400_PLAN,
       distanceM: 800,
       movingSec: 200,
@@ -109,7 +150,12 @@ describe('saving to a task', () => {
 });
 
 describe('chart', () => {
-  const chart = { bucketSec: 5, speedsMps: [2, 3, 0, 5], steps: [14, 16, 0, null], pauses: [{ startSec: 10, durationSec: 5 }] };
+  const chart = {
+    bucketSec: 5,
+    speedsMps: [2, 3, 0, 5],
+    steps: [14, 16, 0, null],
+    pauses: [{ startSec: 10, durationSec: 5 }],
+  };
 
   test('buckets are averaged when the plot has too few pixels for them', () => {
     expect(listChartPoints(chart, { startSec: 0, endSec: 20 }, 2)).toEqual([
@@ -119,7 +165,12 @@ describe('chart', () => {
   });
 
   test('the readout gives the bucket and the pause at a time', () => {
-    expect(readChartAtTime(chart, 2)).toEqual({ timeSec: 2, speedKmh: 7.2, stepsPerMin: 168, pauseSec: null });
+    expect(readChartAtTime(chart, 2)).toEqual({
+      timeSec: 2,
+      speedKmh: 7.2,
+      stepsPerMin: 168,
+      pauseSec: null,
+    });
     expect(readChartAtTime(chart, 12)).toMatchObject({ speedKmh: 0, pauseSec: 5 });
     expect(readChartAtTime(chart, 20)).toMatchObject({ speedKmh: 18 });
   });

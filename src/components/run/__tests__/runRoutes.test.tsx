@@ -1,0 +1,175 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { AppError } from '@/logic/errors';
+import { createRunDocuments, getRunDetailPath } from '@/logic/run/documents';
+import { summarizeRun } from '@/logic/run/summary';
+import { updatePreferences } from '@/store/preferences';
+import { simulateRun } from '@dev/simulation/simulateRun';
+import { renderApp } from '@test/support/renderApp';
+import { buildFixes, FOUR_BY_400_PLAN, STARTED_AT } from '@test/support/runFixes';
+import { createRunTestServices } from '@test/support/runServices';
+import { buildTaskDocuments, TEAM_ID } from '@test/support/teamDocuments';
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await act(async () => {});
+}
+
+/** Ends on the summary of the unsaved run. */
+async function recordTaskRun(durationSec) {
+  const { documents, assignments } = buildTaskDocuments({
+    title: 'Track session',
+    kind: 'run',
+    runPlan: FOUR_BY_400_PLAN,
+  });
+  const services = await renderApp('player', `/runs/record?assignmentId=${assignments[0].id}`, { documents });
+  services.locationSource.setCurrentTimeMs(STARTED_AT);
+  await pressButton('Start');
+  await act(() => services.locationSource.deliverFixes(buildFixes([durationSec, 4])));
+  expect(screen.getByText('Interval 1 of 4')).toBeOnTheScreen();
+  await pressButton('Finish');
+  await pressButton('Finish run');
+  return services;
+}
+
+function listDocuments({ documentsByPath }, pathPattern) {
+  return [...documentsByPath].filter(([path]) => pathPattern.test(path)).map(([, document]) => document);
+}
+
+const listRuns = (backend) => listDocuments(backend, /^runs\/[^/]+$/);
+
+function refuseWrites(backend, isRefused) {
+  backend.commitWrites.mockImplementation(async (_userId, writes) => {
+    if (writes.some(isRefused)) throw new AppError('forbidden', 'The rules refused the write');
+    backend.applyWrites(writes);
+  });
+}
+
+function renderRecorder({ location = {}, steps = {} }) {
+  const { locationSource, stepCounter } = createRunTestServices();
+  return renderApp('player', '/runs/record', {
+    locationSource: { ...locationSource, ...location },
+    stepCounter: { ...stepCounter, ...steps },
+  });
+}
+
+describe('saving', () => {
+  test('a run whose completion is refused becomes a free run', async () => {
+    const { backend } = await recordTaskRun(90);
+    refuseWrites(backend, ({ path }) => path.includes('/completions/'));
+    await pressButton('Save');
+    expect(listRuns(backend)).toMatchObject([
+      { teamId: TEAM_ID, assignmentId: null, free: true, distanceM: 360 },
+    ]);
+    expect(screen.getByText(/“Track session” .* kept as a free run/)).toBeOnTheScreen();
+  });
+
+  test('the run of a removed member is uploaded without a team', async () => {
+    const { backend } = await recordTaskRun(90);
+    refuseWrites(backend, ({ data }) => data.teamId === TEAM_ID);
+    await pressButton('Save');
+    expect(listRuns(backend)).toMatchObject([
+      { teamId: null, assignmentId: null, free: true, distanceM: 360 },
+    ]);
+    expect(listDocuments(backend, /\/details\//)).toHaveLength(3);
+  });
+
+  test('a run of 59 s is saved as a free run and completes nothing', async () => {
+    const { backend } = await recordTaskRun(59);
+    expect(screen.getByText('Too short for this task')).toBeOnTheScreen();
+    await pressButton('Save');
+    expect(listRuns(backend)).toMatchObject([{ free: true }]);
+    expect(listDocuments(backend, /\/completions\//)).toEqual([]);
+  });
+
+  test('sharing an unsaved run saves it, completes its task and posts it', async () => {
+    const { backend } = await recordTaskRun(90);
+    await pressButton('Share to team');
+    await pressButton('Post to feed');
+    const [{ id: runId }] = listRuns(backend);
+    expect(listDocuments(backend, /\/completions\//)).toMatchObject([
+      { runId, completedAt: STARTED_AT + 90_000 },
+    ]);
+    expect(listDocuments(backend, /\/posts\//)).toMatchObject([{ runId }]);
+    expect(screen).toHavePathname('/');
+  });
+});
+
+describe('permissions', () => {
+  test('"while using", "always" and motion are requested in turn, and the last two do not block', async () => {
+    const requestedNames = [];
+    const createAccessCheck = (name, requestResult) => async (mode) => {
+      if (mode === 'read') return 'undetermined';
+      requestedNames.push(name);
+      return requestResult;
+    };
+    await renderRecorder({
+      location: {
+        checkAccess: createAccessCheck('foreground', 'granted'),
+        checkBackgroundAccess: createAccessCheck('background', 'denied'),
+      },
+      steps: { checkAccess: createAccessCheck('motion', 'denied') },
+    });
+    await pressButton('Continue');
+    expect(requestedNames).toEqual(['foreground', 'background', 'motion']);
+    expect(screen.getByText(/^Recording can stop while your screen is locked/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Steps aren’t counted/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
+  });
+
+  test.each([
+    ['denied', 'Homestretch can’t use your location'],
+    ['approximate', 'Precise location is off'],
+    ['servicesOff', 'Location is switched off'],
+  ])(
+    'location access %s blocks Start until it is granted in the settings',
+    async (initialAccess, expectedTitle) => {
+      let access = initialAccess;
+      await renderRecorder({
+        location: { checkAccess: async () => access, openSettings: async () => (access = 'granted') },
+      });
+      expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+      await pressButton('Open settings');
+      expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
+    },
+  );
+});
+
+test('case 20: each kilometre is spoken with its own split, in the current language', async () => {
+  const { locationSource, speechOutput } = await renderApp('player', '/runs/record');
+  const fixes = buildFixes([300, 1000 / 300], [340, 1000 / 330]);
+  locationSource.setCurrentTimeMs(STARTED_AT);
+  await pressButton('Start');
+  await act(() => locationSource.deliverFixes(fixes.slice(0, 400)));
+  await act(async () => updatePreferences({ language: 'de' }));
+  await act(() => locationSource.deliverFixes(fixes.slice(400)));
+  expect(speechOutput.speakText.mock.calls).toEqual([
+    ['Kilometre 1 in 5 minutes', 'en'],
+    ['Kilometer 2, 5 Minuten 30 Sekunden', 'de'],
+  ]);
+});
+
+test('staff see the trimmed route and the interval history, but no actions', async () => {
+  const summary = summarizeRun(
+    simulateRun({ startedAt: STARTED_AT, paceSecPerKm: 240, plan: FOUR_BY_400_PLAN }),
+  );
+  const { run, details } = createRunDocuments(summary, {
+    id: 'run',
+    userId: 'player',
+    teamId: TEAM_ID,
+    assignmentId: 'assignment',
+    taskTitle: 'Track session',
+    effort: 7,
+    note: 'Windy',
+  });
+  const detailEntries = details.map((detail) => [getRunDetailPath('run', detail.id), detail]);
+  await renderApp('coach', '/runs/run', {
+    documents: { 'runs/run': run, ...Object.fromEntries(detailEntries) },
+  });
+  expect(screen.getByText('For privacy, the first and last 200 m are not shown.')).toBeOnTheScreen();
+  expect(screen.getByText('Effort 7 of 10')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(More actions|Share)/ })).toBeNull();
+  await pressButton('Interval history');
+  expect(screen.getAllByText(/^Rest 1:00/)).toHaveLength(4);
+});
