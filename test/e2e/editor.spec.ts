@@ -288,15 +288,20 @@ test('two staff editing at once choose between both versions', async ({ openApp 
   const team = await createTestTeam(context, { assistants: ['Omar Haddad'] });
   const { taskId } = await assignTestTask(context, team, {
     dueAt: getTimeMs(getFutureDate(3), '18:00', TIME_ZONE),
+    exercises: [{ name: 'Wrist circles', durationSec: 45 }],
   });
   const coachPage = await openApp(team.coach, `/tasks/${taskId}/edit`);
   const assistantPage = await openApp(team.assistants[0]!, `/tasks/${taskId}/edit`);
   await getTitleField(assistantPage).fill('Omar’s plan');
   await getTitleField(coachPage).fill('Jana’s plan');
+  await addLibraryExercises(coachPage, ['Butterfly stretch']);
   await submitTask(coachPage);
 
   await getSaveButton(assistantPage).click();
-  await expect(assistantPage.getByRole('group', { name: 'Their version' })).toContainText('Jana’s plan');
+  await expect(assistantPage.getByRole('group', { name: 'Their version' })).toContainText(
+    /Jana’s plan.*Exercise 2.*Butterfly stretch/,
+  );
+  await expect(assistantPage.getByRole('dialog')).not.toContainText('Wrist circles');
   await expect(assistantPage.getByRole('group', { name: 'Your version' })).toContainText('Omar’s plan');
   expect(await readTasks(team.teamId)).toMatchObject([{ title: 'Jana’s plan', revision: 2 }]);
   await getButton(assistantPage, 'Use their version').click();

@@ -5,7 +5,6 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { describeTaskVersion, type VersionRow } from '@/i18n/describeTaskVersion';
 import type { AssigneeOptions } from '@/logic/editor/assigneeValues';
 import type { EditTarget } from '@/logic/editor/editTarget';
-import { UNKNOWN_VALUE_TEXT } from '@/logic/formatDuration';
 import type { TaskDefinition } from '@/logic/planning/taskEdits';
 
 import { EditScopeNotice } from './EditScopeNotice';
@@ -26,8 +25,9 @@ function VersionCard({
   rows: VersionRow[];
   otherRows: VersionRow[];
 }) {
+  const otherTextsByLabel = new Map(otherRows.map(({ label, text }) => [label, text]));
   // The first row is the task's title, which is shown even when both versions agree on it.
-  const shownRows = rows.filter((row, index) => index === 0 || row.text !== otherRows[index]?.text);
+  const shownRows = rows.filter((row, index) => index === 0 || row.text !== otherTextsByLabel.get(row.label));
   return (
     <Section title={title}>
       <Card>
@@ -36,7 +36,7 @@ function VersionCard({
             <AppText variant="caption" color="textSecondary">
               {label}
             </AppText>
-            <AppText>{text || UNKNOWN_VALUE_TEXT}</AppText>
+            <AppText>{text}</AppText>
           </Column>
         ))}
       </Card>
@@ -86,11 +86,12 @@ export function ConflictSheet({
     >
       <AppText color="textSecondary">{t('editor.conflict.message')}</AppText>
       {savedRows ? (
-        <>
+        // Focusable, so that keyboard users can scroll the comparison.
+        <Column tabIndex={0}>
           <VersionCard title={t('editor.conflict.savedVersion')} rows={savedRows} otherRows={ownRows} />
           <VersionCard title={t('editor.conflict.ownVersion')} rows={ownRows} otherRows={savedRows} />
           {savedTarget.overriddenDates.length > 0 && <EditScopeNotice editTarget={savedTarget} />}
-        </>
+        </Column>
       ) : (
         <Skeleton cardCount={2} />
       )}

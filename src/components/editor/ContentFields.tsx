@@ -6,7 +6,6 @@ import { KIND_DEFINITIONS, type KindDefinition } from '@/logic/kinds';
 import { TASK_KINDS } from '@/logic/model/taskContent';
 
 import { CircuitFields } from './CircuitFields';
-import { ExerciseSection } from './ExerciseSection';
 import { FormTextField } from './FormFields';
 import { PainLimitFields } from './PainLimitFields';
 import { RunPlanFields } from './RunPlanFields';
@@ -22,12 +21,8 @@ const COMPONENT_BY_PLAN_FIELD: Record<NonNullable<KindDefinition['planField']>, 
   painLimit: PainLimitFields,
 };
 
-interface ContentFieldsProps {
-  showsTemplatesInitially: boolean;
-  onDraggingChange(isDragging: boolean): void;
-}
-
-export function ContentFields({ showsTemplatesInitially, onDraggingChange }: ContentFieldsProps) {
+/** Kind, title, instructions and the kind's own plan fields. */
+export function ContentFields({ showsTemplatesInitially }: { showsTemplatesInitially: boolean }) {
   const { t } = useTranslation();
   const { setValue } = useTaskForm();
   const kind = useTaskFormValue('taskContent.kind');
@@ -58,7 +53,6 @@ export function ContentFields({ showsTemplatesInitially, onDraggingChange }: Con
         />
       </Column>
       {PlanFields && <PlanFields />}
-      <ExerciseSection onDraggingChange={onDraggingChange} />
     </>
   );
 }

@@ -33,6 +33,21 @@ export function DueTimeFields({ dueAt, onChange, error, dateLabel }: DueTimeFiel
 
   return (
     <Column gap="sm">
+      <Row>
+        <DateField
+          fill
+          label={dateLabel ?? t('editor.schedule.dueDate')}
+          value={localDate}
+          minimumDate={currentDate}
+          onChange={changeDate}
+        />
+        <TimeField
+          label={t('editor.fields.dueAt')}
+          value={localTime}
+          onChange={(nextTime) => onChange(getTimeMs(localDate, nextTime, timeZone))}
+        />
+      </Row>
+      <FieldError message={error} />
       <SegmentedControl
         label={t('editor.schedule.presetDates')}
         options={[
@@ -43,23 +58,6 @@ export function DueTimeFields({ dueAt, onChange, error, dateLabel }: DueTimeFiel
         value={localDate}
         onChange={changeDate}
       />
-      <Row>
-        <DateField
-          fill
-          isLabelHidden
-          label={dateLabel ?? t('editor.schedule.dueDate')}
-          value={localDate}
-          minimumDate={currentDate}
-          onChange={changeDate}
-        />
-        <TimeField
-          isLabelHidden
-          label={t('editor.fields.dueAt')}
-          value={localTime}
-          onChange={(nextTime) => onChange(getTimeMs(localDate, nextTime, timeZone))}
-        />
-      </Row>
-      <FieldError message={error} />
       {deviceTimeText !== formatter.formatTime(dueAt, timeZone) && (
         <AppText variant="caption" color="textSecondary">
           {t('editor.schedule.teamTimeHint', {

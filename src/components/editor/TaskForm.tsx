@@ -18,6 +18,7 @@ import { ConflictSheet } from './ConflictSheet';
 import { ContentFields } from './ContentFields';
 import { EditorMenu } from './EditorMenu';
 import { EditScopeNotice } from './EditScopeNotice';
+import { ExerciseSection } from './ExerciseSection';
 import { SaveFooter } from './SaveFooter';
 import { ScheduleSection } from './ScheduleSection';
 import { SummaryCard } from './SummaryCard';
@@ -40,7 +41,8 @@ export function TaskForm({ title, source, assigneeOptions, showsTemplatesInitial
   const isWideLayout = useIsWideLayout();
   const isMotionReduced = useIsMotionReduced();
   const scrollRef = useRef<ScrollView>(null);
-  const contentHeightRef = useRef(0);
+  // Each offset is the height of the content above the section, since browsers report resizing but not moving.
+  const sectionOffsetsRef = useRef({ exercises: 0, schedule: 0 });
   const [isDragging, setIsDragging] = useState(false);
   const { editTarget } = source;
   const { form, isDraftRestored, discardDraft, submitForm, conflict } = useTaskEditor({
@@ -53,8 +55,9 @@ export function TaskForm({ title, source, assigneeOptions, showsTemplatesInitial
   /** The form itself focuses an invalid text field; the exercise list and the schedule have none. */
   function scrollToError({ taskContent }: FieldErrors<TaskFormValues>): void {
     if (taskContent && !taskContent.exercises) return;
-    const y = taskContent || isWideLayout ? 0 : contentHeightRef.current;
-    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    const { exercises, schedule } = sectionOffsetsRef.current;
+    const scheduleOffset = isWideLayout ? 0 : schedule;
+    scrollRef.current?.scrollTo({ y: taskContent ? exercises : scheduleOffset, animated: !isMotionReduced });
   }
 
   return (
@@ -80,23 +83,26 @@ export function TaskForm({ title, source, assigneeOptions, showsTemplatesInitial
           <Column
             gap="lg"
             fill={isWideLayout}
-            onLayout={(event) => (contentHeightRef.current = event.nativeEvent.layout.height)}
+            onLayout={(event) => (sectionOffsetsRef.current.schedule = event.nativeEvent.layout.height)}
           >
-            {isDraftRestored && (
-              <Card isPadded={false}>
-                <Notice
-                  isBanner
-                  icon={FileClock}
-                  message={t('editor.draft.restored')}
-                  action={{ label: t('editor.draft.discardShort'), onPress: discardDraft }}
-                />
-              </Card>
-            )}
-            {editTarget && <EditScopeNotice editTarget={editTarget} />}
-            <ContentFields
-              showsTemplatesInitially={showsTemplatesInitially}
-              onDraggingChange={setIsDragging}
-            />
+            <Column
+              gap="lg"
+              onLayout={(event) => (sectionOffsetsRef.current.exercises = event.nativeEvent.layout.height)}
+            >
+              {isDraftRestored && (
+                <Card isPadded={false}>
+                  <Notice
+                    isBanner
+                    icon={FileClock}
+                    message={t('editor.draft.restored')}
+                    action={{ label: t('editor.draft.discardShort'), onPress: discardDraft }}
+                  />
+                </Card>
+              )}
+              {editTarget && <EditScopeNotice editTarget={editTarget} />}
+              <ContentFields showsTemplatesInitially={showsTemplatesInitially} />
+            </Column>
+            <ExerciseSection onDraggingChange={setIsDragging} />
           </Column>
           <Column gap="lg" fill={isWideLayout}>
             <ScheduleSection canRepeat={!editTarget?.localDate} />

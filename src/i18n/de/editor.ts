@@ -183,7 +183,7 @@ export const editor: typeof en.editor = {
     laterDates_other:
       'Termine erscheinen {{dayCount}} Tage im Voraus. {{count}} spätere kommen automatisch dazu.',
     skipped: 'Fällt weiterhin aus: {{dates}}',
-    away: '{{awayCount}} abwesend',
+    away: '{{awayCount}}\u00a0abwesend',
     excused: 'In der Abwesenheit entschuldigt: {{names}}',
     more: '{{nameCount}} weitere',
     noPlayers: 'Noch keine Spieler. Wer dazukommt, erhält die kommenden Termine.',
@@ -237,6 +237,8 @@ export const editor: typeof en.editor = {
       'Jemand hat sie gespeichert, während du sie bearbeitet hast. Dein Entwurf ist sicher. Welche Version soll gelten?',
     savedVersion: 'Andere Version',
     ownVersion: 'Deine Version',
+    exercise: 'Übung {{position}}',
+    cue: 'Hinweis zu Übung {{position}}',
     keepOwn: 'Meine Version speichern',
     keepSaved: 'Andere Version nehmen',
   },

@@ -9,7 +9,7 @@ import { TEMPLATE_DEFINITIONS, type TemplateDefinition, type TemplateId } from '
 
 const TEXTS_BY_LANGUAGE = { en, de } satisfies Record<Language, unknown>;
 
-export interface LibraryEntry {
+interface LibraryEntry {
   id: ExerciseId;
   kinds: ExerciseDefinition['kinds'];
   exercise: Exercise;

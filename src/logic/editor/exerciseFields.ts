@@ -2,7 +2,7 @@ import type { ContentValues, ExerciseValues } from './formValues';
 import { KIND_DEFINITIONS } from '../kinds';
 import type { Exercise, TaskKind } from '../model/taskContent';
 
-export type ExerciseField = keyof Exercise;
+type ExerciseField = keyof Exercise;
 
 const COMMON_FIELDS = ['name', 'libraryId', 'cue', 'sets', 'reps', 'durationSec'] as const;
 const CIRCUIT_FIELDS = ['sets', 'reps', 'durationSec', 'restSec'] as const;

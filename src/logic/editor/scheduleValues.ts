@@ -49,7 +49,7 @@ export function buildSchedule(values: ScheduleValues, timeZone: string): TaskSch
   };
 }
 
-export interface SchedulePreview {
+interface SchedulePreview {
   /** The upcoming dates that saving generates. */
   dates: ScheduledDate[];
   /** The number of dates beyond the generation period. */
@@ -82,7 +82,7 @@ export function previewSchedule(
   };
 }
 
-export interface ScheduleIssue {
+interface ScheduleIssue {
   field: keyof TaskSchedule;
   reason: 'dueInPast' | 'noWeekdays' | 'noDates';
 }
