@@ -6,25 +6,24 @@ import { SECOND_MS } from '@/logic/time';
 
 import { getInviteCollection, readUnrevokedInvites, revokeInvites } from './invites';
 import { assertCallerRole, queryTeamMemberships } from './memberships';
+import { runForEachDocument } from '../concurrency';
 import type { ServerContext } from '../context';
-import { getTeamRef, readPages } from '../documents';
+import { getTeamRef } from '../documents';
 import type { CallableHandler, Job } from '../feature';
 
 /** Well below a callable's own timeout, which the purge of a large team can exceed. */
 const INLINE_PURGE_TIMEOUT_MS = 20 * SECOND_MS;
+const PURGE_CONCURRENCY = 2;
 
 /** Deletes the team document last, because its `deletedAt` marks the unfinished work. Runs are not touched. */
 async function purgeTeam(context: ServerContext, teamId: string): Promise<void> {
   const teamRef = getTeamRef(context, teamId);
   for (const collection of await teamRef.listCollections())
     await context.firestore.recursiveDelete(collection);
-  for await (const invites of readPages(getInviteCollection(context).where('teamId', '==', teamId)))
-    await Promise.all(invites.map(({ ref }) => ref.delete()));
+  await runForEachDocument(getInviteCollection(context).where('teamId', '==', teamId), ({ ref }) =>
+    ref.delete(),
+  );
   await teamRef.delete();
-}
-
-function logPurgeFailure(teamId: string, error: unknown): void {
-  logger.error(`purgeTeam did not finish for teamId ${teamId}; resumeTeamDeletions retries it`, error);
 }
 
 export const deleteTeam: CallableHandler<'deleteTeam'> = async (context, { teamId }, caller) => {
@@ -38,15 +37,16 @@ export const deleteTeam: CallableHandler<'deleteTeam'> = async (context, { teamI
   });
   // Nobody has access from here on, so the call succeeds whatever becomes of the purge.
   await rejectAfterTimeout(purgeTeam(context, teamId), INLINE_PURGE_TIMEOUT_MS).catch((error) =>
-    logPurgeFailure(teamId, error),
+    logger.warn(`purgeTeam did not finish for teamId ${teamId}; resumeTeamDeletions retries it`, error),
   );
 };
 
 export const resumeTeamDeletions: Job = {
   schedule: '20 * * * *',
-  async runJob(context) {
-    for await (const teams of readPages(context.firestore.collection('teams').where('deletedAt', '>=', 0))) {
-      for (const { id } of teams) await purgeTeam(context, id).catch((error) => logPurgeFailure(id, error));
-    }
-  },
+  runJob: (context) =>
+    runForEachDocument(
+      context.firestore.collection('teams').where('deletedAt', '>=', 0),
+      ({ id }) => purgeTeam(context, id),
+      PURGE_CONCURRENCY,
+    ),
 };

@@ -4,7 +4,13 @@ import { AppError } from '@/logic/errors';
 import { HOUR_MS } from '@/logic/time';
 
 import { getInviteCollection } from './invites';
-import { assertRoleCapacity, getMembershipRef, prepareMembership, queryTeamMemberships } from './memberships';
+import {
+  assertRoleCapacity,
+  countDocuments,
+  getMembershipRef,
+  prepareMembership,
+  queryTeamMemberships,
+} from './memberships';
 import type { ServerContext } from '../context';
 import { getTeamRef, readDocument } from '../documents';
 import type { CallableHandler } from '../feature';
@@ -41,7 +47,7 @@ async function resolveInvite(
 export const previewInvite: CallableHandler<'previewInvite'> = async (context, { code }, { userId }) => {
   await consumeRateLimit(context, INVITE_LOOKUP_LIMIT, userId);
   const { team, role, isMember } = await resolveInvite(context, code, userId);
-  const memberCount = (await queryTeamMemberships(context, team.id).count().get()).data().count;
+  const memberCount = await countDocuments(queryTeamMemberships(context, team.id));
   return { teamId: team.id, teamName: team.name, sport: team.sport, memberCount, role, isMember };
 };
 

@@ -8,6 +8,12 @@ import type { TeamCaller } from '../authorization';
 import type { ServerContext } from '../context';
 import { getTeamCollection, readDocument, readUser } from '../documents';
 
+/**
+ * A count inside a transaction locks the roster, so the joins of a squad that scans one QR code would
+ * abort each other. With this many vacancies, concurrent joins do not reach the limit and need no lock.
+ */
+const LOCK_FREE_VACANCY_COUNT = 100;
+
 export function getMembershipRef(context: ServerContext, teamId: string, userId: string) {
   return getTeamCollection(context, teamId, 'memberships').doc(userId);
 }
@@ -23,8 +29,8 @@ export function queryUserMemberships({ firestore }: ServerContext, userId: strin
     .where('active', '==', true) as Query<Membership>;
 }
 
-async function countDocuments(query: Query, transaction: Transaction): Promise<number> {
-  return (await transaction.get(query.count())).data().count;
+export async function countDocuments(query: Query, transaction?: Transaction): Promise<number> {
+  return (await (transaction ? transaction.get(query.count()) : query.count().get())).data().count;
 }
 
 /** Access is checked before a handler runs; this catches a role change or removal that committed since. */
@@ -49,6 +55,7 @@ export async function assertRoleCapacity(
     ? ({ roles: ['coach', 'assistant'], maxCount: LIMITS.staffPerTeam, reason: 'staffLimit' } as const)
     : ({ roles: ['player'], maxCount: LIMITS.playersPerTeam, reason: 'playerLimit' } as const);
   const query = queryTeamMemberships(context, teamId).where('role', 'in', roles);
+  if (maxCount - (await countDocuments(query)) >= LOCK_FREE_VACANCY_COUNT) return;
   if ((await countDocuments(query, transaction)) >= maxCount)
     throw new AppError(
       reason,

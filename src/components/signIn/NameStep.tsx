@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { describeIssue } from '@/i18n/validation';
 import { userSchema } from '@/logic/model/user';
@@ -15,12 +14,12 @@ import { Notice } from '../ui/Notice';
 
 const resolver = zodResolver(userSchema.pick({ displayName: true }), { error: describeIssue });
 
-export function NameStep() {
+export function NameStep({ onSubmit }: { onSubmit(displayName: string): Promise<void> }) {
   const { t } = useTranslation();
   const providerName = useSessionState((state) => state.authUser?.providerName);
   const form = useForm({ resolver, defaultValues: { displayName: providerName ?? '' } });
   const { submitForm, isPending, errorMessage } = useFormSubmission(form, ({ displayName }) =>
-    createCurrentUser(displayName),
+    onSubmit(displayName),
   );
 
   return (

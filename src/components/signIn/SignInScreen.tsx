@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useUserResult } from '@/hooks/useCurrentUser';
+import { createCurrentUser, useUserResult } from '@/hooks/useCurrentUser';
 import { formatInviteCode } from '@/logic/teams/invite';
 import { updatePreferences, usePreferences } from '@/store/preferences';
-import { useSessionState } from '@/store/session';
+import { type Session, useSessionState } from '@/store/session';
 import { SPACING } from '@/theme';
 
 import { CodeStep } from './CodeStep';
@@ -20,15 +20,25 @@ import { QueryFallback } from '../ui/QueryBoundary';
 
 export function SignInScreen() {
   const { t } = useTranslation();
-  const isSignedIn = useSessionState((state) => Boolean(state.session));
+  const session = useSessionState((state) => state.session);
   const pendingInviteCode = usePreferences((state) => state.pendingInviteCode);
   const userResult = useUserResult();
   const [{ email, isCodeSent }, setCodeRequest] = useState({ email: '', isCodeSent: false });
+  // The listener reports the new user document before the server has it, when a reload would still lose it.
+  const [savingSession, setSavingSession] = useState<Session | null>();
+  const user = session && session === savingSession ? null : userResult.data;
 
-  if (userResult.data) return <Redirect href={pendingInviteCode ? `/join/${pendingInviteCode}` : '/'} />;
+  if (user) return <Redirect href={pendingInviteCode ? `/join/${pendingInviteCode}` : '/'} />;
+
+  async function saveName(displayName: string): Promise<void> {
+    setSavingSession(session);
+    await createCurrentUser(displayName);
+    setSavingSession(null);
+  }
 
   function renderStep() {
-    if (isSignedIn) return userResult.data === null ? <NameStep /> : <QueryFallback result={userResult} />;
+    if (session)
+      return user === null ? <NameStep onSubmit={saveName} /> : <QueryFallback result={userResult} />;
     if (isCodeSent)
       return <CodeStep email={email} onChangeEmail={() => setCodeRequest({ email, isCodeSent: false })} />;
     return (
