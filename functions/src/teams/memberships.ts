@@ -8,12 +8,6 @@ import type { TeamCaller } from '../authorization';
 import type { ServerContext } from '../context';
 import { getTeamCollection, readDocument, readUser } from '../documents';
 
-/**
- * A count inside a transaction locks the roster, so the joins of a squad that scans one QR code would
- * abort each other. With this many vacancies, concurrent joins do not reach the limit and need no lock.
- */
-const LOCK_FREE_VACANCY_COUNT = 100;
-
 export function getMembershipRef(context: ServerContext, teamId: string, userId: string) {
   return getTeamCollection(context, teamId, 'memberships').doc(userId);
 }
@@ -31,6 +25,16 @@ export function queryUserMemberships({ firestore }: ServerContext, userId: strin
 
 export async function countDocuments(query: Query, transaction?: Transaction): Promise<number> {
   return (await (transaction ? transaction.get(query.count()) : query.count().get())).data().count;
+}
+
+/**
+ * A count inside a transaction locks the memberships, so the joins of a squad that scans one QR code
+ * would abort each other. The lock is therefore taken only from half of `maxCount` on.
+ */
+async function isLimitReached(query: Query, maxCount: number, transaction: Transaction): Promise<boolean> {
+  return (
+    (await countDocuments(query)) >= maxCount / 2 && (await countDocuments(query, transaction)) >= maxCount
+  );
 }
 
 /** Access is checked before a handler runs; this catches a role change or removal that committed since. */
@@ -55,8 +59,7 @@ export async function assertRoleCapacity(
     ? ({ roles: ['coach', 'assistant'], maxCount: LIMITS.staffPerTeam, reason: 'staffLimit' } as const)
     : ({ roles: ['player'], maxCount: LIMITS.playersPerTeam, reason: 'playerLimit' } as const);
   const query = queryTeamMemberships(context, teamId).where('role', 'in', roles);
-  if (maxCount - (await countDocuments(query)) >= LOCK_FREE_VACANCY_COUNT) return;
-  if ((await countDocuments(query, transaction)) >= maxCount)
+  if (await isLimitReached(query, maxCount, transaction))
     throw new AppError(
       reason,
       `teamId ${teamId} has maxCount ${maxCount} members with roles ${roles.join()}`,
@@ -71,7 +74,7 @@ export async function prepareMembership(
 ): Promise<Membership> {
   const user = await readUser(context, userId, transaction);
   if (!user) throw new AppError('forbidden', `userId ${userId} has no user document`);
-  if ((await countDocuments(queryUserMemberships(context, userId), transaction)) >= LIMITS.teamsPerUser)
+  if (await isLimitReached(queryUserMemberships(context, userId), LIMITS.teamsPerUser, transaction))
     throw new AppError('teamLimit', `userId ${userId} is in the maximum of ${LIMITS.teamsPerUser} teams`);
   return {
     id: userId,

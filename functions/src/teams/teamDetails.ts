@@ -1,12 +1,21 @@
 import { AppError } from '@/logic/errors';
+import { HOUR_MS } from '@/logic/time';
 
 import { getMembershipRef, prepareMembership } from './memberships';
 import { getTeamRef, readDocument } from '../documents';
 import type { CallableHandler } from '../feature';
+import { consumeRateLimit, type RateLimit } from '../rateLimit';
 import { changeTeamTimeZone } from '../tasks/changeTeamTimeZone';
 
-export const createTeam: CallableHandler<'createTeam'> = (context, { teamId, ...details }, { userId }) =>
-  context.firestore.runTransaction(async (transaction) => {
+const CREATION_LIMIT: RateLimit = { name: 'createTeam', maxCount: 25, windowMs: HOUR_MS };
+
+export const createTeam: CallableHandler<'createTeam'> = async (
+  context,
+  { teamId, ...details },
+  { userId },
+) => {
+  await consumeRateLimit(context, CREATION_LIMIT, userId);
+  await context.firestore.runTransaction(async (transaction) => {
     const teamRef = getTeamRef(context, teamId);
     const existingTeam = await readDocument(teamRef, transaction);
     const isRetry = existingTeam?.ownerId === userId && existingTeam.deletedAt === null;
@@ -23,6 +32,7 @@ export const createTeam: CallableHandler<'createTeam'> = (context, { teamId, ...
     });
     transaction.set(getMembershipRef(context, teamId, userId), membership);
   });
+};
 
 export const updateTeam: CallableHandler<'updateTeam'> = async (
   context,
