@@ -39,10 +39,10 @@ export function WeekCard({ occurrence, isNarrow }: WeekCardProps) {
   const content = (
     <>
       <Column gap="xs" fill={!isNarrow}>
-        <Row gap="xs">
+        <Row gap="xs" wrap={isNarrow}>
           <Icon icon={ICON_BY_KIND[kind]} color={isCancelled ? 'textSecondary' : kind} size={14} />
-          <AppText variant="caption" color="textSecondary" numberOfLines={isNarrow ? undefined : 1}>
-            {joinParts([formatter.formatDueTime(occurrence.dueAt, timeZone), !isNarrow && assigneesText])}
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {joinParts([formatter.formatTime(occurrence.dueAt, timeZone), !isNarrow && assigneesText])}
           </AppText>
           {occurrence.repeatDays && <Icon icon={Repeat} size={12} />}
         </Row>
@@ -55,7 +55,7 @@ export function WeekCard({ occurrence, isNarrow }: WeekCardProps) {
           {title}
         </AppText>
         {isNarrow && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {cancellationText ?? assigneesText}
           </AppText>
         )}

@@ -89,6 +89,11 @@ export function WeekView({ filter, searchText, onClearFilters }: WeekViewProps) 
           style={styles.copyButton}
         />
       </Row>
+      {formatter.formatTime(currentTimeMs) !== formatter.formatTime(currentTimeMs, timeZone) && (
+        <AppText variant="caption" color="textSecondary">
+          {t('planner.week.teamTimeHint', { time: formatter.formatTime(currentTimeMs, timeZone) })}
+        </AppText>
+      )}
       {weekEnd > getGenerationEndDate(timeZone, currentTimeMs) && (
         <Notice message={t('planner.week.beyondGeneration')} />
       )}

@@ -42,8 +42,8 @@ export function useTaskList(filter: TaskFilter, searchText: string) {
     if (!upcomingResult.data || !pastResult.data) return [];
     // After midnight, the previous day's copy of one query overlaps the other until it is renewed.
     const occurrences = [...indexById([...upcomingResult.data, ...pastResult.data]).values()];
-    return groupOccurrences(filterOccurrences(occurrences, filter, searchText), timeZone, currentTimeMs);
-  }, [upcomingResult.data, pastResult.data, filter, searchText, timeZone, currentTimeMs]);
+    return groupOccurrences(filterOccurrences(occurrences, filter, searchText), currentTimeMs);
+  }, [upcomingResult.data, pastResult.data, filter, searchText, currentTimeMs]);
 
   return {
     result: combineQueryResults({ upcomingResult, pastResult }),

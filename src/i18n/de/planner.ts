@@ -86,13 +86,13 @@ export const planner: typeof en.planner = {
     copied_other: '{{count}} Aufgaben hinzugefügt',
   },
   move: {
-    title: '„{{title}}“ verschieben',
+    title: 'Verschieben: {{title}}',
     message: 'Bisher fällig: {{dueTime}}.',
     repeatMessage: 'Bisher fällig: {{dueTime}}. Die anderen Termine bleiben, wie sie sind.',
     submit: 'Auf {{dueTime}} verschieben',
   },
   reschedule: {
-    title: '„{{title}}“ neu ansetzen',
+    title: 'Neu ansetzen: {{title}}',
     message:
       'Wer sie nicht erledigt hat, bekommt sie als neue Aufgabe. Die bisherigen Ergebnisse bleiben, wie sie sind.',
     submit_one: 'Für {{count}} Spieler neu ansetzen',
@@ -104,6 +104,7 @@ export const planner: typeof en.planner = {
     current: 'Diese Woche',
     addTask: 'Neue Aufgabe am {{date}}',
     add: 'Neu',
+    teamTimeHint: 'Tage und Uhrzeiten gelten in Teamzeit. Dort ist es jetzt {{time}}.',
     beyondGeneration: `Wiederholte Aufgaben erscheinen hier ${LIMITS.generationDays} Tage im Voraus.`,
   },
   copy: {

@@ -101,6 +101,7 @@ export const planner = {
     current: 'This week',
     addTask: 'Add a task on {{date}}',
     add: 'Add',
+    teamTimeHint: 'Days and times are in team time, where it is now {{time}}.',
     beyondGeneration: `Repeating tasks appear here ${LIMITS.generationDays} days ahead.`,
   },
   copy: {

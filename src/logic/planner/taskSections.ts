@@ -2,7 +2,7 @@ import { group, range } from 'd3-array';
 
 import type { Occurrence } from '../model/assignment';
 import { sortByValue, type SortDirection } from '../sorting';
-import { addDays, getDayStartMs, getLocalDate } from '../time';
+import { moment } from '../time';
 import { countOccurrenceStatuses } from './taskFilter';
 
 const RECENT_DAYS = 7;
@@ -37,18 +37,15 @@ function keepFirstPerTask(occurrences: readonly Occurrence[]): Occurrence[] {
 }
 
 /**
- * Groups occurrences by due time, with days in `timeZone`, and leaves out empty sections. `overdue`
- * holds those past due with an open assignment; `upcoming` holds only the next date of each task.
+ * Groups occurrences by due time and leaves out empty sections. Days are the device's, like the dates on
+ * the cards. `overdue` holds those past due with an open assignment; `upcoming` only the next date of each task.
  */
-export function groupOccurrences(
-  occurrences: readonly Occurrence[],
-  timeZone: string,
-  currentTimeMs: number,
-): TaskSection[] {
-  const currentDate = getLocalDate(currentTimeMs, timeZone);
-  const recentStartMs = getDayStartMs(addDays(currentDate, -RECENT_DAYS), timeZone);
-  const todayStartMs = getDayStartMs(currentDate, timeZone);
-  const tomorrowStartMs = getDayStartMs(addDays(currentDate, 1), timeZone);
+export function groupOccurrences(occurrences: readonly Occurrence[], currentTimeMs: number): TaskSection[] {
+  const getMidnightMs = (dayOffset: number) =>
+    moment(currentTimeMs).add(dayOffset, 'days').startOf('day').valueOf();
+  const recentStartMs = getMidnightMs(-RECENT_DAYS);
+  const todayStartMs = getMidnightMs(0);
+  const tomorrowStartMs = getMidnightMs(1);
 
   function getSectionName(occurrence: Occurrence): SectionName {
     const { dueAt } = occurrence;

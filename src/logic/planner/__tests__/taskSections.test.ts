@@ -6,8 +6,8 @@ import { buildListRows, groupOccurrences } from '../taskSections';
 
 const NOON = '2027-01-14T12:00+01:00';
 
-function groupIds(occurrences, currentTime = NOON, timeZone = 'Europe/Berlin') {
-  return groupOccurrences(occurrences, timeZone, Date.parse(currentTime)).map((section) => [
+function groupIds(occurrences, currentTime = NOON) {
+  return groupOccurrences(occurrences, Date.parse(currentTime)).map((section) => [
     section.name,
     ...listIds(section.occurrences),
   ]);
@@ -46,10 +46,9 @@ test.each([
   ]);
 });
 
-test('days end at midnight in team time, also on a day of 23 hours', () => {
+test('days end at midnight on the device, also on a day of 23 hours', () => {
   const occurrence = buildOccurrence('task', '2027-03-29T00:30+02:00');
   expect(groupIds([occurrence], '2027-03-28T12:00Z')).toEqual([['upcoming', 'task']]);
-  expect(groupIds([occurrence], '2027-03-28T12:00Z', 'America/New_York')).toEqual([['today', 'task']]);
 });
 
 test('a repeat appears once under upcoming, with its next date that is still assigned', () => {
