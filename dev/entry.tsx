@@ -9,6 +9,7 @@ import { use } from 'react';
 import { AppRoot } from '@/AppRoot';
 import { createFirebaseClients } from '@/firebase/clients';
 import { createFirebaseBackend } from '@/firebase/firebaseBackend';
+import { openFirestore } from '@/firebase/firestore';
 import { parseAppConfig } from '@/services/config';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import { startApp } from '@/startApp';
@@ -32,7 +33,7 @@ const config = parseAppConfig({
 const deviceServices = createDeviceServices(config);
 const clients = createFirebaseClients(config, deviceServices.authStorage);
 connectAuthEmulator(clients.auth, `http://${HOST}:${PORTS.auth}`, { disableWarnings: true });
-connectFirestoreEmulator(clients.firestore, HOST, PORTS.firestore);
+connectFirestoreEmulator(openFirestore(clients.app), HOST, PORTS.firestore);
 connectFunctionsEmulator(clients.functions, HOST, PORTS.functions);
 
 startApp({

@@ -1,19 +1,18 @@
-import { initializeApp } from 'firebase/app';
+import { type FirebaseApp, initializeApp } from 'firebase/app';
 import {
   type Auth,
   getReactNativePersistence,
   indexedDBLocalPersistence,
   initializeAuth,
 } from 'firebase/auth';
-import { type Firestore, initializeFirestore } from 'firebase/firestore';
 import { type Functions, getFunctions } from 'firebase/functions';
 
 import type { AppConfig } from '@/services/config';
 import type { AuthStorage } from '@/services/storage';
 
 export interface FirebaseClients {
+  app: FirebaseApp;
   auth: Auth;
-  firestore: Firestore;
   functions: Functions;
 }
 
@@ -21,8 +20,8 @@ export function createFirebaseClients(config: AppConfig, authStorage: AuthStorag
   const app = initializeApp(config.firebase);
   const persistence = authStorage ? getReactNativePersistence(authStorage) : indexedDBLocalPersistence;
   return {
+    app,
     auth: initializeAuth(app, { persistence }),
-    firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
     functions: getFunctions(app, config.functionsRegion),
   };
 }

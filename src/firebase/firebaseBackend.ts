@@ -5,7 +5,6 @@ import {
   signInWithCustomToken,
   signOut,
 } from 'firebase/auth';
-import { disableNetwork, doc, enableNetwork, writeBatch } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 
 import type { CallableInput, CallableName, CallableOutput } from '@/logic/api';
@@ -13,10 +12,12 @@ import { AppError } from '@/logic/errors';
 import type { Backend } from '@/services/backend';
 
 import type { FirebaseClients } from './clients';
-import { runSdkOperation } from './errors';
-import { subscribeToSource } from './subscribeToSource';
+import { convertSdkError, runSdkOperation } from './errors';
 
-export function createFirebaseBackend({ auth, firestore, functions }: FirebaseClients): Backend {
+/** A browser needs the Firestore SDK neither for Sign-in nor to show the cache, so it is a chunk of its own. */
+const loadFirestore = () => import('./firestore');
+
+export function createFirebaseBackend({ app, auth, functions }: FirebaseClients): Backend {
   return {
     observeUser: (listener) =>
       onAuthStateChanged(auth, (user) =>
@@ -33,19 +34,19 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCl
 
     signOut: () => runSdkOperation(() => signOut(auth)),
 
-    subscribeToQuery: (source, observer) => subscribeToSource(firestore, source, observer),
+    subscribeToQuery(source, observer) {
+      const subscription = loadFirestore()
+        .then(({ subscribeToSource }) => subscribeToSource(app, source, observer))
+        .catch((error: unknown) => observer.onError(convertSdkError(error)));
+      return () => void subscription.then((unsubscribe) => unsubscribe?.());
+    },
 
     commitWrites: (userId, writes) =>
       runSdkOperation(async () => {
         await auth.authStateReady();
         if (auth.currentUser?.uid !== userId)
           throw new AppError('signedOut', 'userId is not the signed-in user');
-        const batch = writeBatch(firestore);
-        for (const write of writes) {
-          if (write.type === 'delete') batch.delete(doc(firestore, write.path));
-          else batch.set(doc(firestore, write.path), write.data, { merge: write.type === 'merge' });
-        }
-        await batch.commit();
+        await (await loadFirestore()).commitBatch(app, writes);
       }),
 
     callFunction: <Name extends CallableName>(name: Name, input: CallableInput<Name>) =>
@@ -55,10 +56,6 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCl
         return result.data as CallableOutput<Name>;
       }),
 
-    resetConnection: () =>
-      runSdkOperation(async () => {
-        await disableNetwork(firestore);
-        await enableNetwork(firestore);
-      }),
+    resetConnection: () => runSdkOperation(async () => (await loadFirestore()).reopenStreams(app)),
   };
 }

@@ -62,6 +62,7 @@ export function ScreenFrame({ children, ...props }: ScreenFrameProps & { childre
   const isHidden = Platform.OS === 'web' && !isFocused;
   return (
     <KeyboardAvoidingView
+      role="main"
       behavior="padding"
       keyboardVerticalOffset={hasSidebar ? LAYOUT.headerHeight + insets.top : 0}
       style={[styles.frame, !hasSidebar && !isTab && { paddingTop: insets.top }, isHidden && styles.hidden]}
@@ -72,7 +73,7 @@ export function ScreenFrame({ children, ...props }: ScreenFrameProps & { childre
         <ScreenHeader title={title} actions={headerActions} onBack={onBack} columnStyle={columnStyle} />
       )}
       {isFocused && banners}
-      <View role="main" style={styles.body}>
+      <View style={styles.body}>
         {children}
         {floatingButton}
       </View>

@@ -1,21 +1,37 @@
+import type { FirebaseApp } from 'firebase/app';
 import {
   collection,
   collectionGroup,
+  disableNetwork,
   doc,
+  enableNetwork,
   type Firestore,
+  initializeFirestore,
   limit,
   onSnapshot,
   orderBy,
   query,
   where,
+  writeBatch,
 } from 'firebase/firestore';
 
-import type { CollectionSource, QueryObserver, QuerySource, Unsubscribe } from '@/services/backend';
+import type {
+  CollectionSource,
+  DocumentWrite,
+  QueryObserver,
+  QuerySource,
+  Unsubscribe,
+} from '@/services/backend';
 
 import { convertSdkError } from './errors';
 
 // Metadata changes tell when a snapshot from the SDK's memory has been confirmed by the server.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+/** Returns the same instance on every call. */
+export function openFirestore(app: FirebaseApp): Firestore {
+  return initializeFirestore(app, { ignoreUndefinedProperties: true });
+}
 
 function buildQuery(firestore: Firestore, source: CollectionSource) {
   return query(
@@ -29,10 +45,11 @@ function buildQuery(firestore: Firestore, source: CollectionSource) {
 }
 
 export function subscribeToSource(
-  firestore: Firestore,
+  app: FirebaseApp,
   source: QuerySource,
   observer: QueryObserver,
 ): Unsubscribe {
+  const firestore = openFirestore(app);
   const handleError = (error: unknown) => observer.onError(convertSdkError(error));
   if (source.type === 'document') {
     return onSnapshot(
@@ -57,4 +74,19 @@ export function subscribeToSource(
     },
     handleError,
   );
+}
+
+export function commitBatch(app: FirebaseApp, writes: readonly DocumentWrite[]): Promise<void> {
+  const firestore = openFirestore(app);
+  const batch = writeBatch(firestore);
+  for (const write of writes) {
+    if (write.type === 'delete') batch.delete(doc(firestore, write.path));
+    else batch.set(doc(firestore, write.path), write.data, { merge: write.type === 'merge' });
+  }
+  return batch.commit();
+}
+
+export async function reopenStreams(app: FirebaseApp): Promise<void> {
+  await disableNetwork(openFirestore(app));
+  await enableNetwork(openFirestore(app));
 }
