@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { type PlayerLabelGetter, usePlayerLabels } from '@/hooks/results/usePlayerLabels';
 import { useResultExport } from '@/hooks/results/useResultExport';
@@ -9,6 +10,13 @@ import type { ResultSummary } from '@/logic/results/resultSummary';
 import { ExportButton } from '../export/ExportButton';
 import { RemindButton } from '../notifications/RemindButton';
 import { TaskMenuButton } from '../planner/TaskMenuButton';
+
+const MIN_THREE_BUTTON_WIDTH = 375;
+
+/** False on small phones, where a third button would leave no room for the title. */
+export function useIsRemindInHeader(): boolean {
+  return useWindowDimensions().width >= MIN_THREE_BUTTON_WIDTH;
+}
 
 interface HeaderActionsProps {
   summary: ResultSummary;
@@ -30,12 +38,13 @@ function ResultsExportButton({
 export function ResultsHeaderActions({ summary, rows }: HeaderActionsProps) {
   const { data: getPlayerLabel } = usePlayerLabels();
   const isWide = useIsWideLayout();
+  const isRemindInHeader = useIsRemindInHeader();
   return (
     <>
       {getPlayerLabel && rows.length > 0 && (
         <ResultsExportButton summary={summary} rows={rows} getPlayerLabel={getPlayerLabel} />
       )}
-      <RemindButton occurrence={summary.occurrence} isIconOnly={!isWide} />
+      {isRemindInHeader && <RemindButton occurrence={summary.occurrence} isIconOnly={!isWide} />}
       <TaskMenuButton occurrence={summary.occurrence} isOutlined />
     </>
   );

@@ -12,6 +12,7 @@ import { getSeriesPosition } from '@/logic/results/series';
 import { useActiveTeam } from '../useActiveTeam';
 import { useCurrentTime } from '../useCurrentTime';
 import { type QueryResult, useLiveQuery, useMappedResult } from '../useLiveQuery';
+import { useRoster } from '../useRoster';
 import { useLocalReviews } from './useLocalReviews';
 import { type PlayerLabelGetter, usePlayerLabels } from './usePlayerLabels';
 import { useRecentOccurrences } from './useRecentOccurrences';
@@ -25,12 +26,18 @@ export function useOccurrence(occurrenceId: string): QueryResult<Occurrence | nu
   return listedOccurrence ? { ...listResult, data: listedOccurrence } : documentResult;
 }
 
+/** Requested after the roster, because these large documents would delay it and with it the first rows. */
+function useEarlierOccurrences(occurrence: Occurrence | null): Occurrence[] | undefined {
+  const { data: roster } = useRoster();
+  return useLiveQuery(occurrence && roster ? createPreviousOccurrencesQuery(occurrence) : null).data;
+}
+
 /** The summary is ready at once. The rows wait for the roster; comparisons appear once earlier dates have loaded. */
 export function useTaskResults(occurrence: Occurrence) {
   const currentTimeMs = useCurrentTime();
   const localReviews = useLocalReviews();
   const { data: recentOccurrences } = useRecentOccurrences();
-  const { data: earlierOccurrences } = useLiveQuery(createPreviousOccurrencesQuery(occurrence));
+  const earlierOccurrences = useEarlierOccurrences(occurrence);
   const { kind } = occurrence.taskContent;
   const previousOccurrences = useMemo(
     () => (earlierOccurrences ?? []).filter(({ taskContent }) => taskContent.kind === kind),
@@ -61,9 +68,7 @@ export function useSeriesNavigation(occurrence: Occurrence) {
   const { taskId, localDate } = occurrence;
   const isRepeat = occurrence.repeatDays !== null;
   const { data: task } = useLiveQuery(isRepeat ? createTaskQuery(teamId, taskId) : null);
-  const { data: previousOccurrences } = useLiveQuery(
-    isRepeat ? createPreviousOccurrencesQuery(occurrence) : null,
-  );
+  const previousOccurrences = useEarlierOccurrences(isRepeat ? occurrence : null);
   const { data: nextOccurrences } = useLiveQuery(isRepeat ? createNextOccurrenceQuery(occurrence) : null);
   const previousCount = previousOccurrences?.length;
   const seriesPosition = useMemo(

@@ -76,7 +76,7 @@ export const results: typeof en.results = {
     reps: 'Wdh.',
     level: 'Stufe',
   },
-  change: { none: 'unverändert', faster: '{{amount}} schneller', slower: '{{amount}} langsamer' },
+  change: { none: 'unverändert', faster: '−{{amount}}', slower: '+{{amount}}' },
   sort: {
     title: 'Sortieren nach',
     open: 'Sortieren',
@@ -107,7 +107,7 @@ export const results: typeof en.results = {
     noteFrom: 'Notiz von {{name}}',
     noValues: 'Ohne Werte als erledigt markiert.',
     unavailable: 'Das vollständige Ergebnis erscheint, sobald es geladen werden kann.',
-    away: 'Durch eine Abwesenheit entschuldigt.',
+    away: 'Durch eine Abwesenheit entschuldigt. Du kannst sie auf der Spielerseite ändern.',
   },
   actions: {
     excuse: 'Entschuldigen',

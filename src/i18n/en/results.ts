@@ -101,7 +101,7 @@ export const results = {
     noteFrom: 'Note from {{name}}',
     noValues: 'Marked done without figures.',
     unavailable: 'The full result appears as soon as it can be loaded.',
-    away: 'Excused by an absence.',
+    away: 'Excused by an absence. You can change it on the player page.',
   },
   actions: {
     excuse: 'Excuse',

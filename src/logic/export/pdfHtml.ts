@@ -21,11 +21,11 @@ function escapeHtml(text: string): string {
 
 function buildStyleSheet({ fontSizePt, rowHeightPt }: PdfLayout, colors: PdfOptions['colors']): string {
   return `
-    @page { size: A4; margin: 30pt; }
+    @page { size: A4; margin: 22pt 30pt; }
     * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
     body { width: ${TABLE_AREA_PT.width}pt; margin: 0 auto; color: ${colors.text}; font: 9pt/1.3 Helvetica, Arial, sans-serif; }
     header { padding-bottom: 6pt; border-bottom: 2pt solid ${colors.accentFill}; }
-    h1 { font: bold 20pt/1.15 Georgia, serif; overflow-wrap: anywhere; }
+    h1 { font: bold 18pt/1.15 Georgia, serif; overflow-wrap: anywhere; }
     p, dt { color: ${colors.textSecondary}; }
     .brand { color: ${colors.accent}; font-size: 8pt; font-weight: bold; letter-spacing: 1pt; text-transform: uppercase; }
     dl { display: flex; gap: 22pt; margin-top: 8pt; white-space: nowrap; }

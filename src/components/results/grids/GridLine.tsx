@@ -33,7 +33,7 @@ export function GridLine({
   return (
     <View style={styles.container}>
       <View style={styles.line}>
-        <View style={[styles.name, isStacked ? styles.fill : { width: nameWidth }]}>{name}</View>
+        <View style={[styles.name, isStacked ? styles.stackedName : { width: nameWidth }]}>{name}</View>
         {!isStacked && <View style={[styles.line, styles.fill]}>{children}</View>}
         <View style={[styles.summary, { width: summaryWidth }]}>{summary}</View>
       </View>
@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   name: { justifyContent: 'center', paddingRight: SPACING.xs },
   summary: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  stackedName: { flex: 1, paddingVertical: SPACING.sm },
   stackedCells: { marginTop: -SPACING.sm },
   link: { minHeight: LAYOUT.touchTarget, justifyContent: 'center' },
 });

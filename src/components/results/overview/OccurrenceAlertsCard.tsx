@@ -1,4 +1,4 @@
-import { groups } from 'd3-array';
+import { group, groups } from 'd3-array';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ import { IconTile } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { AlertSummaryCard, REASON_LINE_COUNT } from '../AlertSummaryCard';
 
-const MAX_NAME_COUNT = 4;
+const MAX_NAME_COUNT = 3;
 
 interface OccurrenceAlertsCardProps {
   rows: readonly ResultRow[];
@@ -30,7 +30,10 @@ export function OccurrenceAlertsCard({ rows, ...cardProps }: OccurrenceAlertsCar
   const formatter = useFormatter();
   const { alerts, names, reasons } = useMemo(() => {
     const flaggedRows = rows.filter(needsAttention);
-    const namesByPlayerId = new Map(flaggedRows.map(({ playerId, name }) => [playerId, getFirstName(name)]));
+    const rowsByFirstName = group(rows, ({ name }) => getFirstName(name));
+    const shortenName = (name: string) =>
+      rowsByFirstName.get(getFirstName(name))?.length === 1 ? getFirstName(name) : name;
+    const namesByPlayerId = new Map(flaggedRows.map(({ playerId, name }) => [playerId, shortenName(name)]));
     const sortedAlerts = sortAlerts(flaggedRows.flatMap((row) => row.alerts));
     const players = groups(sortedAlerts, ({ result }) => result.playerId).map(([playerId, playerAlerts]) => ({
       name: namesByPlayerId.get(playerId) ?? '',

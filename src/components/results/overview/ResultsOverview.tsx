@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ResultsViewState } from '@/hooks/results/useResultsViewState';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
@@ -11,7 +11,14 @@ import { ComparisonChart } from './ComparisonChart';
 import { DateStepper } from './DateStepper';
 import { OccurrenceAlertsCard } from './OccurrenceAlertsCard';
 import { SummaryCard } from './SummaryCard';
+import { RemindButton } from '../../notifications/RemindButton';
+import { AppText } from '../../ui/AppText';
 import { Column } from '../../ui/Flex';
+import { useIsRemindInHeader } from '../ResultsHeaderActions';
+
+/** Estimates for a title on two lines of the screen header. One that does not fit is repeated in full. */
+const HEADER_BUTTONS_WIDTH = 220;
+const TITLE_WIDTH_PER_CHARACTER = 5.5;
 
 interface ResultsOverviewProps {
   summary: ResultSummary;
@@ -25,8 +32,12 @@ interface ResultsOverviewProps {
 /** When it was due, how many completed it, how the team did and who needs attention. */
 export function ResultsOverview({ summary, rows, sortedRows, sortOrder, viewState }: ResultsOverviewProps) {
   const isWide = useIsWideLayout();
+  const isRemindInHeader = useIsRemindInHeader();
   const { view, filter, expandedPlayerId, updateState } = viewState;
   const { occurrence, medians } = summary;
+  const { title } = occurrence.taskContent;
+  const isTitleTruncated =
+    title.length * TITLE_WIDTH_PER_CHARACTER > useWindowDimensions().width - HEADER_BUTTONS_WIDTH;
   const knownMedians = medians.filter(({ value }) => value !== undefined);
   const chartMedian = knownMedians.find(({ metric }) => metric.id === sortOrder.columnId) ?? knownMedians[0];
 
@@ -48,6 +59,11 @@ export function ResultsOverview({ summary, rows, sortedRows, sortOrder, viewStat
 
   return (
     <>
+      {isTitleTruncated && (
+        <AppText variant="bodyBold" align="center">
+          {title}
+        </AppText>
+      )}
       <DateStepper occurrence={occurrence} />
       <Column style={isWide && styles.sideBySide}>
         <SummaryCard summary={summary} filter={filter} onFilter={setFilter} />
@@ -59,6 +75,7 @@ export function ResultsOverview({ summary, rows, sortedRows, sortOrder, viewStat
               onPress={toggleAttentionFilter}
             />
           )}
+          {!isRemindInHeader && <RemindButton occurrence={occurrence} />}
           {rows && chartMedian && (
             <ComparisonChart
               rows={rows}

@@ -7,10 +7,11 @@ import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import {
   describeMetricChange,
   describeMetricName,
+  describeMetricUnit,
   describeMetricValue,
   formatMetricValue,
 } from '@/i18n/describeMetric';
-import { describeMedianLabel } from '@/i18n/describeResult';
+import { describeMedianLabel, describeMetricHeading } from '@/i18n/describeResult';
 import { joinParts } from '@/i18n/describeTask';
 import type { RowFilter } from '@/logic/results/resultRows';
 import type { ResultSummary, TeamMedian } from '@/logic/results/resultSummary';
@@ -24,6 +25,9 @@ import { Figure } from '../../ui/Figure';
 import { Row } from '../../ui/Flex';
 import { ChangeText } from '../ChangeText';
 
+/** With less room beside the ratio, the medians move under it. */
+const MIN_MEDIANS_WIDTH = 172;
+
 interface SummaryCardProps {
   summary: ResultSummary;
   filter: RowFilter;
@@ -35,17 +39,24 @@ export const SummaryCard = memo(function SummaryCard({ summary, filter, onFilter
   const formatter = useFormatter();
   const isWide = useIsWideLayout();
   const { counts, ratio, previousRatio, medians, keyMetric } = summary;
+  // The median of one player is that player's value.
+  const hasOneAssignee = ratio.totalCount + counts.excused === 1;
+  const describeLabel = hasOneAssignee ? describeMetricHeading : describeMedianLabel;
   const isHeadline = ({ metric }: TeamMedian) => metric === keyMetric || metric.key === 'effort';
   const otherMedians = medians.filter((median) => !isHeadline(median) && median.value !== undefined);
 
   function describeMedian({ metric, value, change }: TeamMedian): string {
-    const text = `${describeMetricName(metric, t)} ${describeMetricValue(metric, value, t, formatter)}`;
+    const valueText = describeMetricUnit(metric, t)
+      ? describeMetricValue(metric, value, t, formatter)
+      : formatMetricValue(metric, value, formatter);
+    const text = `${describeMetricName(metric, t)} ${valueText}`;
     return change?.difference ? `${text} (${describeMetricChange(metric, change, t, formatter)})` : text;
   }
 
+  const otherMediansText = joinParts(otherMedians.map(describeMedian));
   return (
     <Card style={[styles.card, isWide && styles.wideCard]}>
-      <Row align="flex-start">
+      <Row align="flex-start" wrap style={styles.figures}>
         <View style={styles.ratio}>
           <View accessible role="group" aria-label={t('results.ratioLabel', { ...ratio })}>
             <AppText variant="figureLarge" color="accent" style={styles.ratioText}>
@@ -62,19 +73,18 @@ export const SummaryCard = memo(function SummaryCard({ summary, filter, onFilter
             </AppText>
           )}
         </View>
-        {medians.filter(isHeadline).map(({ metric, value, change }) => (
-          <View key={metric.id} style={styles.median}>
-            <Figure
-              value={formatMetricValue(metric, value, formatter)}
-              label={describeMedianLabel(metric, t)}
-            />
-            <ChangeText metric={metric} change={change} />
-          </View>
-        ))}
+        <Row align="flex-start" style={styles.medians}>
+          {medians.filter(isHeadline).map(({ metric, value, change }) => (
+            <View key={metric.id} style={styles.median}>
+              <Figure value={formatMetricValue(metric, value, formatter)} label={describeLabel(metric, t)} />
+              <ChangeText metric={metric} change={change} />
+            </View>
+          ))}
+        </Row>
       </Row>
       {otherMedians.length > 0 && (
         <AppText variant="caption" color="textSecondary" numberOfLines={3}>
-          {t('results.otherMedians', { medians: joinParts(otherMedians.map(describeMedian)) })}
+          {hasOneAssignee ? otherMediansText : t('results.otherMedians', { medians: otherMediansText })}
         </AppText>
       )}
       <View>
@@ -88,12 +98,13 @@ export const SummaryCard = memo(function SummaryCard({ summary, filter, onFilter
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   wideCard: { flex: 1, justifyContent: 'space-between', paddingTop: SPACING.lg },
-  ratio: { flexGrow: 1, minWidth: '28%' },
+  figures: { rowGap: 0 },
+  ratio: { flexGrow: 1 },
   ratioText: { minHeight: TYPOGRAPHY.figureLarge.lineHeight },
-  median: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: '28%',
+  medians: {
+    flexGrow: 1.5,
+    flexBasis: MIN_MEDIANS_WIDTH,
     marginTop: TYPOGRAPHY.figureLarge.lineHeight - TYPOGRAPHY.figureMedium.lineHeight,
   },
+  median: { flex: 1 },
 });

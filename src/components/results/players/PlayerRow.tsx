@@ -65,7 +65,7 @@ export const PlayerRow = memo(function PlayerRow({ row, columns, isExpanded, onE
     <AppText
       variant="bodyBold"
       color={isFormer ? 'textSecondary' : 'text'}
-      numberOfLines={isWide || isExpanded ? 2 : 1}
+      numberOfLines={isExpanded ? undefined : 2}
     >
       {name}
     </AppText>
@@ -202,7 +202,7 @@ const useStyles = createStyles((colors) => ({
   timeCell: { width: COLUMN_WIDTHS.completedAt, flexShrink: 0 },
   fixedCell: { flexShrink: 0 },
   repetitions: { alignSelf: 'stretch', flexDirection: 'row', marginLeft: SPACING.md },
-  keyCell: { alignItems: 'flex-end', justifyContent: 'center' },
+  keyCell: { alignItems: 'flex-end', justifyContent: 'center', paddingVertical: SPACING.xs },
   keyValue: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   changeCell: { width: COLUMN_WIDTHS.change, flexShrink: 0 },
   runLink: { justifyContent: 'center', paddingRight: SPACING.md },

@@ -17,11 +17,13 @@ import { Row } from '../../ui/Flex';
 
 interface ResultActionsProps {
   row: ResultRow;
+  /** An excusal that comes from an absence ends only with that absence. */
+  isAbsent: boolean;
   hasOwnReply: boolean;
   onReply(): void;
 }
 
-export function ResultActions({ row, hasOwnReply, onReply }: ResultActionsProps) {
+export function ResultActions({ row, isAbsent, hasOwnReply, onReply }: ResultActionsProps) {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const { sendReview, setExcused, setCompleted } = useResultActions();
@@ -56,11 +58,12 @@ export function ResultActions({ row, hasOwnReply, onReply }: ResultActionsProps)
       label: t('results.actions.excuse'),
       onPress: () => setExcused(row, true),
     },
-    status === 'excused' && {
-      icon: Undo2,
-      label: t('results.actions.removeExcusal'),
-      onPress: () => setExcused(row, false),
-    },
+    status === 'excused' &&
+      !isAbsent && {
+        icon: Undo2,
+        label: t('results.actions.removeExcusal'),
+        onPress: () => setExcused(row, false),
+      },
     runId !== undefined && {
       icon: Route,
       label: t('results.openRun'),

@@ -43,11 +43,12 @@ export function ResultDetails({ row, metrics, localReview, onReply }: ResultDeta
   const { data: assignment, error, retryQuery } = useAssignment(result.assignmentId);
   const review = localReview ?? assignment?.latestReview ?? null;
   const sentText = review?.authorId === userId ? review.text : '';
+  const isAbsent = result.status === 'excused' && Boolean(assignment?.excusal?.absenceId);
   const knownMetrics = metrics.filter((metric) => getMetricValue(result, metric) !== undefined);
   const hasTests = knownMetrics.some(({ key }) => key === 'test');
 
   function renderComparison() {
-    if (assignment) return <PlanComparison assignment={assignment} />;
+    if (assignment !== undefined) return assignment && <PlanComparison assignment={assignment} />;
     if (!error && !isOffline) return result.metrics && <Skeleton cardCount={1} />;
     return (
       <Notice
@@ -80,11 +81,14 @@ export function ResultDetails({ row, metrics, localReview, onReply }: ResultDeta
         </Column>
       )}
       <Column fill={isWide}>
-        {result.status === 'excused' && assignment?.excusal?.absenceId && (
-          <AppText color="textSecondary">{t('results.details.away')}</AppText>
-        )}
+        {isAbsent && <AppText color="textSecondary">{t('results.details.away')}</AppText>}
         <ResultMessages row={row} note={assignment?.note ?? result.notePreview} review={review} />
-        <ResultActions row={row} hasOwnReply={sentText !== ''} onReply={() => onReply(sentText)} />
+        <ResultActions
+          row={row}
+          isAbsent={isAbsent}
+          hasOwnReply={sentText !== ''}
+          onReply={() => onReply(sentText)}
+        />
       </Column>
     </Column>
   );
