@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { getLaunchOptions } from './dev/scripts/chromium';
 import { PORTS } from './dev/settings';
+import { DEVICE_OPTIONS } from './test/e2e/device';
 
 /** E2E_APP_URL points the tests at a running `npm run dev` instead of the export in dev/dist. */
 const appUrl = process.env.E2E_APP_URL;
@@ -18,10 +19,7 @@ export default defineConfig({
   use: {
     baseURL: appUrl ?? `http://localhost:${PORTS.exportedApp}`,
     actionTimeout: 30_000,
-    viewport: { width: 390, height: 844 },
-    locale: 'en-GB',
-    timezoneId: 'Europe/Berlin',
-    colorScheme: 'dark',
+    ...DEVICE_OPTIONS,
     launchOptions: getLaunchOptions(),
   },
   webServer: appUrl ? undefined : { command: 'tsx dev/scripts/serveExport.ts', port: PORTS.exportedApp },

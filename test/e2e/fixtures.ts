@@ -6,7 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 
-import { LAUNCH_USER_KEY, PANEL_HIDDEN_KEY } from '@dev/storageKeys';
+import { createStorageState, trackFirestoreChannels } from './device';
 
 /** Chromium and the Firestore SDK log refused requests and lost connections, which tests cause on purpose. */
 const EXPECTED_CONSOLE_ERROR =
@@ -22,20 +22,18 @@ type OpenApp = (
 export const test = baseTest.extend<{ openApp: OpenApp }>({
   async openApp({ browser, baseURL }, provideFixture, testInfo) {
     const contexts: BrowserContext[] = [];
+    const closeFunctions: (() => Promise<void>)[] = [];
     const consoleErrors: string[] = [];
 
     await provideFixture(async (user, path = '/', options = {}) => {
-      const localStorage = [
-        { name: PANEL_HIDDEN_KEY, value: 'true' },
-        ...(user ? [{ name: LAUNCH_USER_KEY, value: user.userId }] : []),
-      ];
       const context = await browser.newContext({
-        storageState: { cookies: [], origins: [{ origin: baseURL!, localStorage }] },
+        storageState: createStorageState(baseURL!, user?.userId),
         reducedMotion: 'reduce',
         permissions: ['clipboard-read', 'clipboard-write'],
         ...options,
       });
       contexts.push(context);
+      closeFunctions.push(trackFirestoreChannels(context));
       context.on('weberror', (error) => consoleErrors.push(String(error.error().stack)));
       context.on('console', (message) => {
         if (message.type() === 'error' && !EXPECTED_CONSOLE_ERROR.test(message.text()))
@@ -52,7 +50,7 @@ export const test = baseTest.extend<{ openApp: OpenApp }>({
         pages.map((page, index) => page.screenshot({ path: testInfo.outputPath(`page-${index}.png`) })),
       );
     }
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(closeFunctions.map((closeContext) => closeContext()));
     expect(consoleErrors, 'console errors').toEqual([]);
   },
 });
