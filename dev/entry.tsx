@@ -18,6 +18,7 @@ import { createAccountFakes } from './fakes/accountFakes';
 import { createRunFakes } from './fakes/runFakes';
 import { createRecordingSpeechOutput } from './fakes/speechOutput';
 import { DevPanel } from './panel/DevPanel';
+import { addReadCounter } from './readCounter';
 import { FUNCTIONS_REGION, HOST, PORTS, PROJECT_ID } from './settings';
 import { LAUNCH_USER_KEY, PANEL_HIDDEN_KEY } from './storageKeys';
 import { signInAsTestUser } from './testLogin';
@@ -42,7 +43,7 @@ startApp({
   ...createRunFakes(deviceServices),
   speechOutput: createRecordingSpeechOutput(deviceServices.speechOutput),
   config,
-  backend: createFirebaseBackend(clients),
+  backend: addReadCounter(createFirebaseBackend(clients)),
 });
 
 const { keyValueStorage } = deviceServices;
