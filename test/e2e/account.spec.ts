@@ -90,6 +90,24 @@ test('acceptance 12: a newer published version shows a dismissible banner on the
   }
 });
 
+test('Remind says how many players it reached and refuses a second use within the hour', async ({
+  openApp,
+}) => {
+  const context = createDevContext();
+  const testTeam = await createTestTeam(context);
+  const { occurrenceId } = await assignTestTask(context, testTeam, { dueAt: Date.now() + 5 * HOUR_MS });
+  const { userId } = testTeam.players[0];
+  await context.firestore
+    .doc(`users/${userId}`)
+    .update({ pushToken: getFakePushToken(userId), pushPlatform: 'ios' });
+
+  const page = await openApp(testTeam.coach, `/results/${occurrenceId}`);
+  await page.getByRole('button', { name: 'Remind 3 players' }).click();
+  await expect(getVisibleText(page, /Reminder sent to 1 of 3 players/)).toBeVisible({ timeout: 60_000 });
+  await page.getByRole('button', { name: 'Remind 3 players' }).click();
+  await expect(getVisibleText(page, /You can send one an hour/)).toBeVisible();
+});
+
 test('settings reach the user document, and feedback written offline reaches the makers', async ({
   openApp,
 }) => {

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createCompletionUpload } from '@/hooks/useOwnAssignments';
 import { EMPTY_REPORT } from '@/logic/model/completion';
 import { DAY_MS, HOUR_MS } from '@/logic/time';
+import { getRunRecorder } from '@/store/liveRun';
 import { enqueueUpload } from '@/store/session';
 import { createAccountTestServices } from '@test/support/accountServices';
 import { createFakeBackend } from '@test/support/fakeBackend';
@@ -160,6 +161,21 @@ describe('updates', () => {
     expect(screen.getByText(/^Version 1.10.0 is required/)).toBeOnTheScreen();
     await act(async () => finishUpload());
     expect(screen.getByText('Time to update')).toBeOnTheScreen();
+  });
+
+  test('a mandatory update leaves an active run alone, and sign-out warns of the run', async () => {
+    const { backend, connectivityMonitor } = await renderApp(
+      'player',
+      '/settings',
+      createAccountTestServices({ platform: 'ios' }),
+    );
+    await act(async () => connectivityMonitor.setConnected(false));
+    await act(() => getRunRecorder().startRun({ runId: 'run', teamId: 'u17', assignment: null }));
+    backend.callFunction.mockResolvedValue({ appVersion: MANDATORY_VERSION, hasPushGateway: true });
+    await act(async () => connectivityMonitor.setConnected(true));
+    expect(screen.getByText(/^Version 1.10.0 is required/)).toBeOnTheScreen();
+    await pressButton('Sign out');
+    expect(await screen.findByText(/current run isn’t saved/)).toBeOnTheScreen();
   });
 
   test('the installed version shows no notice, even if it is mandatory', async () => {
