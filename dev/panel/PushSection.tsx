@@ -1,4 +1,5 @@
 import { reloadAppAsync } from 'expo';
+import { ScrollView } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -46,6 +47,40 @@ export function PushSection() {
   const userId = useSessionState((state) => state.session?.userId);
   return (
     <>
+      <ScrollView horizontal>
+        <Row>
+          {SWITCHES.map(({ field, label }) => (
+            <Chip
+              key={field}
+              role="checkbox"
+              label={label}
+              isSelected={settings[field]}
+              onPress={() => {
+                usePhoneSettings.setState({ [field]: !settings[field] });
+                void reloadAppAsync();
+              }}
+            />
+          ))}
+          <Button
+            variant="secondary"
+            isCompact
+            label="Publish update"
+            onPress={() => publishVersion(NEWER_VERSION)}
+          />
+          <Button
+            variant="secondary"
+            isCompact
+            label="Publish mandatory update"
+            onPress={() => publishVersion(NEWER_VERSION, true)}
+          />
+          <Button
+            variant="secondary"
+            isCompact
+            label="Withdraw update"
+            onPress={() => publishVersion(getServices().installedApp.version)}
+          />
+        </Row>
+      </ScrollView>
       {messages.length === 0 ? (
         <AppText color="textSecondary">
           No push messages yet. Turn on notifications as the player, then assign a task as the coach.
@@ -62,38 +97,6 @@ export function PushSection() {
           ))}
         </ListCard>
       )}
-      <Row wrap>
-        {SWITCHES.map(({ field, label }) => (
-          <Chip
-            key={field}
-            role="checkbox"
-            label={label}
-            isSelected={settings[field]}
-            onPress={() => {
-              usePhoneSettings.setState({ [field]: !settings[field] });
-              void reloadAppAsync();
-            }}
-          />
-        ))}
-        <Button
-          variant="secondary"
-          isCompact
-          label="Publish update"
-          onPress={() => publishVersion(NEWER_VERSION)}
-        />
-        <Button
-          variant="secondary"
-          isCompact
-          label="Publish mandatory update"
-          onPress={() => publishVersion(NEWER_VERSION, true)}
-        />
-        <Button
-          variant="secondary"
-          isCompact
-          label="Withdraw update"
-          onPress={() => publishVersion(getServices().installedApp.version)}
-        />
-      </Row>
     </>
   );
 }

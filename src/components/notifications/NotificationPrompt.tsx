@@ -1,21 +1,26 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useDraft } from '@/hooks/useDraft';
 import { useAppStatus } from '@/store/appStatus';
 import { requestNotificationPermission, useNotificationState } from '@/store/notifications';
 
-import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Flex';
+import { Row } from '../ui/Flex';
 import { IconTile } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+
+const MIN_WIDTH_WITH_ICON = 375;
 
 /** Explains what notifications are for before the system asks. Renders nothing once it is answered. */
 export function NotificationPrompt() {
   const { t } = useTranslation();
   const { isStaff } = useActiveTeam();
+  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
   const isUndetermined = useNotificationState((state) => state.permission === 'undetermined');
   const hasPushGateway = useAppStatus((state) => state.hasPushGateway);
   const [isDismissed, setIsDismissed] = useDraft<boolean>('isNotificationPromptDismissed');
@@ -24,29 +29,23 @@ export function NotificationPrompt() {
 
   const audience = isStaff ? 'staff' : 'player';
   return (
-    <Card>
-      <Row gap="md">
-        <IconTile icon={BellRing} />
-        <Column fill gap="none">
-          <AppText variant="bodyBold">{t(`settings.prompt.${audience}Title`)}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t(`settings.prompt.${audience}Message`)}
-          </AppText>
-        </Column>
-      </Row>
-      <Row justify="flex-end" wrap>
-        <Button
-          variant="subtleText"
-          label={t('settings.prompt.later')}
-          onPress={() => setIsDismissed(true)}
-        />
-        <Button
-          variant="secondary"
-          isCompact
-          label={t('settings.notifications.enable')}
-          onPress={requestNotificationPermission}
-        />
-      </Row>
+    <Card isPadded={false}>
+      <ListRow
+        leading={hasRoomForIcon && <IconTile icon={BellRing} />}
+        title={t(`settings.prompt.${audience}Title`)}
+        subtitle={t(`settings.prompt.${audience}Message`)}
+        action={
+          <Row gap="none">
+            <Button
+              variant="text"
+              label={t('settings.prompt.enable')}
+              accessibleName={t('settings.notifications.enable')}
+              onPress={requestNotificationPermission}
+            />
+            <IconButton icon={X} label={t('settings.prompt.later')} onPress={() => setIsDismissed(true)} />
+          </Row>
+        }
+      />
     </Card>
   );
 }

@@ -34,10 +34,11 @@ export const settings: typeof en.settings = {
       'Dieses Handy erinnert dich an die Aufgaben, die es geladen hat. Öffne die App also ab und zu. Andere Mitteilungen gibt es nicht.',
   },
   prompt: {
-    playerTitle: 'Keine Aufgabe verpassen',
-    playerMessage: 'Lass dich erinnern, bevor eine Aufgabe fällig ist.',
-    staffTitle: 'Wissen, wenn etwas wehtut',
-    staffMessage: 'Erhalte eine Mitteilung, wenn jemand Schmerzen meldet.',
+    playerTitle: 'Nichts verpassen',
+    playerMessage: 'Lass dich erinnern.',
+    staffTitle: 'Bei Schmerzen',
+    staffMessage: 'Erfahre es sofort per Mitteilung.',
+    enable: 'Erlauben',
     later: 'Nicht jetzt',
   },
   remind: {

@@ -27,9 +27,10 @@ export const settings = {
   },
   prompt: {
     playerTitle: 'Never miss a task',
-    playerMessage: 'Get a reminder before a task is due.',
-    staffTitle: 'Know when something hurts',
-    staffMessage: 'Get a notification when a player reports pain.',
+    playerMessage: 'Get a reminder in time.',
+    staffTitle: 'Pain reports',
+    staffMessage: 'Get notified at once.',
+    enable: 'Turn on',
     later: 'Not now',
   },
   remind: {
