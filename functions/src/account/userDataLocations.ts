@@ -75,7 +75,10 @@ function listTeamLocations(context: ServerContext, teamId: string, userId: strin
     { query: getCollection('tasks'), eraseData: createEraser(removeUserFromTask) },
     { query: getCollection('occurrences'), eraseData: createEraser(removeUserFromOccurrence) },
     // The membership comes last: a resumed deletion finds the team through it.
-    { query: queryByUser('memberships', 'userId'), exportSection: 'memberships' },
+    {
+      query: getCollection('memberships').where(FieldPath.documentId(), '==', userId),
+      exportSection: 'memberships',
+    },
   ];
 }
 
