@@ -35,7 +35,7 @@ export function EmailStep({ initialEmail, notice, onCodeSent }: EmailStepProps) 
 
   return (
     <>
-      <StepHeader isLarge title={t('common.appName')} message={t('signIn.tagline')} />
+      <StepHeader isLarge={!notice} title={t('common.appName')} message={t('signIn.tagline')} />
       {notice}
       <FormTextField
         control={form.control}

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { createCurrentUser, useUserResult } from '@/hooks/useCurrentUser';
 import { formatInviteCode } from '@/logic/teams/invite';
-import { updatePreferences, usePreferences } from '@/store/preferences';
+import { usePreferences } from '@/store/preferences';
 import { type Session, useSessionState } from '@/store/session';
 import { SPACING } from '@/theme';
 
@@ -51,7 +51,6 @@ export function SignInScreen() {
               icon={Users}
               title={t('signIn.pendingInviteTitle')}
               message={t('teams.codeWithLabel', { code: formatInviteCode(pendingInviteCode) })}
-              onDismiss={() => updatePreferences({ pendingInviteCode: null })}
             />
           )
         }

@@ -16,7 +16,7 @@ export function StepHeader({ title, message, isLarge }: StepHeaderProps) {
   return (
     <Column align="center" gap="lg" style={styles.header}>
       <LogoMark size={isLarge ? 104 : 64} />
-      <Column gap="xs">
+      <Column gap="xs" style={styles.text}>
         <AppText role="heading" variant={isLarge ? 'display' : 'title'} align="center">
           {title}
         </AppText>
@@ -28,4 +28,4 @@ export function StepHeader({ title, message, isLarge }: StepHeaderProps) {
   );
 }
 
-const styles = StyleSheet.create({ header: { marginBottom: SPACING.lg } });
+const styles = StyleSheet.create({ header: { marginBottom: SPACING.lg }, text: { alignSelf: 'stretch' } });

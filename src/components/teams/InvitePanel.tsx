@@ -63,7 +63,7 @@ export function InvitePanel({ invite, onRegenerate }: InvitePanelProps) {
     <>
       <InviteCard ref={cardRef} teamName={teamName} invite={invite} link={link} />
       <View style={[fieldStyles.box, styles.linkBox]}>
-        <AppText selectable variant="caption" fill>
+        <AppText variant="caption" numberOfLines={1} ellipsizeMode="middle" fill>
           {link}
         </AppText>
         <IconButton icon={Copy} color="accent" label={t('teams.invite.copyLink')} onPress={copyLink} />

@@ -5,7 +5,7 @@ import { addDays, countDaysBetween, type LocalDate } from '../time';
 export type DateRange = Pick<Absence, 'startDate' | 'endDate'>;
 type AbsencePeriod = 'current' | 'upcoming' | 'past';
 
-export function getAbsencePeriod({ startDate, endDate }: DateRange, currentDate: LocalDate): AbsencePeriod {
+function getAbsencePeriod({ startDate, endDate }: DateRange, currentDate: LocalDate): AbsencePeriod {
   if (endDate < currentDate) return 'past';
   return startDate > currentDate ? 'upcoming' : 'current';
 }

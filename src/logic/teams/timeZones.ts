@@ -1,7 +1,7 @@
 import { sortByValue } from '../sorting';
 import { moment } from '../time';
 
-export interface TimeZoneDescription {
+interface TimeZoneDescription {
   timeZone: string;
   city: string;
   /** Empty for UTC. */
