@@ -16,14 +16,13 @@ import { omitNullish } from '@/logic/objects';
 import { createPlannedResult, type SetFieldName } from '@/logic/player/exerciseResults';
 import type { ReportValues } from '@/logic/player/reportValues';
 import { MIN_TASK_RUN_METERS, MIN_TASK_RUN_SEC } from '@/logic/run/documents';
+import { MAX_SPEED_MPS } from '@/logic/run/fixFilter';
 
 export const FORMAT_BY_SET_FIELD = {
   reps: 'integer',
   durationSec: 'seconds',
   weightKg: 'kilograms',
 } as const satisfies Record<SetFieldName, NumberFormatName>;
-
-const MAX_SPEED_MPS = 12;
 
 /** Reads text as a number that satisfies `schema`; empty text gives undefined. */
 function createNumberTextSchema(
