@@ -63,7 +63,7 @@ const SCENARIO_BY_KIND: Record<TaskKind, KindScenario> = {
     expectedMetrics: ['Pace 5:00/km', 'Distance 7.5 km', 'Of plan 150%'],
   },
   cooldown: {
-    prescribeTask: (page) => addCustomExercise(page, 'Shake out', { Duration: '2' }),
+    prescribeTask: (page) => addCustomExercise(page, 'Shake out', { Time: '2' }),
     async performTask(page) {
       await pressButton(page, 'Guide me');
       await expectSessionComplete(page);
@@ -73,21 +73,24 @@ const SCENARIO_BY_KIND: Record<TaskKind, KindScenario> = {
     expectedMetrics: ['Soreness 7', 'Minutes 7 s'],
   },
   strength: {
-    prescribeTask: (page) => addCustomExercise(page, 'Front squat', { Sets: '2', Reps: '8', Weight: '42,5' }),
+    prescribeTask: (page) => addCustomExercise(page, 'Front squat', { Reps: '8', Weight: '42,5' }),
     async performTask(page) {
       await pressButton(page, 'Guide me');
-      await completeSteps(page, [/^Set 1 of 2/]);
+      await completeSteps(page, [/^Set 1 of 3/]);
       await expect(page.getByRole('timer')).toBeVisible();
       await pressButton(page, 'Skip');
       await page.getByRole('textbox', { name: 'Front squat, set 2: reps' }).fill('6');
       await pressButton(page, 'Done');
+      await expect(page.getByRole('timer')).toBeVisible();
+      await pressButton(page, 'Skip');
+      await pressButton(page, 'Done');
       await expectSessionComplete(page);
     },
-    // (8 + 6) × 42.5 kg.
-    expectedMetrics: ['Volume 595 kg', 'Sets 2'],
+    // (8 + 6 + 8) × 42.5 kg.
+    expectedMetrics: ['Volume 935 kg', 'Sets 3'],
   },
   stretching: {
-    prescribeTask: (page) => addCustomExercise(page, 'Toe touch', { Duration: '3' }),
+    prescribeTask: (page) => addCustomExercise(page, 'Toe touch', { Time: '3' }),
     async performTask(page) {
       await pressButton(page, 'Guide me');
       await expectSessionComplete(page);
@@ -97,7 +100,7 @@ const SCENARIO_BY_KIND: Record<TaskKind, KindScenario> = {
   },
   rehab: {
     async prescribeTask(page) {
-      await addCustomExercise(page, 'Step-down', { Sets: '2', Reps: '12' });
+      await addCustomExercise(page, 'Step-down', { Reps: '12' });
       await selectPlayers(page, [PLAYER_NAME]);
     },
     async performTask(page) {

@@ -7,21 +7,13 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { describeIssue } from '@/i18n/validation';
 import type { Assignment } from '@/logic/model/assignment';
 import type { CompletionReport } from '@/logic/model/completion';
-import { mergeDraftExercises, type ReportValues } from '@/logic/player/reportValues';
+import { applyDraft, type ReportValues } from '@/logic/player/reportValues';
 
 import { getAssignmentDraftKey } from './draftKeys';
 import { createReportSchema, createReportValues } from './reportSchema';
 import { useDraftAccess } from '../useDraft';
 
 export type ReportForm = UseFormReturn<ReportValues, unknown, CompletionReport>;
-
-function applyDraft(initialValues: ReportValues, draft: ReportValues | undefined): ReportValues {
-  if (!draft) return initialValues;
-  return {
-    ...draft,
-    exerciseResults: mergeDraftExercises(initialValues.exerciseResults, draft.exerciseResults),
-  };
-}
 
 /**
  * The form of an assignment's report. Task Detail and the guided session each hold one and share
@@ -31,8 +23,9 @@ export function useReportForm(assignment: Assignment): ReportForm {
   const { readDraft, writeDraft } = useDraftAccess<ReportValues>(
     getAssignmentDraftKey(assignment.id, assignment.completedAt === null ? 'report' : 'correction'),
   );
+  const { kind } = assignment.taskContent;
   const [initialValues] = useState(() => createReportValues(assignment));
-  const [defaultValues] = useState(() => applyDraft(initialValues, readDraft()));
+  const [defaultValues] = useState(() => applyDraft(initialValues, readDraft(), kind));
   const form = useForm<ReportValues, unknown, CompletionReport>({
     defaultValues,
     mode: 'onTouched',
@@ -41,13 +34,13 @@ export function useReportForm(assignment: Assignment): ReportForm {
 
   useFocusEffect(
     useCallback(() => {
-      const storedValues = applyDraft(initialValues, readDraft());
+      const storedValues = applyDraft(initialValues, readDraft(), kind);
       if (!isEqual(storedValues, form.getValues())) form.reset(storedValues, { keepFieldsRef: true });
       return form.subscribe({
         formState: { values: true },
         callback: ({ values }) => writeDraft(isEqual(values, initialValues) ? undefined : values),
       });
-    }, [form, initialValues, readDraft, writeDraft]),
+    }, [form, initialValues, kind, readDraft, writeDraft]),
   );
   return form;
 }

@@ -22,13 +22,13 @@ export function getSetFieldNames(exercise: Exercise, kind: TaskKind): SetFieldNa
   return SET_FIELD_NAMES.filter((fieldName) => isEditable[fieldName]);
 }
 
-/** Changes whenever the exercises, their order or their amounts do. */
+/** Changes whenever the kind, the exercises, their order or their amounts do. */
 export function getPlanKey(content: TaskContent): string {
   const exerciseKeys = getPlannedExercises(content).map((exercise) => {
     const { sets, reps, durationSec, weightKg, restSec } = exercise;
     return [getExerciseKey(exercise), sets, reps, durationSec, weightKg, restSec].join();
   });
-  return [content.circuit?.rounds, ...exerciseKeys].join(';');
+  return [content.kind, content.circuit?.rounds, ...exerciseKeys].join(';');
 }
 
 /** Every set with its planned values and not yet done. */

@@ -64,6 +64,25 @@ export function mergeDraftExercises(
   });
 }
 
+/** Lays `draft` over `initialValues`, except in fields that `kind` does not show: staff may have changed the kind. */
+export function applyDraft(
+  initialValues: ReportValues,
+  draft: ReportValues | undefined,
+  kind: TaskKind,
+): ReportValues {
+  if (!draft) return initialValues;
+  return {
+    ...initialValues,
+    ...Object.fromEntries(
+      KIND_DEFINITIONS[kind].reportFields.map((fieldName) => [fieldName, draft[fieldName]]),
+    ),
+    ...(!hasRunResult(kind) && { durationSec: draft.durationSec }),
+    effort: draft.effort,
+    note: draft.note,
+    exerciseResults: mergeDraftExercises(initialValues.exerciseResults, draft.exerciseResults),
+  };
+}
+
 /** The sets whose values differ from `initialValues` but that are not marked done. */
 export function findEditedUncheckedSets(values: ReportValues, initialValues: ReportValues): SetPosition[] {
   return values.exerciseResults.flatMap(({ sets }, exerciseIndex) =>

@@ -69,7 +69,7 @@ export function GuidedSession({ assignment, exerciseIndex }: GuidedSessionProps)
               />
             </>
           }
-          footer={<SessionControls step={step} isPaused={isPaused} onEvent={dispatchEvent} />}
+          footer={<SessionControls step={step} state={state} onEvent={dispatchEvent} />}
         >
           <SessionStepView
             taskContent={taskContent}

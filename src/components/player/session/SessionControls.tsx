@@ -8,24 +8,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ReportValues } from '@/logic/player/reportValues';
-import type { SessionEvent } from '@/logic/player/sessionState';
+import type { SessionEvent, SessionState } from '@/logic/player/sessionState';
 import type { SessionStep } from '@/logic/player/sessionSteps';
 import { LAYOUT } from '@/theme';
 
 import { Button, IconButton } from '../../ui/Button';
 
+/** Keeps a double tap on Done from completing two sets. */
+const MIN_SET_MS = 400;
+
 const ICON_BY_EVENT = { back: SkipBack, pause: Pause, resume: Play, complete: Check, skip: SkipForward };
 
 interface SessionControlsProps {
   step: SessionStep;
-  isPaused: boolean;
+  state: SessionState;
   onEvent(event: SessionEvent): void;
 }
 
-export function SessionControls({ step, isPaused, onEvent }: SessionControlsProps) {
+export function SessionControls({ step, state, onEvent }: SessionControlsProps) {
   const { t } = useTranslation();
   const { trigger } = useFormContext<ReportValues>();
-  const mainEvent = isPaused ? 'resume' : step.durationSec === null ? 'complete' : 'pause';
+  const mainEvent = state.status === 'paused' ? 'resume' : step.durationSec === null ? 'complete' : 'pause';
 
   async function completeSet(): Promise<void> {
     const exercisePath = `exerciseResults.${step.exerciseIndex}` as const;
@@ -45,7 +48,11 @@ export function SessionControls({ step, isPaused, onEvent }: SessionControlsProp
   return (
     <>
       <IconButton {...iconButtonProps} {...getControlProps('back')} />
-      <Button fill {...getControlProps(mainEvent)} />
+      <Button
+        fill
+        disabled={mainEvent === 'complete' && state.stepElapsedMs < MIN_SET_MS}
+        {...getControlProps(mainEvent)}
+      />
       <IconButton {...iconButtonProps} {...getControlProps('skip')} />
     </>
   );
