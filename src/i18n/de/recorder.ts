@@ -7,7 +7,7 @@ export const recorder: typeof en.recorder = {
   resume: 'Weiter',
   finish: 'Beenden',
   freeRun: 'Freier Lauf',
-  backToRun: 'Zurück zu deinem Lauf',
+  backToRun: 'Zurück zum Lauf',
   minimize: 'Ansicht verlassen und weiter aufzeichnen',
   mute: 'Ansagen ausschalten',
   unmute: 'Ansagen einschalten',

@@ -5,7 +5,7 @@ import { computeDistanceM } from './geodesy';
 import type { TimeRange } from './series';
 import { isSignalGap } from './smoothing';
 
-export const AUTO_PAUSE_WINDOW_MS = 10_000;
+const AUTO_PAUSE_WINDOW_MS = 10_000;
 export const AUTO_PAUSE_SPEED_MPS = 0.5;
 const AUTO_PAUSE_RADIUS_M = 5;
 /** A pause neither starts nor ends with a step this fast, although the mean over 10 s would allow one. */
@@ -19,30 +19,30 @@ export function slideAutoPauseWindow(window: readonly GpsFix[], fix: GpsFix): Gp
   return [...window.slice(Math.max(0, expiredCount - 1)), fix];
 }
 
-/** Devices report a missing speed as null, 0 or -1. */
-function getDeviceSpeed({ speed }: GpsFix): number | null {
-  return speed !== null && speed > 0 ? speed : null;
+/** 0 if the device's reading says nothing about the step. Devices report a missing speed as null, 0 or -1. */
+function getDeviceSpeed([start, end]: Step): number {
+  return isSignalGap(start, end) ? 0 : Math.max(0, end.speed ?? 0);
 }
 
-function isMovingStep([start, end]: Step): boolean {
-  if (isSignalGap(start, end)) return false;
-  const speedMps = getDeviceSpeed(end) ?? (computeDistanceM(start, end) * 1000) / (end.t - start.t);
-  return speedMps > MOVING_SPEED_MPS;
+function isMovingStep(step: Step): boolean {
+  return getDeviceSpeed(step) > MOVING_SPEED_MPS;
 }
 
-/** The time that `window` spans if the runner stood still throughout, otherwise null. */
-export function detectPause(window: readonly GpsFix[]): TimeRange | null {
+/** The pause that ends with `window` if the runner stood still throughout it. It extends `lastPause` if they touch. */
+export function detectPause(window: readonly GpsFix[], lastPause: TimeRange | undefined): TimeRange | null {
   const steps: Step[] = pairs(window);
   const [firstStep] = steps;
   const lastStep = steps.at(-1);
-  if (!firstStep || !lastStep || isMovingStep(firstStep) || isMovingStep(lastStep)) return null;
+  if (!firstStep || !lastStep) return null;
   const [oldestFix] = firstStep;
   const [, newestFix] = lastStep;
   if (newestFix.t - oldestFix.t < AUTO_PAUSE_WINDOW_MS) return null;
+  const extendedPause = lastPause && lastPause.endMs >= oldestFix.t ? lastPause : null;
+  if (isMovingStep(lastStep) || (!extendedPause && isMovingStep(firstStep))) return null;
 
-  const hasDeviceSpeeds = steps.every(([start, end]) => getDeviceSpeed(end) && !isSignalGap(start, end));
+  const hasDeviceSpeeds = steps.every((step) => getDeviceSpeed(step) > 0);
   const isStationary = hasDeviceSpeeds
-    ? sum(steps, ([, end]) => end.speed) / steps.length < AUTO_PAUSE_SPEED_MPS
+    ? sum(steps, getDeviceSpeed) / steps.length < AUTO_PAUSE_SPEED_MPS
     : window.every((fix) => computeDistanceM(fix, newestFix) <= AUTO_PAUSE_RADIUS_M);
-  return isStationary ? { startMs: oldestFix.t, endMs: newestFix.t } : null;
+  return isStationary ? { startMs: extendedPause?.startMs ?? oldestFix.t, endMs: newestFix.t } : null;
 }

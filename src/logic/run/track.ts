@@ -34,21 +34,19 @@ export const EMPTY_TRACK: Track = {
   autoPauseWindow: [],
 };
 
-/** Merges `pause` with the previous one if they touch, and drops the points after its start. */
+/** Replaces the pause that `pause` extends, if any, and drops the points after its start. */
 function addAutoPause(track: Track, pause: TimeRange): Track {
-  const lastPause = track.autoPauses?.value;
-  const startMs = lastPause && lastPause.endMs >= pause.startMs ? lastPause.startMs : pause.startMs;
-  const earlierPauses = dropLastWhile(track.autoPauses, ({ endMs }) => endMs >= startMs);
+  const earlierPauses = dropLastWhile(track.autoPauses, ({ endMs }) => endMs >= pause.startMs);
   return {
     ...track,
-    points: dropLastWhile(track.points, ({ t }) => t > startMs),
-    autoPauses: appendValue(earlierPauses, { startMs, endMs: pause.endMs }),
+    points: dropLastWhile(track.points, ({ t }) => t > pause.startMs),
+    autoPauses: appendValue(earlierPauses, pause),
   };
 }
 
 function addSmoothedFix(previousTrack: Track, fix: GpsFix): Track {
   const autoPauseWindow = slideAutoPauseWindow(previousTrack.autoPauseWindow, fix);
-  const pause = detectPause(autoPauseWindow);
+  const pause = detectPause(autoPauseWindow, previousTrack.autoPauses?.value);
   const track = pause ? addAutoPause(previousTrack, pause) : previousTrack;
   const startsSegment = autoPauseWindow.length === 1;
   const stepM = track.points && !startsSegment ? computeDistanceM(track.points.value, fix) : 0;

@@ -4,7 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useChartGestures } from '@/hooks/run/useChartGestures';
@@ -65,7 +65,8 @@ export function ZoomableChart({ chart }: { chart: ChartSamples }) {
   const { formatDuration } = useFormatter();
   const { size, handleLayout } = useLayoutSize();
   const fullWindow = getFullWindow(chart);
-  const plotWidth = Math.max(1, (size?.width ?? 0) - PLOT_MARGIN.left - PLOT_MARGIN.right);
+  const { width: screenWidth } = useWindowDimensions();
+  const plotWidth = (size?.width ?? screenWidth) - PLOT_MARGIN.left - PLOT_MARGIN.right;
   const { window, cursorRatio, gesture, attachWheelListener, zoomBy, panBy } = useChartGestures(
     fullWindow,
     PLOT_MARGIN.left,

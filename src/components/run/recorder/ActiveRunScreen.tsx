@@ -6,7 +6,7 @@ import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useRunAccess } from '@/hooks/run/useRunAccess';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -30,7 +30,8 @@ import { Notice } from '../../ui/Notice';
 import { Pill } from '../../ui/Pill';
 import { LocationNotice } from '../LocationNotice';
 
-const FIGURE_PROPS = { fill: true, isLarge: true, align: 'center' } as const;
+/** The window width at which a large time with hours fits into half of the card. */
+const MIN_WIDTH_FOR_HOURS = 375;
 
 function StatusRow({ run: { session, state }, isAutoPaused }: { run: LiveRun; isAutoPaused: boolean }) {
   const { t } = useTranslation();
@@ -67,24 +68,22 @@ function StatusRow({ run: { session, state }, isAutoPaused }: { run: LiveRun; is
 function LiveFigures({ elapsedSec, distanceM, paceSecPerKm, steps }: LiveMetrics) {
   const { t } = useTranslation();
   const { formatDuration, formatKilometers, formatNumber } = useFormatter();
+  const isLarge = useWindowDimensions().width >= MIN_WIDTH_FOR_HOURS || elapsedSec < 3600;
+  const figureProps = { fill: true, isLarge, align: 'center' } as const;
   return (
     <Card style={styles.figures}>
       <Row gap="none">
-        <Figure {...FIGURE_PROPS} label={t('recorder.figures.time')} value={formatDuration(elapsedSec)} />
-        <Figure
-          {...FIGURE_PROPS}
-          label={t('recorder.figures.distance')}
-          value={formatKilometers(distanceM)}
-        />
+        <Figure {...figureProps} label={t('recorder.figures.time')} value={formatDuration(elapsedSec)} />
+        <Figure {...figureProps} label={t('recorder.figures.distance')} value={formatKilometers(distanceM)} />
       </Row>
       <Row gap="none">
         <Figure
-          {...FIGURE_PROPS}
+          {...figureProps}
           color="accent"
           label={t('recorder.figures.pace')}
           value={formatDuration(paceSecPerKm)}
         />
-        <Figure {...FIGURE_PROPS} label={t('recorder.figures.steps')} value={formatNumber(steps)} />
+        <Figure {...figureProps} label={t('recorder.figures.steps')} value={formatNumber(steps)} />
       </Row>
     </Card>
   );

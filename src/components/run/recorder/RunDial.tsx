@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { type TextStyle, useWindowDimensions } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { spellDuration, spellWork } from '@/i18n/describeAnnouncement';
@@ -9,6 +9,7 @@ import type { RunState } from '@/logic/run/engine';
 import { countWorkIntervals, getCurrentPhase } from '@/logic/run/intervals';
 import type { LiveMetrics } from '@/logic/run/liveMetrics';
 import type { LiveRun } from '@/recorder/runJournal';
+import { TYPOGRAPHY } from '@/theme';
 
 import { AppText } from '../../ui/AppText';
 import { Column } from '../../ui/Flex';
@@ -19,8 +20,14 @@ const MAX_RING_SIZE = 280;
 /** The height of everything else on the recorder. */
 const RESERVED_HEIGHT = 480;
 /** The ring size that each character of the largest figure needs. */
-const RING_SIZE_PER_CHARACTER = 58;
+const RING_SIZE_PER_CHARACTER = 70;
 const DIAL_STYLE = { flexGrow: 1 };
+
+function fitValueStyle(value: string, ringSize: number): TextStyle {
+  const { fontSize, lineHeight } = TYPOGRAPHY.figureHuge;
+  const scale = Math.min(1, ringSize / (value.length * RING_SIZE_PER_CHARACTER));
+  return { fontSize: scale * fontSize, lineHeight: scale * lineHeight };
+}
 
 function describeTitle({ session, state }: LiveRun, t: TFunction): string {
   const phase = getCurrentPhase(state.intervalProgress);
@@ -81,10 +88,7 @@ export function RunDial({ run, metrics }: { run: LiveRun; metrics: LiveMetrics }
               {t(`recorder.phases.${phase.kind}`)}
             </AppText>
           )}
-          <AppText
-            variant={value.length * RING_SIZE_PER_CHARACTER <= size ? 'figureHuge' : 'figureLarge'}
-            allowFontScaling={false}
-          >
+          <AppText variant="figureHuge" style={fitValueStyle(value, size)} allowFontScaling={false}>
             {value}
           </AppText>
           <AppText color="textSecondary" align="center" maxFontSizeMultiplier={1.2}>

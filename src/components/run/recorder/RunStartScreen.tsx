@@ -20,7 +20,7 @@ import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { Column } from '../../ui/Flex';
+import { Column, Row } from '../../ui/Flex';
 
 const CENTER_STYLE = { flexGrow: 1 };
 
@@ -38,13 +38,19 @@ export function RunStartScreen({ assignment }: { assignment: Assignment | null }
     <Screen
       title={assignment?.taskContent.title ?? t('recorder.freeRun')}
       footer={
-        <Button
-          fill
-          icon={Play}
-          label={t('recorder.start')}
-          disabled={!canStart}
-          onPress={() => getRunRecorder().startRun({ runId: randomUUID(), teamId, assignment })}
-        />
+        <Column fill gap="sm">
+          {canStart && (
+            <Row justify="center">
+              <GpsPill quality={gpsQuality} />
+            </Row>
+          )}
+          <Button
+            icon={Play}
+            label={t('recorder.start')}
+            disabled={!canStart}
+            onPress={() => getRunRecorder().startRun({ runId: randomUUID(), teamId, assignment })}
+          />
+        </Column>
       }
     >
       {access && <AccessNotices access={access} onSettingsOpened={refreshAccess} />}
@@ -64,7 +70,6 @@ export function RunStartScreen({ assignment }: { assignment: Assignment | null }
               plan?.intervals.length ? 'recorder.ready.intervalHint' : 'recorder.ready.kilometerHint',
             )}
           >
-            <GpsPill quality={gpsQuality} />
             <AppText variant="caption" color="textSecondary" align="center">
               {t('recorder.ready.signalHint')}
             </AppText>

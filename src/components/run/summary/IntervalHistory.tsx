@@ -35,7 +35,7 @@ function IntervalRow({ work, rest, fastestPace, isFastest }: IntervalRowProps) {
     joinParts([
       formatDuration(sec),
       formatDistance(meters),
-      t('runSummary.history.steps', { count: steps ?? 0, value: formatNumber(steps) }),
+      steps !== null && t('runSummary.history.steps', { count: steps, value: formatNumber(steps) }),
     ]);
   return (
     <Column role="group" aria-label={title} gap="xs" style={styles.row}>
