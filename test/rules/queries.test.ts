@@ -78,16 +78,21 @@ describe('collection group queries', () => {
 });
 
 describe('the runs of several players', () => {
+  function createQueries(playerIds) {
+    const players = playerIds.map((playerId) => buildMembership(playerId, 'player').data);
+    return createFreeRunQueries(TEAM_ID, players, { weeksStartMs: 0 });
+  }
+
   test('staff read the free runs of a whole squad', async () => {
     const playerIds = range(24).map((index) => `player-${index}`);
     await rules.storeDocuments(indexByPath(playerIds.map((playerId) => buildMembership(playerId, 'player'))));
-    const queries = createFreeRunQueries(TEAM_ID, playerIds, 0, 'test');
+    const queries = createQueries(playerIds);
     const outcomes = await Promise.all(queries.map(({ source }) => rules.canRead('assistant', source)));
     expect(new Set(outcomes)).toEqual(new Set([true]));
   });
 
   test('a query that could return the runs of a removed member is denied', async () => {
-    const [{ source }] = createFreeRunQueries(TEAM_ID, ['player', 'removed'], 0, 'test');
+    const [{ source }] = createQueries(['player', 'removed']);
     expect(await listReaders(source)).toEqual([]);
     expect(await listReaders({ path: 'runs', filters: [['teamId', '==', TEAM_ID]] })).toEqual([]);
   });
