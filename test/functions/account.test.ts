@@ -1,3 +1,5 @@
+import { logger } from 'firebase-functions/logger';
+
 import { getAssignmentId, getReviewId } from '@/logic/paths';
 import { addDays, DAY_MS, getLocalDate, HOUR_MS } from '@/logic/time';
 import { assignTestTask, completeTestAssignment } from '@dev/seed/taskBuilder';
@@ -147,6 +149,7 @@ describe('deleteAccount', () => {
     const assignmentId = getAssignmentId(occurrenceId, userId);
     await TRIGGERS.applyCompletion.handleEvent(context, { params: { teamId, assignmentId } });
 
+    expect(logger.error).not.toHaveBeenCalled();
     expect(await findUserReferences()).toEqual([]);
     await expect(context.auth.getUser(userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
     await expect(
