@@ -4,6 +4,7 @@ import { createPlayerAssignmentsQuery, createRecentCompletionsQuery } from '@/fi
 import { createOwnMembershipsQuery } from '@/firebase/queries/core';
 import { createOwnReactionsQuery } from '@/firebase/queries/feed';
 import { createFreeRunQueries, createRunHistoryQuery } from '@/firebase/queries/statistics';
+import { createPeriod } from '@/logic/statistics/periods';
 
 import {
   buildMembership,
@@ -80,7 +81,7 @@ describe('collection group queries', () => {
 describe('the runs of several players', () => {
   function createQueries(playerIds) {
     const players = playerIds.map((playerId) => buildMembership(playerId, 'player').data);
-    return createFreeRunQueries(TEAM_ID, players, { weeksStartMs: 0 });
+    return createFreeRunQueries(TEAM_ID, players, createPeriod(30, '2027-01-14', 'Europe/Berlin'));
   }
 
   test('staff read the free runs of a whole squad', async () => {

@@ -21,7 +21,7 @@ const SORT_DIRECTION_BY_SECTION = {
 
 type SectionName = keyof typeof SORT_DIRECTION_BY_SECTION;
 
-export interface TaskSection {
+interface TaskSection {
   name: SectionName;
   occurrences: Occurrence[];
 }
