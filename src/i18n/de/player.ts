@@ -91,7 +91,7 @@ export const player: typeof en.player = {
     exercises: 'Das hast du gemacht',
     note: 'Deine Notiz',
     noFigures: 'Zu dieser Aufgabe sind keine Werte eingetragen.',
-    share: 'Im Team teilen',
+    share: 'Teilen',
   },
   correction: {
     start: 'Korrigieren',

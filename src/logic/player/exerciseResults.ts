@@ -59,7 +59,7 @@ export function indexPreviousResults(
   );
 }
 
-export interface SetGroup extends Omit<SetResult, 'done'> {
+interface SetGroup extends Omit<SetResult, 'done'> {
   sets: number;
 }
 

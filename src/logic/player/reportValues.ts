@@ -7,7 +7,7 @@ import { KIND_DEFINITIONS } from '../kinds';
 import type { CompletionReport } from '../model/completion';
 import type { Exercise, TaskKind } from '../model/taskContent';
 
-export interface SetValues extends Record<SetFieldName, string> {
+interface SetValues extends Record<SetFieldName, string> {
   done: boolean;
 }
 

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { MINUTE_MS, SECOND_MS } from '../time';
 
 /** A longer gap between two events means that the app was suspended: the session pauses and the gap is not counted. */
-export const MAX_EVENT_GAP_MS = 2 * MINUTE_MS;
+const MAX_EVENT_GAP_MS = 2 * MINUTE_MS;
 /** From this far into a timed work step, `back` restarts it. */
 const RESTART_THRESHOLD_MS = 3 * SECOND_MS;
 export const COUNTDOWN_CUE_SEC = 5;

@@ -10,7 +10,7 @@ import type { ExerciseResult } from '@/logic/model/completion';
 import { getSetFieldNames } from '@/logic/player/exerciseResults';
 import { countSets, type ReportValues } from '@/logic/player/reportValues';
 import { getWorkSec } from '@/logic/player/sessionSteps';
-import { SPACING } from '@/theme';
+import { LAYOUT, SPACING } from '@/theme';
 
 import { RoundCheckbox } from './RoundCheckbox';
 import { SetFields } from './SetFields';
@@ -111,5 +111,5 @@ export function ExerciseCard({ assignment, exerciseIndex, previousResult, onRest
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },
-  setLabel: { flexGrow: 1, flexShrink: 0 },
+  setLabel: { flexGrow: 1, flexShrink: 0, minWidth: LAYOUT.touchTarget },
 });
