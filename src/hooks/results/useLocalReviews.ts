@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Review } from '@/logic/model/review';
 import { indexById } from '@/logic/objects';
@@ -12,24 +12,39 @@ import { useActiveTeam } from '../useActiveTeam';
 /** Covers the time between a review's upload and the trigger that copies it to the occurrence. */
 const RETENTION_MS = 10 * SECOND_MS;
 
+function listPendingReviews(teamId: string): Review[] {
+  return applyPendingWrites<Review>(
+    [],
+    getTeamCollectionPath(teamId, 'reviews'),
+    useSyncState.getState().pendingItems,
+  );
+}
+
 /** The user's reviews that the server may not have applied yet: those in the upload queue and those just uploaded. */
 export function useLocalReviews(): readonly Review[] {
-  const collectionPath = getTeamCollectionPath(useActiveTeam().teamId, 'reviews');
-  const pendingItems = useSyncState((state) => state.pendingItems);
-  const pendingReviews = useMemo(
-    () => applyPendingWrites<Review>([], collectionPath, pendingItems),
-    [collectionPath, pendingItems],
-  );
-  const [reviews, setReviews] = useState(pendingReviews);
-  if (pendingReviews.some((review) => !reviews.includes(review)))
-    setReviews([...indexById([...reviews, ...pendingReviews]).values()]);
+  const { teamId } = useActiveTeam();
+  const [reviews, setReviews] = useState(() => listPendingReviews(teamId));
+  const hasPendingReviews = useSyncState(() => listPendingReviews(teamId).length > 0);
 
-  const areAllUploaded = pendingReviews.length === 0 && reviews.length > 0;
+  // A subscription also sees a review that enters and leaves the queue between two renders.
+  useEffect(
+    () =>
+      useSyncState.subscribe(() => {
+        const pendingReviews = listPendingReviews(teamId);
+        setReviews((knownReviews) =>
+          pendingReviews.every((review) => knownReviews.includes(review))
+            ? knownReviews
+            : [...indexById([...knownReviews, ...pendingReviews]).values()],
+        );
+      }),
+    [teamId],
+  );
+
   useEffect(() => {
-    if (!areAllUploaded) return;
+    if (hasPendingReviews || reviews.length === 0) return;
     const timer = setTimeout(() => setReviews([]), RETENTION_MS);
     return () => clearTimeout(timer);
-  }, [areAllUploaded]);
+  }, [hasPendingReviews, reviews]);
 
   return reviews;
 }

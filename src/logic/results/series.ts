@@ -75,7 +75,7 @@ export function sortSeriesRows(
   return sortByValue(rows, SERIES_VALUE_GETTERS[columnId], direction);
 }
 
-export interface SeriesPosition {
+interface SeriesPosition {
   /** From 1. */
   position: number;
   total: number;
