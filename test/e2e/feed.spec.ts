@@ -11,6 +11,7 @@ import { getTeamCollection, readDocuments } from '@functions/documents';
 import { buildPostDocument, buildRunDocument } from '@test/support/statisticsDocuments';
 
 import { expect, test } from './fixtures';
+import { advanceRun, finishRecording, startRecording } from './runControls';
 
 const getReaction = (page: Page) => page.getByRole('checkbox', { name: /^Thumbs up/ });
 
@@ -30,6 +31,35 @@ async function selectPostAction(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: 'More actions for Post by Mia Kern' }).click();
   await page.getByRole('button', { name }).click();
 }
+
+test('acceptance 11: a recorded and shared free run appears in Team Analysis and in the Feed', async ({ openApp }) => {
+  const { context, coach, mia } = await arrangeTeam();
+  const page = await openApp(mia);
+  await page.getByRole('button', { name: 'Record a free run' }).first().click();
+  await startRecording(page);
+  await advanceRun(page, 300);
+  await finishRecording(page);
+  await page.getByRole('button', { name: 'Share to team' }).click();
+  await page.getByRole('textbox', { name: /^Add a few words/ }).fill('Around the lake');
+  await page.getByRole('button', { name: 'Post to feed' }).click();
+  await page.getByRole('tab', { name: 'Feed' }).click();
+  // 300 s at about 4 m per second are about 1.2 km.
+  const cardText = /Mia Kern.*Free runAround the lake1\.[12]\dkm/;
+  await expect(page.getByRole('article')).toHaveText(cardText);
+
+  const coachPage = await openApp(coach, '/feed');
+  await expect(coachPage.getByRole('article')).toHaveText(cardText);
+  await coachPage.getByRole('tab', { name: 'Progress' }).click();
+  await coachPage
+    .getByRole('group', { name: 'Free runs', exact: true })
+    .getByRole('group', { name: 'Mia Kern' })
+    .getByRole('button', { name: /^Free run.* 1\.[12]\d? km/ })
+    .click();
+  const runs = await readDocuments(context.firestore.collection('runs').where('userId', '==', mia.userId));
+  expect(runs).toMatchObject([{ free: true }]);
+  await expect(coachPage).toHaveURL(`/runs/${runs[0]!.id}`);
+  await expect(coachPage.getByRole('heading', { name: 'Mia Kern' })).toBeVisible();
+});
 
 test('an offered personal best is posted offline, uploads once, saves as a picture and can be deleted', async ({
   openApp,
