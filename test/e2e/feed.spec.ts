@@ -32,7 +32,9 @@ async function selectPostAction(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name }).click();
 }
 
-test('acceptance 11: a recorded and shared free run appears in Team Analysis and in the Feed', async ({ openApp }) => {
+test('acceptance 11: a recorded and shared free run appears in Team Analysis and in the Feed', async ({
+  openApp,
+}) => {
   const { context, coach, mia } = await arrangeTeam();
   const page = await openApp(mia);
   await page.getByRole('button', { name: 'Record a free run' }).first().click();

@@ -57,6 +57,23 @@ function GridHeader({ period: { columns, columnUnit }, layout, ...sortProps }: G
   );
 }
 
+function useCellLabels({ columns, columnUnit }: Period) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  return useMemo(
+    () => ({
+      columnNames: columns
+        .map(({ startDate }) => formatDate(startDate))
+        .map((date) => (columnUnit === 'day' ? date : t('progress.weekOf', { date }))),
+      statusNames: {
+        ...t('common.statuses', { returnObjects: true }),
+        notAssigned: t('results.notAssigned'),
+      },
+    }),
+    [columns, columnUnit, t, formatDate],
+  );
+}
+
 /** Each player's completion rate and its days or weeks, lowest rate first. */
 export function CompletionGrid({ analysis: { players, period, currentTimeMs } }: { analysis: TeamAnalysis }) {
   const { t } = useTranslation();
@@ -64,6 +81,7 @@ export function CompletionGrid({ analysis: { players, period, currentTimeMs } }:
     Math.min(useWindowDimensions().width, LAYOUT.columnWidth) - 2 * SPACING.lg,
   );
   const layout = useMemo(() => computeGridLayout(width, period), [width, period]);
+  const labels = useCellLabels(period);
   const [sortOrder, setSortOrder] = useState<GridSortOrder>({ columnId: 'rate', direction: 'ascending' });
   const [searchText, setSearchText] = useState('');
   const rows = sortByValue(
@@ -87,7 +105,7 @@ export function CompletionGrid({ analysis: { players, period, currentTimeMs } }:
               <GridHeader period={period} layout={layout} sortOrder={sortOrder} onSort={setSortOrder} />
             }
             renderItem={(player) => (
-              <PlayerGridRow key={player.playerId} {...{ player, period, layout, currentTimeMs }} />
+              <PlayerGridRow key={player.playerId} {...{ player, period, layout, labels, currentTimeMs }} />
             )}
           />
         )}

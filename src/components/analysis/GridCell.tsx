@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { computeCompletionRate, countStatuses, getProgressRatio } from '@/logic/completionRate';
@@ -21,10 +20,14 @@ function getRateColor(rate: number): DisplayStatus {
   return rate >= FAIR_RATE ? 'late' : 'missed';
 }
 
+export type StatusNames = Record<DisplayStatus | 'notAssigned', string>;
+
 interface GridCellProps {
   results: readonly DatedResult[];
   unit: Period['columnUnit'];
   columnName: string;
+  /** Translated once by the grid, which has hundreds of cells. */
+  statusNames: StatusNames;
   width: number;
   currentTimeMs: number;
 }
@@ -33,16 +36,13 @@ interface GridCellProps {
  * One player's day or week. A day shows its status, or completed over assigned tasks if their statuses
  * differ. A week shows the counts of its completion rate, as a fill level where they do not fit.
  */
-export function GridCell({ results, unit, columnName, width, currentTimeMs }: GridCellProps) {
-  const { t } = useTranslation();
+export function GridCell({ results, unit, columnName, statusNames, width, currentTimeMs }: GridCellProps) {
   const colors = useColors();
   const height = Math.min(width, MAX_HEIGHT);
   const counts = countStatuses(results);
   const statuses = STATUSES.filter((status) => counts[status] > 0);
-  const description = statuses
-    .map((status) => `${counts[status]} ${t(`common.statuses.${status}`)}`)
-    .join(', ');
-  const accessibleName = `${columnName}: ${description || t('results.notAssigned')}`;
+  const description = statuses.map((status) => `${counts[status]} ${statusNames[status]}`).join(', ');
+  const accessibleName = `${columnName}: ${description || statusNames.notAssigned}`;
   const { rate, completedCount, totalCount } =
     unit === 'day' ? getProgressRatio(counts) : computeCompletionRate(results, currentTimeMs);
   if (rate === null || (unit === 'day' && statuses.length === 1))

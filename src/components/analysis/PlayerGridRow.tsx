@@ -10,7 +10,7 @@ import type { PlayerAnalysis } from '@/logic/statistics/teamAnalysis';
 import { getFirstName } from '@/logic/text';
 import { LAYOUT, SPACING } from '@/theme';
 
-import { GridCell } from './GridCell';
+import { GridCell, type StatusNames } from './GridCell';
 import type { GridLayout } from './gridLayout';
 import { GridRow } from './GridRow';
 import { AppText } from '../ui/AppText';
@@ -21,6 +21,7 @@ interface PlayerGridRowProps {
   player: PlayerAnalysis;
   period: Period;
   layout: GridLayout;
+  labels: { columnNames: string[]; statusNames: StatusNames };
   currentTimeMs: number;
 }
 
@@ -28,10 +29,11 @@ export const PlayerGridRow = memo(function PlayerGridRow({
   player,
   period,
   layout,
+  labels,
   currentTimeMs,
 }: PlayerGridRowProps) {
   const { t } = useTranslation();
-  const { formatDate, formatPercent } = useFormatter();
+  const { formatPercent } = useFormatter();
   const { playerId, displayName, isFormerPlayer, loadSpike, results } = player;
   const { rate, completedCount, totalCount } = player.ratio;
   const name = displayName ?? t('common.formerPlayer');
@@ -39,19 +41,17 @@ export const PlayerGridRow = memo(function PlayerGridRow({
   const flag = loadSpike
     ? t('analysis.loadSpike.flag')
     : isFormerPlayer && displayName !== null && t('common.formerPlayer');
-  const cells = groupByRange(results, period.columns, ({ dueAt }) => dueAt).map(({ dateRange, items }) => {
-    const date = formatDate(dateRange.startDate);
-    return (
-      <GridCell
-        key={date}
-        results={items}
-        unit={period.columnUnit}
-        columnName={period.columnUnit === 'day' ? date : t('progress.weekOf', { date })}
-        width={layout.cellWidth}
-        currentTimeMs={currentTimeMs}
-      />
-    );
-  });
+  const cells = groupByRange(results, period.columns, ({ dueAt }) => dueAt).map(({ items }, index) => (
+    <GridCell
+      key={index}
+      results={items}
+      unit={period.columnUnit}
+      columnName={labels.columnNames[index]!}
+      statusNames={labels.statusNames}
+      width={layout.cellWidth}
+      currentTimeMs={currentTimeMs}
+    />
+  ));
   return (
     <Touchable
       aria-label={joinParts([

@@ -7,6 +7,7 @@ import { usePeriod } from '@/hooks/analysis/usePeriod';
 import { useTeamAnalysis } from '@/hooks/analysis/useTeamAnalysis';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
+import type { QueryResult } from '@/hooks/useLiveQuery';
 import { useGroups } from '@/hooks/useRoster';
 import { buildPlayerTable, buildWeekTable } from '@/i18n/analysisTables';
 import type { TaskKind } from '@/logic/model/taskContent';
@@ -46,7 +47,12 @@ function AnalysisExportButton({ analysis }: { analysis: TeamAnalysis }) {
   );
 }
 
-function AnalysisSections({ analysis }: { analysis: TeamAnalysis }) {
+interface AnalysisSectionsProps {
+  analysis: TeamAnalysis;
+  freeRunsResult: QueryResult<unknown>;
+}
+
+function AnalysisSections({ analysis, freeRunsResult }: AnalysisSectionsProps) {
   const { t } = useTranslation();
   const { players, filter, weeklyVolumes, weeklyRates } = analysis;
   if (players.length === 0) {
@@ -65,17 +71,21 @@ function AnalysisSections({ analysis }: { analysis: TeamAnalysis }) {
       widthRatio={COLUMN_WIDTH_RATIO}
       primary={
         <>
-          <TeamSummary analysis={analysis} />
+          <TeamSummary analysis={analysis} hasVolume={freeRunsResult.data !== undefined} />
           <CompletionGrid analysis={analysis} />
         </>
       }
       secondary={
         <>
-          <WeeklyVolumeSection volumes={weeklyVolumes}>
-            <LoadSpikeList players={players} />
-          </WeeklyVolumeSection>
+          <QueryBoundary result={freeRunsResult}>
+            {() => (
+              <WeeklyVolumeSection volumes={weeklyVolumes}>
+                <LoadSpikeList players={players} />
+              </WeeklyVolumeSection>
+            )}
+          </QueryBoundary>
           <RateTrendSection weeklyRates={weeklyRates} />
-          {includesFreeRuns(filter.kind) && <FreeRunsSection analysis={analysis} />}
+          {freeRunsResult.data && includesFreeRuns(filter.kind) && <FreeRunsSection analysis={analysis} />}
         </>
       }
     />
@@ -89,14 +99,16 @@ export function TeamAnalysisScreen() {
   const [groupId, setGroupId] = useState<string | null>(null);
   const [kind, setKind] = useState<TaskKind | null>(null);
   const filter = { group: groups.find(({ id }) => id === groupId) ?? null, kind };
-  const result = useTeamAnalysis(usePeriod(dayCount), filter);
+  const { result, freeRunsResult } = useTeamAnalysis(usePeriod(dayCount), filter);
   return (
     <Screen isTab isFullWidth>
       <Row style={{ minHeight: LAYOUT.touchTarget }}>
         <AppText role="heading" variant="title" fill>
           {t('analysis.title')}
         </AppText>
-        {result.data && result.data.players.length > 0 && <AnalysisExportButton analysis={result.data} />}
+        {result.data && freeRunsResult.data && result.data.players.length > 0 && (
+          <AnalysisExportButton analysis={result.data} />
+        )}
       </Row>
       <SectionColumns
         widthRatio={COLUMN_WIDTH_RATIO}
@@ -110,7 +122,9 @@ export function TeamAnalysisScreen() {
           />
         }
       />
-      <QueryBoundary result={result}>{(analysis) => <AnalysisSections analysis={analysis} />}</QueryBoundary>
+      <QueryBoundary result={result}>
+        {(analysis) => <AnalysisSections analysis={analysis} freeRunsResult={freeRunsResult} />}
+      </QueryBoundary>
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import type { RateTrend } from '@/logic/statistics/rates';
 import type { TeamAnalysis } from '@/logic/statistics/teamAnalysis';
+import { getKilometerFractionDigits } from '@/logic/statistics/volume';
 import { SPACING } from '@/theme';
 
 import { RatioBar } from '../task/RatioBar';
@@ -23,9 +24,6 @@ const APPEARANCE_BY_DIRECTION = {
   down: { icon: TrendingDown, color: 'missed' },
   unchanged: { icon: MoveRight, color: 'textSecondary' },
 } as const;
-
-/** From this distance on, tenths of a kilometre are left out. */
-const LONG_DISTANCE_M = 100_000;
 
 function TrendLine({ trend: { pointChange, dayCount } }: { trend: RateTrend }) {
   const { t } = useTranslation();
@@ -43,12 +41,13 @@ function TrendLine({ trend: { pointChange, dayCount } }: { trend: RateTrend }) {
   );
 }
 
-export function TeamSummary({ analysis: { ratio, trend, volume, players } }: { analysis: TeamAnalysis }) {
+export function TeamSummary({ analysis, hasVolume }: { analysis: TeamAnalysis; hasVolume: boolean }) {
+  const { ratio, trend, volume, players } = analysis;
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatter();
   const isWide = useIsWideLayout();
   const freeRunCount = sum(players, ({ freeRuns }) => freeRuns.length);
-  const kilometers = formatNumber(volume.distanceM / 1000, volume.distanceM < LONG_DISTANCE_M ? 1 : 0);
+  const kilometers = formatNumber(volume.distanceM / 1000, getKilometerFractionDigits([volume]));
   return (
     <Card style={styles.card}>
       <Row wrap gap="md" align="flex-end">
@@ -60,19 +59,21 @@ export function TeamSummary({ analysis: { ratio, trend, volume, players } }: { a
             label={t('analysis.taskRatio', { completedCount: ratio.completedCount, count: ratio.totalCount })}
           />
         </View>
-        <Row wrap gap="lg" justify="space-between" style={styles.totals}>
-          <Figure value={t('units.km', { value: kilometers })} label={t('analysis.summary.distance')} />
-          {isWide && (
+        {hasVolume && (
+          <Row wrap gap="lg" justify="space-between" style={styles.totals}>
+            <Figure value={t('units.km', { value: kilometers })} label={t('analysis.summary.distance')} />
+            {isWide && (
+              <Figure
+                value={formatNumber(volume.sessionCount)}
+                label={t('analysis.summary.sessions', { count: volume.sessionCount })}
+              />
+            )}
             <Figure
-              value={formatNumber(volume.sessionCount)}
-              label={t('analysis.summary.sessions', { count: volume.sessionCount })}
+              value={formatNumber(freeRunCount)}
+              label={t('analysis.summary.freeRuns', { count: freeRunCount })}
             />
-          )}
-          <Figure
-            value={formatNumber(freeRunCount)}
-            label={t('analysis.summary.freeRuns', { count: freeRunCount })}
-          />
-        </Row>
+          </Row>
+        )}
       </Row>
       <RatioBar counts={ratio.counts} />
       {trend && <TrendLine trend={trend} />}

@@ -2,7 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
-import { VOLUME_METRICS, type VolumeMetric, type WeeklyVolume } from '@/logic/statistics/volume';
+import {
+  getKilometerFractionDigits,
+  VOLUME_METRICS,
+  type VolumeMetric,
+  type WeeklyVolume,
+} from '@/logic/statistics/volume';
 
 import { BarChartCard } from './BarChartCard';
 import { SegmentedControl } from '../ui/Chip';
@@ -18,7 +23,7 @@ export function WeeklyVolumeSection({
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
   const [metric, setMetric] = useState<VolumeMetric>('distanceM');
-  const fractionDigits = metric === 'distanceM' ? 1 : 0;
+  const fractionDigits = metric === 'distanceM' ? getKilometerFractionDigits(volumes) : 0;
   const bars = volumes.map((volume) => {
     const label = formatDate(volume.startDate, 'dayMonth');
     const value = metric === 'distanceM' ? volume.distanceM / 1000 : volume[metric];

@@ -3,28 +3,29 @@ import { useMemo } from 'react';
 import { createAnalysisOccurrencesQuery, createFreeRunQueries } from '@/firebase/queries/statistics';
 import { flattenOccurrences } from '@/logic/results/datedResults';
 import type { Period } from '@/logic/statistics/periods';
-import { type AnalysisFilter, analyzeTeam, type TeamAnalysis } from '@/logic/statistics/teamAnalysis';
+import { type AnalysisFilter, analyzeTeam } from '@/logic/statistics/teamAnalysis';
 
 import { useActiveTeam } from '../useActiveTeam';
 import { useCurrentTime } from '../useCurrentTime';
-import { combineQueryResults, type QueryResult, useLiveQuery } from '../useLiveQuery';
+import { combineQueryResults, useLiveQuery } from '../useLiveQuery';
 import { useMergedQueries } from '../useMergedQueries';
 import { useRoster } from '../useRoster';
 
-export function useTeamAnalysis(period: Period, { group, kind }: AnalysisFilter): QueryResult<TeamAnalysis> {
+/** Rates need no runs, so `result` does not wait for them. Its volumes are complete once `freeRunsResult` has data. */
+export function useTeamAnalysis(period: Period, { group, kind }: AnalysisFilter) {
   const { teamId } = useActiveTeam();
   const currentTimeMs = useCurrentTime();
-  const rosterResult = useRoster();
   const result = combineQueryResults({
-    roster: rosterResult,
+    roster: useRoster(),
     occurrences: useLiveQuery(createAnalysisOccurrencesQuery(teamId, period)),
-    freeRuns: useMergedQueries(createFreeRunQueries(teamId, rosterResult.data?.players ?? [], period)),
   });
-  const { roster, occurrences, freeRuns } = result.data ?? {};
+  const { roster, occurrences } = result.data ?? {};
+  const freeRunsResult = useMergedQueries(createFreeRunQueries(teamId, roster?.players ?? [], period));
+  const freeRuns = freeRunsResult.data;
   const data = useMemo(() => {
-    if (!roster || !occurrences || !freeRuns) return undefined;
-    const records = { results: flattenOccurrences(occurrences), freeRuns };
+    if (!roster || !occurrences) return undefined;
+    const records = { results: flattenOccurrences(occurrences), freeRuns: freeRuns ?? [] };
     return analyzeTeam(roster.memberships, records, { period, filter: { group, kind }, currentTimeMs });
   }, [roster, occurrences, freeRuns, period, group, kind, currentTimeMs]);
-  return { ...result, data };
+  return { result: { ...result, data }, freeRunsResult };
 }

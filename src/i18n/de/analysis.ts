@@ -5,7 +5,7 @@ export const analysis: typeof en.analysis = {
   period: 'Zeitraum',
   periodDays: '{{dayCount}} Tage',
   taskRatio_one: '{{completedCount}} von {{count}} Aufgabe',
-  taskRatio_other: '{{completedCount}} von {{count}} Aufgaben',
+  taskRatio_other: '{{completedCount, number}} von {{count, number}} Aufgaben',
   noRate: 'Noch keine Quote. Eine Aufgabe zählt, sobald sie fällig war und erledigt oder verpasst ist.',
   filter: { group: 'Gruppe', allGroups: 'Alle', kind: 'Aufgabenart', allKinds: 'Alle Arten' },
   summary: {
@@ -33,8 +33,8 @@ export const analysis: typeof en.analysis = {
   },
   loadSpike: {
     flag: 'Hohe Last',
-    current: 'Belastung diese Woche: {{load}}, das {{ratio}}-Fache der üblichen {{baselineLoad}}',
-    previous: 'Belastung letzte Woche: {{load}}, das {{ratio}}-Fache der üblichen {{baselineLoad}}',
+    current: 'Belastung diese Woche: {{load}}, das {{ratio}}-Fache der üblichen\u00A0{{baselineLoad}}',
+    previous: 'Belastung letzte Woche: {{load}}, das {{ratio}}-Fache der üblichen\u00A0{{baselineLoad}}',
   },
   freeRuns: {
     title: 'Freie Läufe',

@@ -3,7 +3,7 @@ export const analysis = {
   period: 'Period',
   periodDays: '{{dayCount}} days',
   taskRatio_one: '{{completedCount}} of {{count}} task',
-  taskRatio_other: '{{completedCount}} of {{count}} tasks',
+  taskRatio_other: '{{completedCount, number}} of {{count, number}} tasks',
   noRate: 'No rate yet. A task counts once it is past due and either done or missed.',
   filter: { group: 'Group', allGroups: 'Everyone', kind: 'Task kind', allKinds: 'All kinds' },
   summary: {
@@ -31,8 +31,8 @@ export const analysis = {
   },
   loadSpike: {
     flag: 'High load',
-    current: 'Load this week is {{load}}, {{ratio}} times the usual {{baselineLoad}}',
-    previous: 'Load last week was {{load}}, {{ratio}} times the usual {{baselineLoad}}',
+    current: 'Load this week is {{load}}, {{ratio}} times the usual\u00A0{{baselineLoad}}',
+    previous: 'Load last week was {{load}}, {{ratio}} times the usual\u00A0{{baselineLoad}}',
   },
   freeRuns: {
     title: 'Free runs',

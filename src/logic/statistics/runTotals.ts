@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 
 import { computePace } from '../metrics';
 import type { Run } from '../model/run';
+import { listFinishedWorkIntervals } from '../run/documents';
 
 /** The pace is total time over total distance, so a long run weighs more than a short one. */
 export function computeRunTotals(runs: readonly Pick<Run, 'distanceM' | 'movingSec'>[]) {
@@ -13,6 +14,6 @@ export function computeRunTotals(runs: readonly Pick<Run, 'distanceM' | 'movingS
 
 /** As in Task Results, an interval run has the pace of its finished work intervals. */
 export function computeRunPace(run: Run): number | undefined {
-  const workIntervals = run.intervals.filter(({ kind, finished }) => kind === 'work' && finished);
+  const workIntervals = listFinishedWorkIntervals(run);
   return workIntervals.length > 0 ? computePace(workIntervals) : computeRunTotals([run]).paceSecPerKm;
 }

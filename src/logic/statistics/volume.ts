@@ -7,6 +7,7 @@ import { type DateRange, groupByRange } from './periods';
 
 const LOAD_SPIKE_RATIO = 1.5;
 const BASELINE_WEEK_COUNT = 4;
+const LONG_DISTANCE_M = 100_000;
 
 export const VOLUME_METRICS = ['distanceM', 'sessionCount', 'load'] as const;
 export type VolumeMetric = (typeof VOLUME_METRICS)[number];
@@ -78,6 +79,11 @@ export function computeWeeklyVolumes(
     ...dateRange,
     ...computeVolume(items),
   }));
+}
+
+/** Tenths of a kilometre are shown while all of `volumes` are under 100 km. */
+export function getKilometerFractionDigits(volumes: readonly Volume[]): number {
+  return volumes.every(({ distanceM }) => distanceM < LONG_DISTANCE_M) ? 1 : 0;
 }
 
 export interface LoadSpike {

@@ -50,7 +50,7 @@ test('My Progress includes and marks a run that awaits upload', async () => {
   fireEvent(screen.getByLabelText(/^Kilometres per week.*: 6.2/), 'layout', {
     nativeEvent: { layout: { width: 320 } },
   });
-  expect(screen.getByText('6.2')).toBeOnTheScreen();
+  expect(await screen.findByText('6.2')).toBeOnTheScreen();
 });
 
 test('a post that is deleted before its upload never reaches the server', async () => {
