@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import type { LiveQuery } from '@/firebase/liveQuery';
 import { createOwnMembershipsQuery, createTeamQuery } from '@/firebase/queries/core';
 import { rejectAfterTimeout } from '@/logic/async';
@@ -36,6 +38,9 @@ export async function selectTeamWhenLoaded(teamId: string): Promise<void> {
   selectTeam(teamId);
 }
 
-export function deselectTeam(teamId: string): void {
-  if (usePreferences.getState().activeTeamId === teamId) selectTeam(null);
+/** Shows the Team Picker after the user left or deleted `teamId`, unless they have opened another team since. */
+export function closeTeam(teamId: string): void {
+  if (usePreferences.getState().activeTeamId !== teamId) return;
+  selectTeam(null);
+  router.dismissTo('/teams');
 }

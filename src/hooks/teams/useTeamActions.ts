@@ -4,7 +4,7 @@ import type { Membership } from '@/logic/model/team';
 import type { GrantableRole } from '@/logic/teams/invite';
 import { requestConfirmation, showToast } from '@/store/overlays';
 
-import { deselectTeam } from './teamSelection';
+import { closeTeam } from './teamSelection';
 import { callFunction } from '../callFunction';
 import { useActiveTeam } from '../useActiveTeam';
 
@@ -55,12 +55,12 @@ export function useTeamActions() {
     leaveTeam: () =>
       runConfirmedAction('leave', team.name, async () => {
         await callFunction('leaveTeam', { teamId });
-        deselectTeam(teamId);
+        closeTeam(teamId);
       }),
     deleteTeam: () =>
       runConfirmedAction('delete', team.name, async () => {
         await callFunction('deleteTeam', { teamId });
-        deselectTeam(teamId);
+        closeTeam(teamId);
       }),
   };
 }
