@@ -8,7 +8,7 @@ const ORIGIN = { lat: 52.4736, lon: 13.4017 };
 /** GPS error drifts: each second keeps this share of the previous error. */
 const ERROR_CORRELATION = 0.98;
 
-export interface RunnerOptions {
+interface RunnerOptions {
   /** Selects the shape of the course and the noise. */
   seed: number;
   lapLengthM: number;

@@ -33,7 +33,7 @@ export interface RunState {
   isTargetReached: boolean;
 }
 
-export interface RunTransition {
+interface RunTransition {
   state: RunState;
   announcements: Announcement[];
 }

@@ -8,7 +8,7 @@ import { findCrossingTime, getDistanceAtTime, getDistanceM, type Track } from '.
 const MIN_STOP_RATIO = 0.95;
 
 /** A work interval or the rest after it. `idx` is the number of the work interval, from 1. */
-export interface Phase {
+interface Phase {
   kind: 'work' | 'rest';
   idx: number;
   block: IntervalBlock;

@@ -25,7 +25,7 @@ export function getGpsQuality(fix: GpsFix | null, currentTimeMs: number): GpsQua
   return accuracyM <= GOOD_ACCURACY_M ? 'good' : 'fair';
 }
 
-export interface Countdown {
+interface Countdown {
   unit: 'm' | 'sec';
   amount: number;
   remainingAmount: number;

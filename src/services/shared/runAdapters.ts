@@ -3,7 +3,7 @@ import type { GpsFix } from '@/logic/run/events';
 import type { StepCounter } from '../run';
 
 /** The shape that expo-location and the browser's Geolocation API share. */
-export interface DevicePosition {
+interface DevicePosition {
   timestamp: number;
   coords: { latitude: number; longitude: number; accuracy: number | null; speed: number | null };
 }
