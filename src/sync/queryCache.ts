@@ -30,6 +30,13 @@ export async function writeCachedData<Data>(
   ]);
 }
 
+export async function deleteCachedData(userId: string, query: LiveQuery<unknown>): Promise<void> {
+  const database = await getDatabase();
+  await database?.runStatements([
+    { sql: 'DELETE FROM query_cache WHERE user_id = ? AND cache_key = ?', params: [userId, query.cacheKey] },
+  ]);
+}
+
 /** Removes the copies of teams outside `teamIds`, and all but the most recently written rows. */
 export async function pruneCache(userId: string, teamIds: readonly string[]): Promise<void> {
   const database = await getDatabase();

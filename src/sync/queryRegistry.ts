@@ -6,7 +6,7 @@ import type { AppError } from '@/logic/errors';
 import { MINUTE_MS } from '@/logic/time';
 import type { Backend, Unsubscribe } from '@/services/backend';
 
-import { pruneCache, readCachedData, writeCachedData } from './queryCache';
+import { deleteCachedData, pruneCache, readCachedData, writeCachedData } from './queryCache';
 
 export interface QueryState<Data> {
   /** undefined until the cache or the server has answered. */
@@ -66,11 +66,10 @@ export function createQueryRegistry(backend: Backend, userId: string) {
       },
       onError(error) {
         saveData.cancel();
-        updateEntry(entry, {
-          error,
-          isLive: false,
-          ...(error.reason === 'forbidden' && { data: undefined }),
-        });
+        if (error.reason !== 'forbidden') return updateEntry(entry, { error, isLive: false });
+        updateEntry(entry, { error, isLive: false, data: undefined });
+        deleteCachedData(userId, query).catch(ignoreError);
+        if (query.teamId !== null) restartUserListeners();
       },
     });
     entry.stopListener = () => {
@@ -83,6 +82,13 @@ export function createQueryRegistry(backend: Backend, userId: string) {
     entry.stopListener?.();
     updateEntry(entry, { error: null });
     startListener(entry);
+  }
+
+  /** A refusal can arrive without the snapshot of the membership change that caused it. A restart fetches it. */
+  function restartUserListeners(): void {
+    for (const entry of entries.values()) {
+      if (entry.query.teamId === null) restartListener(entry);
+    }
   }
 
   /** The state of an earlier page or time window of the same query. */

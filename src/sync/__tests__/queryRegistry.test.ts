@@ -59,12 +59,13 @@ test('another user and a user who lost the team see no cached copy', async () =>
   expect((await observeQuery()).getState().data).toBeUndefined();
 });
 
-test('screens share one listener, and a denied query drops its data', async () => {
+test('screens share one listener, and a denied query drops its data and its cached copy', async () => {
   const { registry, observer, subscribeToQuery, getState } = await fillCache();
   registry.observeQuery(QUERY, () => {});
   expect(subscribeToQuery).toHaveBeenCalledTimes(1);
   observer.onError(new AppError('forbidden', 'denied'));
   expect(getState()).toMatchObject({ data: undefined, error: { reason: 'forbidden' } });
+  expect((await observeQuery()).getState().data).toBeUndefined();
 });
 
 test('a malformed client-written document is left out', async () => {
