@@ -49,7 +49,8 @@ export const TYPOGRAPHY = {
   figureSmall: { ...FIGURE, fontSize: 12, lineHeight: 16 },
   figure: { ...FIGURE, fontSize: 16, lineHeight: 22 },
   figureMedium: { ...FIGURE, fontSize: 22, lineHeight: 28 },
-  figureLarge: { ...FIGURE, fontSize: 44, lineHeight: 50 },
+  figureLarge: { fontFamily: FONT_FAMILY.figure, fontSize: 44, lineHeight: 50 },
+  counter: { ...FIGURE, fontSize: 44, lineHeight: 50 },
   figureHuge: { ...FIGURE, fontSize: 80, lineHeight: 88 },
 } satisfies Record<string, TextStyle>;
 

@@ -11,7 +11,8 @@ import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/Button';
 import { Row } from '../ui/Flex';
 
-const LONG_TITLE_LENGTH = 18;
+/** The longest title that keeps the large size on a phone. */
+const MAX_LARGE_TITLE_LENGTH = { alone: 18, besideActions: 10 };
 
 /** Goes back, or to `fallbackHref` after a reload or a deep link. */
 export function navigateBack(fallbackHref: Href = '/'): void {
@@ -30,6 +31,7 @@ export function ScreenHeader({ title, actions, onBack = navigateBack, columnStyl
   const { t } = useTranslation();
   const styles = useStyles();
   const hasSidebar = useHasSidebar();
+  const isShortTitle = title.length <= MAX_LARGE_TITLE_LENGTH[actions ? 'besideActions' : 'alone'];
   return (
     <View style={!hasSidebar && styles.border}>
       <Row style={[columnStyle, styles.header]}>
@@ -44,7 +46,7 @@ export function ScreenHeader({ title, actions, onBack = navigateBack, columnStyl
         )}
         <AppText
           role="heading"
-          variant={hasSidebar || title.length <= LONG_TITLE_LENGTH ? 'title' : 'titleSmall'}
+          variant={hasSidebar || isShortTitle ? 'title' : 'titleSmall'}
           numberOfLines={2}
           fill
         >

@@ -8,16 +8,18 @@ interface FigureProps {
   label: string;
   color?: ColorName;
   isLarge?: boolean;
+  /** Large, with digits of equal width, for a value that changes while it is shown. */
+  isCounter?: boolean;
   align?: 'left' | 'center';
   fill?: boolean;
 }
 
 /** A number over its caption. */
-export function Figure({ value, label, color, isLarge, align, fill }: FigureProps) {
+export function Figure({ value, label, color, isLarge, isCounter, align, fill }: FigureProps) {
   return (
     <Column accessible role="group" aria-label={`${label}: ${value}`} gap="none" fill={fill}>
       <AppText
-        variant={isLarge ? 'figureLarge' : 'figureMedium'}
+        variant={isCounter ? 'counter' : isLarge ? 'figureLarge' : 'figureMedium'}
         color={color}
         align={align}
         numberOfLines={1}
