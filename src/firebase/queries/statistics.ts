@@ -14,8 +14,8 @@ import { createOccurrenceRangeQuery } from './core';
 /** Enough to find the best that the current one replaced. */
 const FASTEST_RUN_COUNT = 5;
 
-/** The rules look up the membership of the reader and of each runner, and allow 10 look-ups per query. */
-const RUNNERS_PER_QUERY = 8;
+/** A query may make 10 look-ups; the rules make two (`exists`, `get`) for the reader and for each runner. */
+const RUNNERS_PER_QUERY = 4;
 
 /** A session counts in the week of its completion, which can be before or after the week it was due. */
 const COMPLETION_MARGIN_MS = 14 * DAY_MS;
