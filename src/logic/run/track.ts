@@ -46,7 +46,7 @@ function addAutoPause(track: Track, pause: TimeRange): Track {
 
 function addSmoothedFix(previousTrack: Track, fix: GpsFix): Track {
   const autoPauseWindow = slideAutoPauseWindow(previousTrack.autoPauseWindow, fix);
-  const pause = detectPause(autoPauseWindow, previousTrack.autoPauses?.value);
+  const pause = detectPause(autoPauseWindow, previousTrack.autoPauses?.value, previousTrack.points);
   const track = pause ? addAutoPause(previousTrack, pause) : previousTrack;
   const startsSegment = autoPauseWindow.length === 1;
   const stepM = track.points && !startsSegment ? computeDistanceM(track.points.value, fix) : 0;

@@ -157,6 +157,34 @@ describe.each([
   );
 });
 
+describe('auto-pause interrupted without device speeds', () => {
+  test('case 18: drift that leaves the 5 m radius once a minute adds no distance', () => {
+    const fixes = buildFixes([600, 0]).map((fix, second) =>
+      shiftNorth(fix, second % 60 >= 30 && second % 60 < 35 ? 3 : -3),
+    );
+    const { chart, metrics } = recordRun(removeSpeeds(fixes));
+    expect(chart.pauses).toEqual([{ startSec: 0, durationSec: 600 }]);
+    expect(metrics.distanceM).toBe(0);
+  });
+
+  test('a 20 m sprint separates two pauses', () => {
+    const { chart, metrics } = recordRun(removeSpeeds(buildFixes([30, 0], [4, 5], [30, 0])));
+    expect(chart.pauses).toHaveLength(2);
+    expect(metrics.distanceM).toBe(20);
+  });
+
+  test('a pause does not extend across a manual pause', () => {
+    const fixes = removeSpeeds(buildFixes([30, 0], [4, 2], [30, 0]));
+    const { metrics } = recordRun([
+      ...fixes.slice(0, 31),
+      buildEvent('pause', 30),
+      buildEvent('resume', 34),
+      ...fixes.slice(34),
+    ]);
+    expect(metrics.distanceM).toBe(0);
+  });
+});
+
 test('any sequence of events gives documents that satisfy the schemas', () => {
   const stepArbitrary = fc.record({
     type: fc.constantFrom(
