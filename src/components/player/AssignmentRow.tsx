@@ -11,11 +11,11 @@ import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsCompletionPending } from '@/hooks/useOwnAssignments';
 import { joinParts } from '@/i18n/describeTask';
+import { describeWorkload } from '@/i18n/describeWorkload';
 import type { Assignment } from '@/logic/model/assignment';
 import { getDisplayStatus } from '@/logic/status';
 import { getFirstName } from '@/logic/text';
 
-import { describeWorkload } from './describeAssignment';
 import { KindTile } from '../task/KindLabel';
 import { StatusPill } from '../task/StatusPill';
 import { AppText } from '../ui/AppText';

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Assignment } from '@/logic/model/assignment';
@@ -8,14 +7,11 @@ import type { ColorName } from '@/theme';
 import { AssignmentRow } from './AssignmentRow';
 import { NextAssignmentCard } from './NextAssignmentCard';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { ListCard } from '../ui/Card';
+import { PagedList } from '../ui/PagedList';
 import { Section } from '../ui/Section';
 
-const PAGE_SIZE = 15;
-
 const APPEARANCE_BY_GROUP: Record<AssignmentGroupName, { color: ColorName; initialRowCount: number }> = {
-  today: { color: 'accent', initialRowCount: PAGE_SIZE },
+  today: { color: 'accent', initialRowCount: 15 },
   upcoming: { color: 'accent', initialRowCount: 4 },
   overdue: { color: 'missed', initialRowCount: 4 },
   done: { color: 'done', initialRowCount: 4 },
@@ -37,7 +33,6 @@ export function AssignmentSection({
 }: AssignmentSectionProps) {
   const { t } = useTranslation();
   const { color, initialRowCount } = APPEARANCE_BY_GROUP[groupName];
-  const [rowCount, setRowCount] = useState(initialRowCount);
   if (assignments.length === 0) return null;
   const rowAssignments = assignments.filter((assignment) => assignment !== nextAssignment);
   return (
@@ -54,18 +49,13 @@ export function AssignmentSection({
         <NextAssignmentCard assignment={nextAssignment} currentTimeMs={currentTimeMs} />
       )}
       {rowAssignments.length > 0 && (
-        <ListCard>
-          {rowAssignments.slice(0, rowCount).map((assignment) => (
+        <PagedList
+          items={rowAssignments}
+          initialCount={initialRowCount}
+          renderItem={(assignment) => (
             <AssignmentRow key={assignment.id} assignment={assignment} currentTimeMs={currentTimeMs} />
-          ))}
-          {rowAssignments.length > rowCount && (
-            <Button
-              variant="text"
-              label={t('common.showMore')}
-              onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-            />
           )}
-        </ListCard>
+        />
       )}
     </Section>
   );

@@ -8,11 +8,11 @@ import { useSessionDraft } from '@/hooks/player/useSessionDraft';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinParts } from '@/i18n/describeTask';
+import { describeWorkload } from '@/i18n/describeWorkload';
 import type { Assignment } from '@/logic/model/assignment';
 import { hasRunResult } from '@/logic/player/reportValues';
 import { applyOpacity, createStyles, getTint, RADIUS, SPACING, useColors } from '@/theme';
 
-import { describeWorkload } from './describeAssignment';
 import { StartRunButton } from '../run/StartRunButton';
 import { KindLabel } from '../task/KindLabel';
 import { RunPlanBar } from '../task/RunPlanBar';

@@ -1,19 +1,10 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 
-import { getServices } from '@/services';
+import { useSettingsAction } from '@/hooks/run/useSettingsAction';
 import type { LocationAccess } from '@/services/run';
 
 import { Notice } from '../ui/Notice';
-
-/** Opens the system settings, where the platform has any, and then calls `onOpened`. */
-export function useSettingsAction(onOpened: () => unknown) {
-  const { t } = useTranslation();
-  const { openSettings } = getServices().locationSource;
-  return openSettings
-    ? { label: t('recorder.access.openSettings'), onPress: () => openSettings().then(onOpened) }
-    : undefined;
-}
 
 interface LocationNoticeProps {
   access: Exclude<LocationAccess, 'granted'>;

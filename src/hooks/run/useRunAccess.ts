@@ -2,15 +2,10 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { i18n } from '@/i18n';
-import type { GpsFix } from '@/logic/run/events';
-import { getGpsQuality, type GpsQuality } from '@/logic/run/liveMetrics';
-import { SECOND_MS } from '@/logic/time';
 import { getServices } from '@/services';
 import type { AccessMode, BackgroundAccess, LocationAccess, StepAccess } from '@/services/run';
 import { requestConfirmation, showError } from '@/store/overlays';
 import { readStoredValue, writeStoredValue } from '@/sync/storedValues';
-
-import { useCurrentTime } from '../useCurrentTime';
 
 /** iOS reports background access as undetermined again after each launch. */
 const BACKGROUND_REQUESTED_KEY = 'hasRequestedBackgroundLocation';
@@ -65,11 +60,4 @@ export function useRunAccess(initialMode: AccessMode) {
   }, [isKnown, refreshAccess]);
 
   return { access, refreshAccess };
-}
-
-/** The signal quality before a run. Observing it also warms up the receiver. */
-export function useGpsPreview(isEnabled: boolean): GpsQuality {
-  const [fix, setFix] = useState<GpsFix | null>(null);
-  useEffect(() => (isEnabled ? getServices().locationSource.observeFixes(setFix) : undefined), [isEnabled]);
-  return getGpsQuality(fix, useCurrentTime(5 * SECOND_MS));
 }

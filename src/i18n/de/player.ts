@@ -29,7 +29,6 @@ export const player: typeof en.player = {
   circuit_other: 'Zirkel · {{count}} Runden',
   lastTime: 'Letztes Mal: {{result}}',
   doneOf: '{{done}} von {{total}} geschafft',
-  notDone: 'Nicht gemacht',
   sets: {
     label: 'Satz {{number}}',
     roundLabel: 'Runde {{number}}',
@@ -153,9 +152,5 @@ export const player: typeof en.player = {
     finished: 'Geschafft. Gut gemacht',
     reps_one: 'eine Wiederholung',
     reps_other: '{{count}} Wiederholungen',
-    minutes_one: 'eine Minute',
-    minutes_other: '{{count}} Minuten',
-    seconds_one: 'eine Sekunde',
-    seconds_other: '{{count}} Sekunden',
   },
 };

@@ -26,7 +26,6 @@ export const player = {
   circuit_other: 'Circuit · {{count}} rounds',
   lastTime: 'Last time: {{result}}',
   doneOf: '{{done}} of {{total}} done',
-  notDone: 'Not done',
   sets: {
     label: 'Set {{number}}',
     roundLabel: 'Round {{number}}',
@@ -141,9 +140,5 @@ export const player = {
     finished: 'Finished. Well done',
     reps_one: '{{count}} rep',
     reps_other: '{{count}} reps',
-    minutes_one: '{{count}} minute',
-    minutes_other: '{{count}} minutes',
-    seconds_one: '{{count}} second',
-    seconds_other: '{{count}} seconds',
   },
 };

@@ -2,7 +2,7 @@ import { getExerciseKey, getPlannedExercises, getSetCount } from '../exercises';
 import { KIND_DEFINITIONS } from '../kinds';
 import { countDoneSets } from '../metrics';
 import type { Assignment } from '../model/assignment';
-import type { ExerciseResult, SetResult } from '../model/completion';
+import type { ExerciseResult } from '../model/completion';
 import type { Exercise, TaskContent, TaskKind } from '../model/taskContent';
 import { omitNullish } from '../objects';
 import { sortByValue } from '../sorting';
@@ -57,21 +57,4 @@ export function indexPreviousResults(
       .filter((result) => countDoneSets(result) > 0)
       .map((result) => [getExerciseKey(result.planned), result]),
   );
-}
-
-interface SetGroup extends Omit<SetResult, 'done'> {
-  sets: number;
-}
-
-/** The sets done, with consecutive equal ones merged into one group. */
-export function groupDoneSets(sets: readonly SetResult[]): SetGroup[] {
-  const groups: SetGroup[] = [];
-  for (const { done, ...values } of sets) {
-    if (!done) continue;
-    const lastGroup = groups.at(-1);
-    if (lastGroup && SET_FIELD_NAMES.every((fieldName) => lastGroup[fieldName] === values[fieldName]))
-      lastGroup.sets += 1;
-    else groups.push({ ...values, sets: 1 });
-  }
-  return groups;
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { describeExerciseResult } from '@/i18n/describeResult';
 import { describeExercise } from '@/i18n/describeTask';
 import { getPlannedExercises } from '@/logic/exercises';
 import { createTaskSubject } from '@/logic/feed/postSubjects';
@@ -22,7 +23,6 @@ import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
-import { describeExerciseResult } from '../describeAssignment';
 import { RecordedRunLink } from '../RecordedRunLink';
 import { TaskOverview } from '../TaskOverview';
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { describeExerciseResult } from '@/i18n/describeResult';
 import { describeExercise, joinParts } from '@/i18n/describeTask';
 import { KIND_DEFINITIONS } from '@/logic/kinds';
 import type { Assignment } from '@/logic/model/assignment';
@@ -18,8 +19,7 @@ import { TestValueField } from './TestValueField';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Flex';
-import { describeExerciseResult } from '../describeAssignment';
-import { ExerciseTimerButton } from '../session/SessionButton';
+import { ExerciseTimerButton } from '../session/ExerciseTimerButton';
 
 interface ExerciseCardProps {
   assignment: Assignment;

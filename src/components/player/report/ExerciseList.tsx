@@ -3,6 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useOwnAssignments } from '@/hooks/useOwnAssignments';
+import { describeExerciseList } from '@/i18n/describeWorkload';
 import { getExerciseKey } from '@/logic/exercises';
 import type { Assignment } from '@/logic/model/assignment';
 import { indexPreviousResults } from '@/logic/player/exerciseResults';
@@ -11,7 +12,6 @@ import type { ReportValues } from '@/logic/player/reportValues';
 import { ExerciseCard } from './ExerciseCard';
 import { AppText } from '../../ui/AppText';
 import { Section } from '../../ui/Section';
-import { describeExercises } from '../describeAssignment';
 
 interface ExerciseListProps {
   assignment: Assignment;
@@ -35,7 +35,7 @@ export function ExerciseList({ assignment, onRestStart }: ExerciseListProps) {
       }
       accessory={
         <AppText variant="caption" color="textSecondary">
-          {describeExercises(taskContent, t)}
+          {describeExerciseList(taskContent, t)}
         </AppText>
       }
     >

@@ -9,12 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { useGuidedSession } from '@/hooks/player/useGuidedSession';
 import { useReportForm } from '@/hooks/player/useReportForm';
 import { useSpokenCues } from '@/hooks/player/useSpokenCues';
+import { describeCue } from '@/i18n/describeSession';
 import type { Assignment } from '@/logic/model/assignment';
 import { hasRunResult } from '@/logic/player/reportValues';
 import { findNextSetIndex } from '@/logic/player/sessionState';
 import { buildSessionSteps } from '@/logic/player/sessionSteps';
 
-import { describeCue } from './describeSession';
 import { SessionControls } from './SessionControls';
 import { SessionStepView } from './SessionStepView';
 import { SessionSummary } from './SessionSummary';

@@ -46,7 +46,7 @@ export function SessionRing({ step, state, kind }: SessionRingProps) {
       {figureText ? (
         <AppText
           role={durationSec === null ? undefined : 'timer'}
-          variant={isLarge && figureText.length <= MAX_HUGE_FIGURE_LENGTH ? 'figureHuge' : 'figureLarge'}
+          variant={isLarge && figureText.length <= MAX_HUGE_FIGURE_LENGTH ? 'figureHuge' : 'counter'}
           allowFontScaling={false}
         >
           {figureText}

@@ -2,6 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { describeSetNumber } from '@/i18n/describeSession';
 import { describeExercise, joinParts } from '@/i18n/describeTask';
 import { KIND_DEFINITIONS } from '@/logic/kinds';
 import type { TaskContent } from '@/logic/model/taskContent';
@@ -9,7 +10,6 @@ import { getSetFieldNames } from '@/logic/player/exerciseResults';
 import type { SessionState } from '@/logic/player/sessionState';
 import type { SessionStep } from '@/logic/player/sessionSteps';
 
-import { describeSetNumber } from './describeSession';
 import { SessionProgressBar } from './SessionProgressBar';
 import { SessionRing } from './SessionRing';
 import { KindTile } from '../../task/KindLabel';

@@ -4,8 +4,8 @@ import { area, curveMonotoneX, line } from 'd3-shape';
 import { Fragment, memo, useId } from 'react';
 import Svg, { ClipPath, Defs, G, Line, Path, Rect } from 'react-native-svg';
 
-import type { Size } from '@/hooks/run/useLayoutSize';
 import { useFormatter } from '@/hooks/useFormatter';
+import type { Size } from '@/hooks/useLayoutSize';
 import { formatDuration } from '@/logic/formatDuration';
 import { type ChartPoint, type ChartWindow, listChartPoints, listTimeTicks } from '@/logic/run/chartPoints';
 import type { ChartSamples } from '@/logic/run/summary';

@@ -3,8 +3,8 @@ import { type ComponentType, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayoutSize } from '@/hooks/run/useLayoutSize';
 import { useAction } from '@/hooks/useAction';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { AppError } from '@/logic/errors';
 import { getFullWindow } from '@/logic/run/chartPoints';
 import type { ChartSamples } from '@/logic/run/summary';

@@ -8,8 +8,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useChartGestures } from '@/hooks/run/useChartGestures';
-import { useLayoutSize } from '@/hooks/run/useLayoutSize';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { getFullWindow, readChartAtTime } from '@/logic/run/chartPoints';
 import type { ChartSamples } from '@/logic/run/summary';
 import { createStyles, SPACING } from '@/theme';

@@ -3,10 +3,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
 import type { RunAccess } from '@/hooks/run/useRunAccess';
+import { useSettingsAction } from '@/hooks/run/useSettingsAction';
 import { useSyncState } from '@/store/syncState';
 
 import { Notice } from '../../ui/Notice';
-import { LocationNotice, useSettingsAction } from '../LocationNotice';
+import { LocationNotice } from '../LocationNotice';
 
 /** Explains everything that prevents or limits a recording. */
 export function AccessNotices({

@@ -4,7 +4,8 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 
-import { useGpsPreview, useRunAccess } from '@/hooks/run/useRunAccess';
+import { useGpsPreview } from '@/hooks/run/useGpsPreview';
+import { useRunAccess } from '@/hooks/run/useRunAccess';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { describeRunPlan } from '@/i18n/describeTask';

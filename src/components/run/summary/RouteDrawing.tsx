@@ -4,8 +4,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { type Size, useLayoutSize } from '@/hooks/run/useLayoutSize';
 import { useFormatter } from '@/hooks/useFormatter';
+import { type Size, useLayoutSize } from '@/hooks/useLayoutSize';
 import { computeBounds, type PlanarOffset, projectPosition } from '@/logic/run/geodesy';
 import type { RouteMapProps } from '@/services/run';
 import { SPACING, useColors } from '@/theme';

@@ -10,9 +10,8 @@ import { OwnRunScreen } from './OwnRunScreen';
 import { SavedRunReport } from './SavedRunReport';
 import { UnsavedRunScreen } from './UnsavedRunScreen';
 import { Screen } from '../../shell/Screen';
-import { QueryFallback } from '../../ui/QueryBoundary';
-import { Skeleton } from '../../ui/Skeleton';
 import { RECORDER_PATH } from '../navigation';
+import { RunFallbackScreen } from '../RunFallbackScreen';
 
 function StaffRunScreen({ run }: { run: Run }) {
   const { t } = useTranslation();
@@ -24,27 +23,17 @@ function StaffRunScreen({ run }: { run: Run }) {
 }
 
 function SavedRunScreen({ runId }: { runId: string }) {
-  const { t } = useTranslation();
   const { id: userId } = useCurrentUser();
   const result = useSavedRun(runId);
   const run = result.data;
   if (run) return run.userId === userId ? <OwnRunScreen run={run} /> : <StaffRunScreen run={run} />;
-  return (
-    <Screen title={t('task.kinds.run')}>
-      <QueryFallback result={result} />
-    </Screen>
-  );
+  return <RunFallbackScreen result={result} />;
 }
 
 export function RunSummaryScreen({ runId }: { runId: string }) {
-  const { t } = useTranslation();
   const liveRun = useLiveRunState(({ run }) => run && (run.session.runId === runId ? run : null));
   if (liveRun === null) return <SavedRunScreen runId={runId} />;
   if (liveRun?.state.status === 'finished') return <UnsavedRunScreen liveRun={liveRun} />;
   if (liveRun) return <Redirect href={RECORDER_PATH} />;
-  return (
-    <Screen title={t('task.kinds.run')}>
-      <Skeleton />
-    </Screen>
-  );
+  return <RunFallbackScreen />;
 }

@@ -11,6 +11,8 @@ import {
 import { type SessionStep, TRANSITION_SEC } from '@/logic/player/sessionSteps';
 import { SECOND_MS } from '@/logic/time';
 
+import { spellDuration } from './describeAnnouncement';
+
 /** "Set 2 of 3" or "Round 2 of 3"; empty for an exercise with one set. */
 export function describeSetNumber(
   { exercise, setIndex, isCircuitStation }: SessionStep,
@@ -22,18 +24,6 @@ export function describeSetNumber(
     number: setIndex + 1,
     total,
   });
-}
-
-/** Units are spelt out, since a voice reads "s" and "min" literally. */
-function describeSpokenDuration(durationSec: number, t: TFunction): string {
-  const minutes = durationSec > 90 ? Math.floor(durationSec / 60) : 0;
-  const seconds = durationSec - minutes * 60;
-  return [
-    minutes && t('player.cues.minutes', { count: minutes }),
-    seconds && t('player.cues.seconds', { count: seconds }),
-  ]
-    .filter(Boolean)
-    .join(' ');
 }
 
 function describeSpokenExercise({ name }: Exercise, details: (string | 0 | undefined)[]): string {
@@ -49,7 +39,7 @@ export function describeCue(
 ): string {
   const step = steps[state.stepIndex];
   if (!step) return t('player.cues.finished');
-  if (cue === 'countdown') return describeSpokenDuration(COUNTDOWN_CUE_SEC, t);
+  if (cue === 'countdown') return spellDuration(COUNTDOWN_CUE_SEC, t);
   if (step.type === 'sideChange') return t('player.session.phases.sideChange');
 
   const exercise = describeSpokenExercise(step.exercise, [
@@ -59,7 +49,7 @@ export function describeCue(
   ]);
   if (step.durationSec === null) return exercise;
   const remainingSec = Math.ceil(getRemainingMs(steps, state) / SECOND_MS);
-  const duration = describeSpokenDuration(remainingSec, t);
+  const duration = spellDuration(remainingSec, t);
   if (step.type === 'work') return t('player.cues.work', { duration });
   return remainingSec > TRANSITION_SEC
     ? t('player.cues.rest', { duration, exercise })

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import type { LiveMetrics } from '@/logic/run/liveMetrics';
+import { SPACING } from '@/theme';
+
+import { Card } from '../../ui/Card';
+import { Figure } from '../../ui/Figure';
+import { Row } from '../../ui/Flex';
+
+/** The window width at which a large time with hours fits into half of the card. */
+const MIN_WIDTH_FOR_HOURS = 375;
+
+export function LiveMetricsCard({ elapsedSec, distanceM, paceSecPerKm, steps }: LiveMetrics) {
+  const { t } = useTranslation();
+  const { formatDuration, formatKilometers, formatNumber } = useFormatter();
+  const isLarge = useWindowDimensions().width >= MIN_WIDTH_FOR_HOURS || elapsedSec < 3600;
+  const figureProps = { fill: true, isCounter: isLarge, align: 'center' } as const;
+  return (
+    <Card style={styles.card}>
+      <Row gap="none">
+        <Figure {...figureProps} label={t('recorder.figures.time')} value={formatDuration(elapsedSec)} />
+        <Figure {...figureProps} label={t('recorder.figures.distance')} value={formatKilometers(distanceM)} />
+      </Row>
+      <Row gap="none">
+        <Figure
+          {...figureProps}
+          color="accent"
+          label={t('recorder.figures.pace')}
+          value={formatDuration(paceSecPerKm)}
+        />
+        <Figure {...figureProps} label={t('recorder.figures.steps')} value={formatNumber(steps)} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingHorizontal: SPACING.xs } });
