@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
 
+import { DEVICE_OPTIONS } from './dev/browserDevice';
 import { getLaunchOptions } from './dev/scripts/chromium';
 import { PORTS } from './dev/settings';
-import { DEVICE_OPTIONS } from './test/e2e/device';
 
 /** E2E_APP_URL points the tests at a running `npm run dev` instead of the export in dev/dist. */
 const appUrl = process.env.E2E_APP_URL;

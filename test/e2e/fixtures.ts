@@ -6,7 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 
-import { createStorageState, trackFirestoreChannels } from './device';
+import { createStorageState, trackFirestoreChannels } from '@dev/browserDevice';
 
 /** Chromium and the Firestore SDK log refused requests and lost connections, which tests cause on purpose. */
 const EXPECTED_CONSOLE_ERROR =

@@ -104,6 +104,8 @@ export function Screen({ children, isCentered, isScrollDisabled, scrollRef, ...f
     <ScreenFrame {...frameProps}>
       <ScrollView
         ref={scrollRef}
+        // Lets a browser's keyboard scroll content that has no control.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
         scrollEnabled={!isScrollDisabled}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, columnStyle, verticalPadding, isCentered && styles.centered]}

@@ -1,6 +1,6 @@
 import type { BrowserContext, BrowserContextOptions } from '@playwright/test';
 
-import { LAUNCH_USER_KEY, PANEL_HIDDEN_KEY } from '../../dev/storageKeys';
+import { LAUNCH_USER_KEY, PANEL_HIDDEN_KEY } from './storageKeys';
 
 export const DEVICE_OPTIONS = {
   viewport: { width: 390, height: 844 },
