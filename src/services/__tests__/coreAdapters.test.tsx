@@ -4,7 +4,7 @@ import { printToFileAsync } from 'expo-print';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { parseAppConfig } from '../config';
 import { nativeContentSharer } from '../native/contentSharer';
@@ -33,6 +33,7 @@ jest.mock('expo-file-system', () => ({
 }));
 
 beforeEach(jest.clearAllMocks);
+afterEach(() => jest.useRealTimers());
 
 test("Firebase's keys are encoded for SecureStore and stay readable under a locked screen", async () => {
   const key = 'firebase:authUser:api_key:[DEFAULT]';
@@ -96,6 +97,15 @@ test('text, files, PDFs and pictures reach the share sheet under their own names
     ['file:///cache/results.pdf', { mimeType: 'application/pdf' }],
     ['file:///cache/card.png', { mimeType: 'image/png' }],
   ]);
+});
+
+test('on iOS the share sheet waits until the menu that opened it has closed', async () => {
+  jest.useFakeTimers();
+  void nativeContentSharer.shareTextFile({ fileName: 'run.gpx', mimeType: 'text/xml', content: '<gpx/>' });
+  await jest.advanceTimersByTimeAsync(100);
+  expect(shareAsync).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+  await jest.runAllTimersAsync();
+  expect(shareAsync).toHaveBeenCalledTimes(1);
 });
 
 test('a missing or malformed setting is reported by its variable name', () => {
