@@ -3,6 +3,7 @@ import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
 import { ignoreError } from '@/logic/async';
+import type { GpsFix } from '@/logic/run/events';
 import { COLORS_BY_SCHEME } from '@/theme/colors';
 
 import type { FixHandler, LocationSource } from '../run';
@@ -16,10 +17,19 @@ const ACCURACY_OPTIONS = {
   distanceInterval: 0,
 };
 
+/**
+ * Android can stamp fixes with satellite time. If the system clock is slow they are all in the future, and
+ * the run engine would drop them. Shifts such a batch back so that it ends at `currentTimeMs`.
+ */
+function correctClockSkew(fixes: GpsFix[], currentTimeMs: number): GpsFix[] {
+  const skewMs = Math.max(0, ...fixes.map(({ t }) => t - currentTimeMs));
+  return fixes.map((fix) => ({ ...fix, t: fix.t - skewMs }));
+}
+
 function defineBackgroundTask(handleFixes: FixHandler): void {
   // An error event, such as a lost signal, has no locations but still advances the run's clock.
   defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, ({ data }) =>
-    handleFixes((data?.locations ?? []).map(convertPosition)),
+    handleFixes(correctClockSkew((data?.locations ?? []).map(convertPosition), Date.now())),
   );
 }
 

@@ -126,6 +126,18 @@ test('acceptance 5: the background task alone, with no React tree and timers sus
 });
 
 describe('location', () => {
+  test.each([
+    ['are shifted to a system clock that is two minutes slow', [119_000, 120_000], [-1000, 0]],
+    ['keep their times when they are delivered late', [-31_000, -30_000], [-31_000, -30_000]],
+  ])('fixes %s', async (_description, offsetsMs, expectedOffsetsMs) => {
+    jest.useFakeTimers({ now: STARTED_AT });
+    const handleFixes = jest.fn();
+    nativeLocationSource.defineBackgroundTask(handleFixes);
+    const locations = offsetsMs.map((offsetMs) => ({ timestamp: STARTED_AT + offsetMs, coords: {} }));
+    await defineTask.mock.calls[0][1]({ data: { locations } });
+    expect(handleFixes.mock.calls[0][0].map(({ t }) => t - STARTED_AT)).toEqual(expectedOffsetsMs);
+  });
+
   test('updates start with the options that keep them running under a locked screen', async () => {
     await nativeLocationSource.startUpdates(jest.fn(), { title: 'Title', body: 'Body' });
     expect(Location.startLocationUpdatesAsync).toHaveBeenCalledWith(TASK_NAME, {
