@@ -1,7 +1,8 @@
 import { logger } from 'firebase-functions/logger';
 
+import { rejectAfterTimeout } from '@/logic/async';
 import { AppError } from '@/logic/errors';
-import { MINUTE_MS } from '@/logic/time';
+import { MINUTE_MS, SECOND_MS } from '@/logic/time';
 
 import { getAccountDeletionRef } from '../authorization';
 import { runForEachDocument } from '../concurrency';
@@ -16,6 +17,8 @@ import { queryUserMemberships } from '../teams/memberships';
 
 /** The job leaves a deletion to the callable that started it for this long. */
 const RESUME_DELAY_MS = 2 * MINUTE_MS;
+/** Below a callable's timeout of 60 s, which erasing years of results can exceed. */
+const INLINE_ERASURE_TIMEOUT_MS = 45 * SECOND_MS;
 
 /** Every step is safe to repeat, so an interrupted deletion simply starts over. */
 async function eraseAccount(context: ServerContext, userId: string): Promise<void> {
@@ -41,7 +44,9 @@ export const deleteAccount: CallableHandler<'deleteAccount'> = async (context, _
     });
   });
   // The marker has closed the account, and the caller cannot retry. The job finishes what fails here.
-  await eraseAccount(context, userId).catch((error: unknown) => logger.error('eraseAccount failed', error));
+  await rejectAfterTimeout(eraseAccount(context, userId), INLINE_ERASURE_TIMEOUT_MS).catch((error: unknown) =>
+    logger.error('eraseAccount did not finish; resumeAccountDeletions retries it', error),
+  );
 };
 
 export const resumeAccountDeletions: Job = {
