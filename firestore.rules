@@ -15,9 +15,10 @@ service cloud.firestore {
         && !exists(/databases/$(database)/documents/accountDeletions/$(hashing.sha256(userId).toHexString().lower()));
     }
 
+    // One access call per membership, since a query may make 10. A missing membership is an error, which denies.
     function hasRole(teamId, userId, roles) {
-      let membershipPath = /databases/$(database)/documents/teams/$(teamId)/memberships/$(userId);
-      return exists(membershipPath) && get(membershipPath).data.active && get(membershipPath).data.role in roles;
+      let membership = get(/databases/$(database)/documents/teams/$(teamId)/memberships/$(userId)).data;
+      return membership.active && membership.role in roles;
     }
 
     function isMember(teamId) {
