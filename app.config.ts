@@ -9,12 +9,19 @@ const linkHost = process.env.EXPO_PUBLIC_LINK_ORIGIN && new URL(process.env.EXPO
 
 const NOTIFICATION_ICON = './assets/notification-icon.png';
 
-function createPermissionTexts(foregroundText: string, backgroundText: string, motionText: string) {
+function createPermissionTexts(
+  foregroundText: string,
+  backgroundText: string,
+  motionText: string,
+  photoText: string,
+) {
   return {
     NSLocationWhenInUseUsageDescription: foregroundText,
     NSLocationAlwaysAndWhenInUseUsageDescription: backgroundText,
     NSLocationAlwaysUsageDescription: backgroundText,
     NSMotionUsageDescription: motionText,
+    // "Save Image" in the share sheet requires this key.
+    NSPhotoLibraryAddUsageDescription: photoText,
   };
 }
 
@@ -23,11 +30,13 @@ const PERMISSION_TEXTS = {
     'Homestretch uses your location to measure the distance, pace and route of the runs you record.',
     'Homestretch keeps measuring your run and announcing intervals while your screen is locked. It uses your location only while you record.',
     'Homestretch counts your steps for each kilometre and interval of a run.',
+    'Homestretch saves the invite or achievement picture you chose to your photos.',
   ),
   de: createPermissionTexts(
     'Homestretch nutzt deinen Standort, um Distanz, Pace und Strecke deiner Läufe zu messen.',
     'Homestretch misst deinen Lauf auch bei gesperrtem Bildschirm und sagt Intervalle an. Dein Standort wird nur während der Aufzeichnung genutzt.',
     'Homestretch zählt deine Schritte für jeden Kilometer und jedes Intervall eines Laufs.',
+    'Homestretch sichert das gewählte Bild einer Einladung oder eines Erfolgs in deinen Fotos.',
   ),
 };
 

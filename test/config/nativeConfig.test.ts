@@ -44,12 +44,13 @@ describe('the generated native configuration', () => {
     expect(infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(['location', 'audio']));
   });
 
-  test('iOS asks only for location and motion, in both languages', () => {
+  test('iOS asks only for location, motion and saving pictures, in both languages', () => {
     const expectedKeys = [
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationAlwaysUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMotionUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
     ];
     expect(
       Object.keys(infoPlist)
