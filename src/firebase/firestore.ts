@@ -76,14 +76,26 @@ export function subscribeToSource(
   );
 }
 
+const commitsByWrites = new WeakMap<readonly DocumentWrite[], Promise<void>>();
+
+/**
+ * The SDK keeps sending a batch after its caller has timed out, so a retry with the same `writes` array
+ * awaits that commit. A second copy would queue behind it and, on a slow connection, time out as well.
+ */
 export function commitBatch(app: FirebaseApp, writes: readonly DocumentWrite[]): Promise<void> {
+  const previousCommit = commitsByWrites.get(writes);
+  if (previousCommit) return previousCommit;
+
   const firestore = openFirestore(app);
   const batch = writeBatch(firestore);
   for (const write of writes) {
     if (write.type === 'delete') batch.delete(doc(firestore, write.path));
     else batch.set(doc(firestore, write.path), write.data, { merge: write.type === 'merge' });
   }
-  return batch.commit();
+  const commit = batch.commit();
+  commitsByWrites.set(writes, commit);
+  commit.catch(() => commitsByWrites.delete(writes));
+  return commit;
 }
 
 export async function reopenStreams(app: FirebaseApp): Promise<void> {
