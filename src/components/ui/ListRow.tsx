@@ -112,7 +112,8 @@ export function SwitchRow({ isChecked, onChange, ...content }: ToggleRowProps) {
     <View style={styles.row}>
       <RowContent {...content} />
       <Switch
-        aria-label={content.title}
+        // The native switch ignores aria-label.
+        accessibilityLabel={content.title}
         value={isChecked}
         onValueChange={runAction}
         trackColor={{ true: colors.accent, false: applyOpacity(colors.textSecondary, 0.45) }}

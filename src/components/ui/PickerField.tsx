@@ -38,7 +38,8 @@ export function PickerField<Value extends string | number>({
 
   const picker = (
     <Picker
-      aria-label={fieldProps.label}
+      // The native pickers ignore aria-label.
+      accessibilityLabel={fieldProps.label}
       selectedValue={value}
       onValueChange={(_value, index) => options[index] && onChange(options[index].value)}
       onFocus={() => setIsActive(true)}
@@ -98,7 +99,8 @@ const useStyles = createStyles((colors) => ({
     position: 'absolute',
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // TalkBack skips a view whose opacity is 0.
+    opacity: 0.001,
     fontSize: TYPOGRAPHY.bodyLarge.fontSize,
     color: colors.text,
     backgroundColor: colors.surface,
