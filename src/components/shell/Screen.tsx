@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import { createContext, type ReactNode, type Ref, useContext } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View, type ViewStyle } from 'react-native';
+import { createContext, type ReactNode, type RefObject, useContext } from 'react';
+import { KeyboardAvoidingView, Platform, type ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, LAYOUT, SPACING } from '@/theme';
@@ -10,6 +10,7 @@ import { useHasSidebar } from './SidebarLayout';
 import { TeamHeader } from './TeamHeader';
 import { TrackBackground } from './TrackBackground';
 import { Row } from '../ui/Flex';
+import { FormScrollView } from '../ui/FormScrollView';
 import { ToastHost } from '../ui/ToastHost';
 
 /** The banners that a layout wants under the header of each of its screens. */
@@ -93,7 +94,7 @@ interface ScreenProps extends ScreenFrameProps {
   isCentered?: boolean;
   /** For the duration of a drag gesture. */
   isScrollDisabled?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** A scrolling screen. For a list that can be long, use `ListScreen`. */
@@ -102,16 +103,15 @@ export function Screen({ children, isCentered, isScrollDisabled, scrollRef, ...f
   const { columnStyle, verticalPadding } = useScreenLayout(frameProps);
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView
+      <FormScrollView
         ref={scrollRef}
         // Lets a browser's keyboard scroll content that has no control.
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
         scrollEnabled={!isScrollDisabled}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, columnStyle, verticalPadding, isCentered && styles.centered]}
       >
         {children}
-      </ScrollView>
+      </FormScrollView>
     </ScreenFrame>
   );
 }

@@ -6,7 +6,6 @@ import {
   KeyboardAvoidingView,
   Modal,
   Platform,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -19,6 +18,7 @@ import { createStyles, LAYOUT, RADIUS, SPACING } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Row } from './Flex';
+import { FormScrollView } from './FormScrollView';
 import { ToastHost } from './ToastHost';
 
 // iOS refuses to present a modal in the frame in which another one is dismissed.
@@ -98,9 +98,7 @@ export function Sheet({ title, onClose, children, footer, hasOwnScrolling }: She
           {hasOwnScrolling ? (
             <View style={[styles.content, styles.fixedContent]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
           )}
           <ToastHost />
           {footer ? <Row style={styles.footer}>{footer}</Row> : null}
