@@ -1,25 +1,20 @@
-import { range } from 'd3-array';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useTaskForm, useTaskFormErrors, useTaskFormValue } from '@/hooks/editor/useTaskForm';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
-import { useFormatter } from '@/hooks/useFormatter';
 import { buildSchedule } from '@/logic/editor/scheduleValues';
 import { countDaysBetween, getLocalDate, type LocalDate } from '@/logic/time';
 
 import { DueTimeFields } from './DueTimeFields';
+import { WeekdayField } from './WeekdayField';
 import { ListCard } from '../ui/Card';
-import { Chip, SegmentedControl } from '../ui/Chip';
+import { SegmentedControl } from '../ui/Chip';
 import { DateField } from '../ui/DateField';
-import { Field } from '../ui/Field';
-import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { SwitchRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 
-const ISO_WEEKDAYS = range(1, 8);
 const PRESET_WEEK_COUNTS = [2, 4, 6, 8];
 
 interface RepeatFieldsProps {
@@ -30,16 +25,8 @@ interface RepeatFieldsProps {
 
 function RepeatFields({ firstDate, repeatDays, repeatUntil }: RepeatFieldsProps) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const { setValue } = useTaskForm();
   const errors = useTaskFormErrors().schedule;
-
-  function toggleWeekday(toggledDay: number): void {
-    setValue(
-      'schedule.repeatDays',
-      ISO_WEEKDAYS.filter((isoWeekday) => repeatDays.includes(isoWeekday) !== (isoWeekday === toggledDay)),
-    );
-  }
 
   function selectWeekCount(weekCount: number): void {
     setValue('schedule.weekCount', weekCount);
@@ -48,21 +35,11 @@ function RepeatFields({ firstDate, repeatDays, repeatUntil }: RepeatFieldsProps)
 
   return (
     <>
-      <Field isLabelHidden label={t('editor.fields.repeatDays')} error={errors?.repeatDays?.message}>
-        <Row role="group" aria-label={t('editor.fields.repeatDays')} gap="xs">
-          {ISO_WEEKDAYS.map((isoWeekday) => (
-            <Chip
-              key={isoWeekday}
-              role="checkbox"
-              label={formatter.formatWeekday(isoWeekday).slice(0, 2)}
-              accessibleName={formatter.formatWeekday(isoWeekday, 'long')}
-              isSelected={repeatDays.includes(isoWeekday)}
-              onPress={() => toggleWeekday(isoWeekday)}
-              style={styles.weekday}
-            />
-          ))}
-        </Row>
-      </Field>
+      <WeekdayField
+        value={repeatDays}
+        onChange={(value) => setValue('schedule.repeatDays', value)}
+        error={errors?.repeatDays?.message}
+      />
       <DateField
         label={t('editor.fields.repeatUntil')}
         value={repeatUntil}
@@ -116,5 +93,3 @@ export function ScheduleSection({ canRepeat }: { canRepeat: boolean }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ weekday: { flex: 1, minWidth: 0, paddingHorizontal: 0 } });
