@@ -19,6 +19,13 @@ import {
 import { describeTestValue, joinParts } from './describeTask';
 import type { Formatter } from './formatter';
 
+/** The heading of a narrow column: "km". */
+export function describeShortHeading(metric: ResultMetric, t: TFunction): string {
+  return metric.key === 'test'
+    ? describeMetricHeading(metric, t)
+    : t(`results.shortMetricNames.${metric.key}`);
+}
+
 /** "Distance (km)". */
 export function describeMetricHeading(metric: ResultMetric, t: TFunction): string {
   const name = describeMetricName(metric, t);

@@ -5,7 +5,8 @@ import type { Exercise, RunPlan } from '@/logic/model/taskContent';
 import type { TaskDefinition } from '@/logic/planning/taskEdits';
 import { getLocalDate } from '@/logic/time';
 
-import { describeSchedule, getAssigneeNames } from './describeAssignment';
+import { getAssigneeNames } from './describeAssignees';
+import { describeSchedule } from './describeSchedule';
 import { describeExercise, describeRunPlan, describeWork, joinParts } from './describeTask';
 import type { Formatter } from './formatter';
 

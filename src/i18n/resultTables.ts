@@ -12,14 +12,16 @@ import {
   type ResultRow,
   STATUS_ORDER,
 } from '@/logic/results/resultRows';
-import type { ResultSummary } from '@/logic/results/resultSummary';
+import { isHeadlineMetric, type ResultSummary } from '@/logic/results/resultSummary';
 import type { SeriesGrid } from '@/logic/results/series';
+import { truncateText } from '@/logic/text';
 import { getLocalDate } from '@/logic/time';
 
 import { describeMetricChange, formatMetricValue } from './describeMetric';
 import {
   describeMedianLabel,
   describeMetricHeading,
+  describeShortHeading,
   describeTrend,
   formatResultValue,
 } from './describeResult';
@@ -34,6 +36,9 @@ interface TableContext extends Pick<ExportTable, 'title' | 'subtitle'> {
 
 const MAX_PRINTED_MEDIAN_COUNT = 4;
 const MAX_PRINTED_DATE_COUNT = 16;
+/** With more players a PDF has fewer columns, so that two or three blocks fit side by side in readable type. */
+const MAX_DETAILED_ROW_COUNT = 60;
+const MAX_COMPACT_NAME_LENGTH = 20;
 const SYMBOL_BY_STATUS: Record<DisplayStatus, string> = {
   done: '✓',
   late: '(✓)',
@@ -95,27 +100,18 @@ export function buildResultsDataTable(
   };
 }
 
-/** One date as on screen, for a PDF. It has no notes, because a printed page gets passed around. */
-export function buildOccurrencePrintTable(
-  { occurrence, ratio, counts, medians, metrics, keyMetric }: ResultSummary,
+function listStatusLegend(t: TFunction): string[] {
+  return STATUS_ORDER.map((status) => `${SYMBOL_BY_STATUS[status]} ${t(`common.statuses.${status}`)}`);
+}
+
+type TableBody = Pick<ExportTable, 'columns' | 'rows'>;
+
+function buildDetailedBody(
+  { metrics, keyMetric }: ResultSummary,
   rows: readonly ResultRow[],
-  { t, formatter, timeZone, title, subtitle }: TableContext,
-): ExportTable {
+  { t, formatter }: TableContext,
+): TableBody {
   return {
-    title,
-    subtitle: `${subtitle}, ${formatter.formatTime(occurrence.dueAt, timeZone)}`,
-    summary: [
-      { label: t('results.completed'), value: `${ratio.completedCount}/${ratio.totalCount}` },
-      ...medians.slice(0, MAX_PRINTED_MEDIAN_COUNT).map(({ metric, value }) => ({
-        label: describeMedianLabel(metric, t),
-        value: formatMetricValue(metric, value, formatter),
-      })),
-    ],
-    footnote: joinParts(
-      STATUS_ORDER.map(
-        (status) => counts[status] > 0 && t(`results.statusCounts.${status}`, { total: counts[status] }),
-      ),
-    ),
     columns: [
       { label: t('results.columns.name') },
       { label: t('results.columns.status') },
@@ -138,24 +134,82 @@ export function buildOccurrencePrintTable(
   };
 }
 
+function buildCompactBody(
+  { metrics, keyMetric }: ResultSummary,
+  rows: readonly ResultRow[],
+  { t, formatter }: TableContext,
+): TableBody {
+  const printedMetrics = metrics.filter((metric) => isHeadlineMetric(metric, keyMetric));
+  return {
+    columns: [
+      { label: t('results.columns.name') },
+      { label: t('results.columns.status') },
+      ...printedMetrics.map((metric) => ({
+        label: describeShortHeading(metric, t),
+        type: 'number' as const,
+      })),
+    ],
+    rows: rows.map(({ name, result }) => [
+      truncateText(name, MAX_COMPACT_NAME_LENGTH),
+      SYMBOL_BY_STATUS[result.status],
+      ...printedMetrics.map((metric) => formatResultValue(result, metric, formatter)),
+    ]),
+  };
+}
+
+/** One date as on screen, for a PDF. It has no notes, because a printed page gets passed around. */
+export function buildOccurrencePrintTable(
+  summary: ResultSummary,
+  rows: readonly ResultRow[],
+  context: TableContext,
+): ExportTable {
+  const { occurrence, ratio, counts, medians } = summary;
+  const { t, formatter, timeZone, title, subtitle } = context;
+  const isCompact = rows.length > MAX_DETAILED_ROW_COUNT;
+  return {
+    title,
+    subtitle: `${subtitle}, ${formatter.formatTime(occurrence.dueAt, timeZone)}`,
+    summary: [
+      { label: t('results.completed'), value: `${ratio.completedCount}/${ratio.totalCount}` },
+      ...medians.slice(0, MAX_PRINTED_MEDIAN_COUNT).map(({ metric, value }) => ({
+        label: describeMedianLabel(metric, t),
+        value: formatMetricValue(metric, value, formatter),
+      })),
+    ],
+    footnote: joinParts([
+      ...STATUS_ORDER.map(
+        (status) => counts[status] > 0 && t(`results.statusCounts.${status}`, { total: counts[status] }),
+      ),
+      ...(isCompact ? [...listStatusLegend(t), t('results.export.compactHint')] : []),
+    ]),
+    ...(isCompact ? buildCompactBody : buildDetailedBody)(summary, rows, context),
+  };
+}
+
 /** Players × dates for a PDF. A long series shows its latest past dates; rate and trend cover all of it. */
 export function buildSeriesPrintTable(
   { occurrences, rows, trendMetric }: SeriesGrid,
   currentTimeMs: number,
   { t, formatter, timeZone, title, subtitle }: TableContext,
 ): ExportTable {
+  const isCompact = rows.length > MAX_DETAILED_ROW_COUNT;
   const pastCount = occurrences.filter(({ dueAt }) => dueAt <= currentTimeMs).length;
   const printedOccurrences = occurrences
     .slice(Math.max(0, pastCount - MAX_PRINTED_DATE_COUNT))
-    .slice(0, MAX_PRINTED_DATE_COUNT);
+    .slice(0, isCompact ? 0 : MAX_PRINTED_DATE_COUNT);
   return {
     title,
     subtitle,
-    footnote: joinParts([
-      ...STATUS_ORDER.map((status) => `${SYMBOL_BY_STATUS[status]} ${t(`common.statuses.${status}`)}`),
-      printedOccurrences.length < occurrences.length &&
-        t('results.export.partialSeries', { shown: printedOccurrences.length, total: occurrences.length }),
-    ]),
+    footnote: isCompact
+      ? t('results.export.compactHint')
+      : joinParts([
+          ...listStatusLegend(t),
+          printedOccurrences.length < occurrences.length &&
+            t('results.export.partialSeries', {
+              shown: printedOccurrences.length,
+              total: occurrences.length,
+            }),
+        ]),
     columns: [
       { label: t('results.columns.name') },
       ...printedOccurrences.map(({ dueAt }) => ({
@@ -165,7 +219,7 @@ export function buildSeriesPrintTable(
       { label: describeMetricHeading(trendMetric, t), type: 'number' },
     ],
     rows: rows.map((row) => [
-      describePlayer(row, t),
+      isCompact ? truncateText(row.name, MAX_COMPACT_NAME_LENGTH) : describePlayer(row, t),
       ...printedOccurrences.map(({ resultsByPlayerId }) => {
         const result = resultsByPlayerId[row.playerId];
         return result ? SYMBOL_BY_STATUS[result.status] : '';

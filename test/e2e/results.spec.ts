@@ -52,10 +52,13 @@ test('the first screen shows the due time, the ratio, the medians and who needs 
     getGroup(page, 'median effort: 7'),
     getVisibleText(page, 'Nora and Ella need attention'),
     getVisibleText(page, 'Nora: 3 missed in a row'),
-    page.getByRole('img', { name: 'Chart of Pace: 5 players, from 3:28/km to 10:05/km · Median 3:50' }),
+    ...['Mia Kern', 'Ada Obi', 'Ines Roa', 'Ella Berg', 'Zoe Hart'].map((name) => getGroup(page, name)),
   ]) {
     await expect(locator).toBeInViewport({ ratio: 1 });
   }
+  await expect(
+    page.getByRole('img', { name: 'Chart of Pace: 5 players, from 3:28/km to 10:05/km · Median 3:50' }),
+  ).toBeVisible();
 
   await page.getByRole('checkbox', { name: '1 late' }).click();
   await expectRowOrder(page, 'Ada');
@@ -174,7 +177,8 @@ test('a coach replies, acknowledges, excuses and marks done in place', async ({ 
   await expect(getVisibleText(page, 'Nora needs attention')).toBeVisible();
   await page.context().setOffline(false);
 
-  await getButton(page, 'Acknowledge all').click();
+  await getButton(page, 'More actions for 4 × 400 m').click();
+  await getButton(page.getByRole('dialog'), 'Acknowledge all').click();
   await getButton(page.getByRole('dialog', { name: 'Acknowledge 5 results?' }), 'Acknowledge').click();
   await expect(getVisibleText(page, 'Nobody needs attention')).toBeVisible();
   await expect.poll(async () => (await getTeamCollection(context, teamId, 'reviews').get()).size).toBe(6);

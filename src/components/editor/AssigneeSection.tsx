@@ -7,7 +7,7 @@ import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useCurrentDate } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useAbsences } from '@/hooks/useRoster';
-import { abbreviateNames, getAssigneeNames } from '@/i18n/describeAssignment';
+import { abbreviateNames, getAssigneeNames } from '@/i18n/describeAssignees';
 import { resolveAssignees } from '@/logic/assignees';
 import { type AssigneeOptions, buildAssignees } from '@/logic/editor/assigneeValues';
 import { ASSIGNEE_TYPES } from '@/logic/editor/formValues';

@@ -4,7 +4,7 @@ import { useAssignmentPreview } from '@/hooks/editor/useAssignmentPreview';
 import { useTaskFormErrors } from '@/hooks/editor/useTaskForm';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
-import { describeSchedule } from '@/i18n/describeAssignment';
+import { describeSchedule } from '@/i18n/describeSchedule';
 import { type AssigneeOptions, findEmptySelectionField } from '@/logic/editor/assigneeValues';
 import type { EditTarget } from '@/logic/editor/editTarget';
 import { useIsOffline } from '@/store/syncState';

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useAssignmentPreview } from '@/hooks/editor/useAssignmentPreview';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
-import { abbreviateNames, describeSchedule, getAssigneeNames } from '@/i18n/describeAssignment';
+import { abbreviateNames, getAssigneeNames } from '@/i18n/describeAssignees';
+import { describeDateRange, describeSchedule } from '@/i18n/describeSchedule';
 import { joinParts } from '@/i18n/describeTask';
 import { type AssigneeOptions, findEmptySelectionField } from '@/logic/editor/assigneeValues';
 import type { EditTarget } from '@/logic/editor/editTarget';
@@ -75,7 +76,7 @@ export function SummaryCard({ assigneeOptions, editTarget }: SummaryCardProps) {
 
   function describeAbsence({ playerId, startDate, endDate }: Absence): string {
     const name = assigneeOptions.players.find(({ id }) => id === playerId)?.displayName;
-    return `${name} (${[...new Set([startDate, endDate])].map(formatDayMonth).join(' – ')})`;
+    return `${name} (${describeDateRange(startDate, endDate, formatter)})`;
   }
 
   const scheduleText = describeSchedule(schedule, timeZone, t, formatter);

@@ -6,12 +6,8 @@ import { restoreTask } from '@/hooks/planner/taskCommands';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useGroups } from '@/hooks/useRoster';
-import {
-  describeAssignees,
-  describeDateRange,
-  describeRepeatDays,
-  describeTeamTime,
-} from '@/i18n/describePlan';
+import { describeAssignees } from '@/i18n/describeAssignees';
+import { describeDateRange, describeRepeatDays, describeTeamTime } from '@/i18n/describeSchedule';
 import { joinParts } from '@/i18n/describeTask';
 import type { Task } from '@/logic/model/task';
 import { getLocalDate } from '@/logic/time';

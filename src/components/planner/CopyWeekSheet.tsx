@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { callFunction } from '@/hooks/callFunction';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
-import { describeDateRange, describeTeamTime } from '@/i18n/describePlan';
+import { describeDateRange, describeTeamTime } from '@/i18n/describeSchedule';
 import { MAX_COPIED_WEEKS } from '@/logic/api/tasks';
 import type { Occurrence } from '@/logic/model/assignment';
 import { DAYS_PER_WEEK } from '@/logic/planner/week';

@@ -6,9 +6,10 @@ import { callFunction } from '@/hooks/callFunction';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useCurrentDate, useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
-import { describeTeamTime } from '@/i18n/describePlan';
+import { useRoster } from '@/hooks/useRoster';
+import { describeTeamTime } from '@/i18n/describeSchedule';
 import type { Occurrence } from '@/logic/model/assignment';
-import { countUncompleted } from '@/logic/planner/taskActions';
+import { countUncompletedPlayers } from '@/logic/planner/taskActions';
 import { addDays, getLocalTime, getTimeMs } from '@/logic/time';
 import { showToast } from '@/store/overlays';
 
@@ -109,6 +110,7 @@ export function RescheduleSheet(sheetProps: OccurrenceSheetProps) {
   const { t } = useTranslation();
   const { timeZone } = useActiveTeam();
   const currentDate = useCurrentDate(timeZone);
+  const players = useRoster().data?.players ?? [];
   const [newTaskId] = useState(randomUUID);
   const { occurrence } = sheetProps;
   const { teamId, taskId, localDate } = occurrence;
@@ -130,7 +132,9 @@ export function RescheduleSheet(sheetProps: OccurrenceSheetProps) {
       title={t('planner.reschedule.title', { title: occurrence.taskContent.title })}
       message={t('planner.reschedule.message')}
       initialDueAt={getTimeMs(addDays(currentDate, 1), getLocalTime(occurrence.dueAt, timeZone), timeZone)}
-      getSubmitLabel={() => t('planner.reschedule.submit', { count: countUncompleted(occurrence) })}
+      getSubmitLabel={() =>
+        t('planner.reschedule.submit', { count: countUncompletedPlayers(occurrence, players) })
+      }
       onSubmit={rescheduleOccurrence}
     />
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useOccurrenceSummary } from '@/hooks/planner/useOccurrenceSummary';
 import { useFormatter } from '@/hooks/useFormatter';
-import { describeRepeatDays } from '@/i18n/describePlan';
+import { describeRepeatDays } from '@/i18n/describeSchedule';
 import { joinParts } from '@/i18n/describeTask';
 import type { Occurrence } from '@/logic/model/assignment';
 import { LAYOUT, SPACING } from '@/theme';

@@ -8,14 +8,17 @@ import type { Occurrence } from '@/logic/model/assignment';
 import { MoveSheet, RescheduleSheet } from './DueTimeSheets';
 import { TaskMenuSheet } from './TaskMenuSheet';
 import { IconButton } from '../ui/Button';
+import type { MenuItem } from '../ui/MenuSheet';
 
 interface TaskMenuButtonProps {
   occurrence: Occurrence;
   isOutlined?: boolean;
+  /** Listed before the task's own actions. */
+  leadingItems?: readonly (MenuItem | false)[];
 }
 
 /** The "more" button of an occurrence. It reads the task only while one of its sheets is open. */
-export function TaskMenuButton({ occurrence, isOutlined }: TaskMenuButtonProps) {
+export function TaskMenuButton({ occurrence, isOutlined, leadingItems = [] }: TaskMenuButtonProps) {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'move' | 'reschedule' | null>(null);
   const taskResult = useOccurrenceTask(openSheet && occurrence);
@@ -32,6 +35,7 @@ export function TaskMenuButton({ occurrence, isOutlined }: TaskMenuButtonProps) 
         <TaskMenuSheet
           occurrence={occurrence}
           taskResult={taskResult}
+          leadingItems={leadingItems}
           onMove={() => setOpenSheet('move')}
           onReschedule={() => setOpenSheet('reschedule')}
           onClose={closeSheet}

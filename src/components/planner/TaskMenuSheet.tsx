@@ -17,9 +17,10 @@ import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { QueryResult } from '@/hooks/useLiveQuery';
+import { useRoster } from '@/hooks/useRoster';
 import type { Occurrence } from '@/logic/model/assignment';
 import type { Task } from '@/logic/model/task';
-import { countUncompleted, listTaskActions, type TaskAction } from '@/logic/planner/taskActions';
+import { countUncompletedPlayers, listTaskActions, type TaskAction } from '@/logic/planner/taskActions';
 import { showToast } from '@/store/overlays';
 import { useIsOffline } from '@/store/syncState';
 
@@ -28,16 +29,25 @@ import { type MenuItem, MenuSheet } from '../ui/MenuSheet';
 interface TaskMenuSheetProps {
   occurrence: Occurrence;
   taskResult: QueryResult<Task | null>;
+  leadingItems: readonly (MenuItem | false)[];
   onMove(): void;
   onReschedule(): void;
   onClose(): void;
 }
 
-export function TaskMenuSheet({ occurrence, taskResult, onMove, onReschedule, onClose }: TaskMenuSheetProps) {
+export function TaskMenuSheet({
+  occurrence,
+  taskResult,
+  leadingItems,
+  onMove,
+  onReschedule,
+  onClose,
+}: TaskMenuSheetProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { timeZone } = useActiveTeam();
   const currentTimeMs = useCurrentTime();
+  const players = useRoster().data?.players ?? [];
   const isOffline = useIsOffline();
   const { teamId, taskId, localDate, taskContent } = occurrence;
   const { title } = taskContent;
@@ -54,7 +64,9 @@ export function TaskMenuSheet({ occurrence, taskResult, onMove, onReschedule, on
     restoreDate: { icon: CalendarCheck, description: dueText, onPress: () => restoreDate(occurrence) },
     reschedule: {
       icon: CalendarSync,
-      description: t('planner.actionHints.reschedule', { count: countUncompleted(occurrence) }),
+      description: t('planner.actionHints.reschedule', {
+        count: countUncompletedPlayers(occurrence, players),
+      }),
       onPress: onReschedule,
     },
     editTask: { icon: Pencil, onPress: () => router.push(editPath) },
@@ -83,15 +95,18 @@ export function TaskMenuSheet({ occurrence, taskResult, onMove, onReschedule, on
       onPress: () => restoreTask(teamId, taskId, taskTitle),
     },
   };
+  const taskItems = listTaskActions(occurrence, taskResult.data ?? null, players, currentTimeMs).map(
+    (action) => ({
+      ...itemByAction[action],
+      label: t(`planner.actions.${action}`),
+    }),
+  );
 
   return (
     <MenuSheet
       title={title}
       isLoading={taskResult.data === undefined && !taskResult.error && !isOffline}
-      items={listTaskActions(occurrence, taskResult.data ?? null, currentTimeMs).map((action) => ({
-        ...itemByAction[action],
-        label: t(`planner.actions.${action}`),
-      }))}
+      items={[...leadingItems, ...taskItems]}
       onClose={onClose}
     />
   );

@@ -10,7 +10,7 @@ import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import { describeDateRange } from '@/i18n/describePlan';
+import { describeDateRange } from '@/i18n/describeSchedule';
 import { filterOccurrences, isFilterActive, type TaskFilter } from '@/logic/planner/taskFilter';
 import { DAYS_PER_WEEK, groupByDay, selectCopyableOccurrences } from '@/logic/planner/week';
 import { getGenerationEndDate } from '@/logic/schedule';

@@ -9,7 +9,7 @@ import { Button, type ButtonProps } from '../ui/Button';
 export function AcknowledgeAllButton({
   results,
   ...buttonProps
-}: { results: readonly DatedResult[] } & Pick<ButtonProps, 'variant' | 'fill'>) {
+}: { results: readonly DatedResult[] } & Pick<ButtonProps, 'variant' | 'fill' | 'isCompact'>) {
   const { t } = useTranslation();
   const { acknowledgeResults } = useResultActions();
   return (

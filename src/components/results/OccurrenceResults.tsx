@@ -50,7 +50,14 @@ export function OccurrenceResults({
   if (occurrence.repeatDays) views.push('series');
   const view = views.includes(viewState.view) ? viewState.view : 'players';
 
-  const tableProps = { summary, rows, sortOrder, viewState, tableWidth: useTableWidth() };
+  const tableProps = {
+    summary,
+    rows,
+    allRows: sortedRows,
+    sortOrder,
+    viewState,
+    tableWidth: useTableWidth(),
+  };
   const table = {
     players: usePlayersTable(tableProps, localReviews),
     intervals: useIntervalsTable(tableProps),
@@ -75,7 +82,7 @@ export function OccurrenceResults({
     <ListScreen
       title={occurrence.taskContent.title}
       isFullWidth
-      headerActions={<ResultsHeaderActions summary={summary} rows={sortedRows} />}
+      headerActions={<ResultsHeaderActions {...tableProps} />}
       listRef={listRef}
       items={rowIndexes}
       getItemKey={(rowIndex) => `${view}:${rowIndex}`}
@@ -100,7 +107,7 @@ export function OccurrenceResults({
           )}
           {sortedRows.length > 0 && (
             <>
-              <ResultsToolbar views={views} view={view} allRows={sortedRows} tableProps={tableProps} />
+              <ResultsToolbar views={views} view={view} tableProps={tableProps} />
               {table.header}
             </>
           )}

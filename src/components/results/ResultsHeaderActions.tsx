@@ -1,51 +1,60 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
+import { remindPlayers } from '@/hooks/notifications/remindPlayers';
 import { type PlayerLabelGetter, usePlayerLabels } from '@/hooks/results/usePlayerLabels';
+import { useResultActions } from '@/hooks/results/useResultActions';
 import { useResultExport } from '@/hooks/results/useResultExport';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import type { ResultRow } from '@/logic/results/resultRows';
-import type { ResultSummary } from '@/logic/results/resultSummary';
+import { listPendingPlayerIds } from '@/logic/notifications/reminders';
+import { listAcknowledgeableResults } from '@/logic/results/resultRows';
 
+import type { TableProps } from './tableView';
 import { ExportButton } from '../export/ExportButton';
 import { RemindButton } from '../notifications/RemindButton';
 import { TaskMenuButton } from '../planner/TaskMenuButton';
 
-const MIN_THREE_BUTTON_WIDTH = 375;
-
-/** False on small phones, where a third button would leave no room for the title. */
-export function useIsRemindInHeader(): boolean {
-  return useWindowDimensions().width >= MIN_THREE_BUTTON_WIDTH;
-}
-
-interface HeaderActionsProps {
-  summary: ResultSummary;
-  rows: readonly ResultRow[];
-}
-
 function ResultsExportButton({
   summary,
-  rows,
+  allRows,
   getPlayerLabel,
-}: HeaderActionsProps & { getPlayerLabel: PlayerLabelGetter }) {
+}: Pick<TableProps, 'summary' | 'allRows'> & { getPlayerLabel: PlayerLabelGetter }) {
   const { t } = useTranslation();
-  const { buildDateTable, buildSeriesTable } = useResultExport(summary, rows, getPlayerLabel);
+  const { buildDateTable, buildSeriesTable } = useResultExport(summary, allRows, getPlayerLabel);
   const dateScope = { label: t('results.export.thisDate'), buildTable: buildDateTable };
   const seriesScope = { label: t('results.views.series'), buildTable: buildSeriesTable };
   return <ExportButton scopes={summary.occurrence.repeatDays ? [dateScope, seriesScope] : [dateScope]} />;
 }
 
-export function ResultsHeaderActions({ summary, rows }: HeaderActionsProps) {
+/** On a phone the menu repeats the actions under the table, which can be 200 rows long. */
+export function ResultsHeaderActions({ summary, rows, allRows }: TableProps) {
+  const { t } = useTranslation();
   const { data: getPlayerLabel } = usePlayerLabels();
+  const { acknowledgeResults } = useResultActions();
   const isWide = useIsWideLayout();
-  const isRemindInHeader = useIsRemindInHeader();
+  const { occurrence } = summary;
+  const pendingCount = listPendingPlayerIds(occurrence).length;
+  const acknowledgeableResults = listAcknowledgeableResults(rows);
+  const resultItems = [
+    pendingCount > 0 && {
+      icon: BellRing,
+      label: t('settings.remind.label', { count: pendingCount }),
+      onPress: () => remindPlayers(occurrence),
+    },
+    acknowledgeableResults.length > 0 && {
+      icon: CheckCheck,
+      label: t('results.review.acknowledgeAll'),
+      onPress: () => acknowledgeResults(acknowledgeableResults),
+    },
+  ];
   return (
     <>
-      {getPlayerLabel && rows.length > 0 && (
-        <ResultsExportButton summary={summary} rows={rows} getPlayerLabel={getPlayerLabel} />
+      {getPlayerLabel && allRows.length > 0 && (
+        <ResultsExportButton summary={summary} allRows={allRows} getPlayerLabel={getPlayerLabel} />
       )}
-      {isRemindInHeader && <RemindButton occurrence={summary.occurrence} isIconOnly={!isWide} />}
-      <TaskMenuButton occurrence={summary.occurrence} isOutlined />
+      {isWide && <RemindButton occurrence={occurrence} />}
+      <TaskMenuButton occurrence={occurrence} isOutlined leadingItems={isWide ? [] : resultItems} />
     </>
   );
 }

@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ResultsView } from '@/hooks/results/useResultsViewState';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import { canAcknowledge, type ResultRow } from '@/logic/results/resultRows';
+import { listAcknowledgeableResults } from '@/logic/results/resultRows';
 
 import { AcknowledgeAllButton } from './AcknowledgeAllButton';
 import { IntervalsFullScreenButton } from './grids/IntervalsFullScreen';
-import { SortButton } from './players/SortButton';
 import type { TableProps } from './tableView';
 import { Chip, SegmentedControl } from '../ui/Chip';
 import { Row } from '../ui/Flex';
@@ -20,15 +19,13 @@ const MIN_SEARCHABLE_ROW_COUNT = 26;
 interface ResultsToolbarProps {
   views: readonly ResultsView[];
   view: ResultsView;
-  /** Before filtering. */
-  allRows: readonly ResultRow[];
   tableProps: TableProps;
 }
 
-export function ResultsToolbar({ views, view, allRows, tableProps }: ResultsToolbarProps) {
+export function ResultsToolbar({ views, view, tableProps }: ResultsToolbarProps) {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
-  const { summary, rows, sortOrder, viewState } = tableProps;
+  const { rows, allRows, viewState } = tableProps;
   const { filter, updateState } = viewState;
   const setSearchText = useCallback((searchText: string) => updateState({ searchText }), [updateState]);
   // The field holds its own text, which is lost when another date has to be loaded.
@@ -67,25 +64,14 @@ export function ResultsToolbar({ views, view, allRows, tableProps }: ResultsTool
           onPress={() => updateState({ filter: null })}
         />
       )}
-      {view !== 'series' && (
-        <Row
-          justify={isWide ? 'flex-end' : 'space-between'}
-          wrap
-          style={isWide ? styles.wideActions : styles.narrowActions}
-        >
-          <SortButton
-            summary={summary}
-            sortOrder={sortOrder}
-            onSort={(nextOrder) => updateState({ sortOrder: nextOrder })}
-          />
-          {view === 'intervals' ? (
-            <IntervalsFullScreenButton {...tableProps} />
-          ) : (
-            <AcknowledgeAllButton
-              variant="text"
-              results={rows.filter(canAcknowledge).map(({ result }) => result)}
-            />
-          )}
+      {view === 'intervals' && (
+        <Row justify="flex-end" style={isWide ? styles.wideActions : styles.narrowActions}>
+          <IntervalsFullScreenButton {...tableProps} />
+        </Row>
+      )}
+      {view === 'players' && isWide && (
+        <Row justify="flex-end" style={styles.wideActions}>
+          <AcknowledgeAllButton variant="text" results={listAcknowledgeableResults(rows)} />
         </Row>
       )}
     </Row>

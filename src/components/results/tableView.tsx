@@ -24,6 +24,8 @@ export interface TableProps {
   summary: ResultSummary;
   /** Filtered and sorted. */
   rows: readonly ResultRow[];
+  /** Sorted, before filtering. */
+  allRows: readonly ResultRow[];
   sortOrder: SortOrder;
   viewState: ResultsViewState;
   tableWidth: number;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { describeAssignees } from '@/i18n/describePlan';
+import { describeAssignees } from '@/i18n/describeAssignees';
 import { getProgressRatio } from '@/logic/completionRate';
 import type { Occurrence } from '@/logic/model/assignment';
 import { countOccurrenceStatuses } from '@/logic/planner/taskFilter';

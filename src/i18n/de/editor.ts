@@ -175,7 +175,6 @@ export const editor: typeof en.editor = {
     title: 'Überblick',
     when: 'Wann',
     repeat: '{{days}} um {{time}} bis {{endDate}}',
-    daily: 'Täglich',
     dateCount_one: '{{count}} Termin',
     dateCount_other: '{{count}} Termine',
     laterDates_one:

@@ -146,7 +146,6 @@ export const results: typeof en.results = {
     playerCount_other: '{{count}} Spieler brauchen dich',
     playerNames_one: '{{names}} braucht dich',
     playerNames_other: '{{names}} brauchen dich',
-    morePlayers: '{{total}} weitere',
     noneTitle: 'Keine offenen Hinweise',
     noneHint: 'Schmerzen, Verpasstes und Notizen stehen hier.',
     noneMessage:
@@ -174,6 +173,7 @@ export const results: typeof en.results = {
     },
   },
   chart: {
+    title: 'Vergleich',
     median: 'Median {{value}}',
     target: 'Ziel {{value}}',
     limit: 'Grenze {{value}}',
@@ -209,6 +209,7 @@ export const results: typeof en.results = {
     csv: 'CSV',
     pdf: 'PDF',
     formerPlayer: '{{name}} (nicht mehr im Team)',
+    compactHint: 'Auf eine Seite gekürzt. Der CSV-Export enthält alle Werte.',
     partialSeries: '{{shown}} von {{total}} Terminen; Quote und Trend umfassen alle',
   },
 };

@@ -172,7 +172,6 @@ export const editor = {
     title: 'Summary',
     when: 'When',
     repeat: '{{days}} at {{time}} until {{endDate}}',
-    daily: 'Daily',
     dateCount_one: '{{count}} date',
     dateCount_other: '{{count}} dates',
     laterDates_one: 'Dates appear {{dayCount}} days ahead. {{count}} later date is added automatically.',

@@ -139,7 +139,6 @@ export const results = {
     playerCount_other: '{{count}} players need attention',
     playerNames_one: '{{names}} needs attention',
     playerNames_other: '{{names}} need attention',
-    morePlayers: '{{total}} more',
     noneTitle: 'Nobody needs attention',
     noneHint: 'Pain, misses and notes show up here.',
     noneMessage: 'Pain, missed tasks and unanswered notes of the last {{dayCount}} days show up here.',
@@ -166,6 +165,7 @@ export const results = {
     },
   },
   chart: {
+    title: 'Comparison',
     median: 'Median {{value}}',
     target: 'Target {{value}}',
     limit: 'Limit {{value}}',
@@ -201,6 +201,7 @@ export const results = {
     csv: 'CSV',
     pdf: 'PDF',
     formerPlayer: '{{name}} (former player)',
+    compactHint: 'Shortened to fit one page. The CSV export has every value.',
     partialSeries: '{{shown}} of {{total}} dates shown; rate and trend cover all',
   },
 };

@@ -2,7 +2,7 @@ import { greatest, max, sum } from 'd3-array';
 
 /** The area of an A4 page that remains for the table, in points. */
 export const TABLE_AREA_PT = { width: 530, height: 618 };
-const ROW_HEIGHT_EM = 1.35;
+const ROW_HEIGHT_EM = 1.25;
 
 const MAX_FONT_SIZE_PT = 10;
 const MAX_ROW_HEIGHT_PT = 22;

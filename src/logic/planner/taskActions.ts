@@ -1,6 +1,7 @@
-import { countOccurrenceStatuses } from './taskFilter';
 import type { Occurrence } from '../model/assignment';
 import type { Task } from '../model/task';
+import type { Membership } from '../model/team';
+import { isCompletedStatus } from '../status';
 
 export type TaskAction =
   | 'restoreDate'
@@ -19,16 +20,22 @@ export function canRestoreDate({ cancelReason, dueAt }: Occurrence, currentTimeM
   return cancelReason === 'skipped' && dueAt > currentTimeMs;
 }
 
-/** The number of players that a reschedule of `occurrence` is for. */
-export function countUncompleted(occurrence: Occurrence): number {
-  const { open, missed, excused } = countOccurrenceStatuses(occurrence);
-  return open + missed + excused;
+/** The number of players that a reschedule is for. Former players keep their results but are not in `activePlayers`. */
+export function countUncompletedPlayers(
+  { resultsByPlayerId }: Occurrence,
+  activePlayers: readonly Membership[],
+): number {
+  return activePlayers.filter(({ userId }) => {
+    const result = resultsByPlayerId[userId];
+    return result !== undefined && !isCompletedStatus(result.status);
+  }).length;
 }
 
 /** What staff can do with `occurrence`, in menu order. With a null `task`, only its content can be reused. */
 export function listTaskActions(
   occurrence: Occurrence,
   task: Task | null,
+  activePlayers: readonly Membership[],
   currentTimeMs: number,
 ): TaskAction[] {
   if (!task) return ['duplicate', 'saveTemplate'];
@@ -38,7 +45,7 @@ export function listTaskActions(
   const isDateEditable = !task.archived && !isPastDue && !occurrence.cancelReason;
   const isAvailableByAction: Record<TaskAction, boolean> = {
     restoreDate: canRestoreDate(occurrence, currentTimeMs),
-    reschedule: isPastDue && countUncompleted(occurrence) > 0,
+    reschedule: isPastDue && countUncompletedPlayers(occurrence, activePlayers) > 0,
     editTask: isTaskEditable && !isRepeat,
     editDate: isDateEditable && isRepeat,
     editUpcoming: isTaskEditable && isRepeat,

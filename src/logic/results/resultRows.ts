@@ -91,7 +91,11 @@ export function canAcknowledge(row: ResultRow): boolean {
   return !row.result.reviewed && (isCompletedStatus(row.result.status) || row.alerts.length > 0);
 }
 
-/** How the result's values were obtained; undefined where that goes without saying. */
+export function listAcknowledgeableResults(rows: readonly ResultRow[]): DatedResult[] {
+  return rows.filter(canAcknowledge).map(({ result }) => result);
+}
+
+/** How the result's values were obtained; undefined for a player's own result without a run. */
 export function getResultSource(result: PlayerResult): 'recorded' | 'selfReported' | 'staff' | undefined {
   if (result.completedBy === 'staff') return 'staff';
   if (result.runId) return 'recorded';

@@ -66,3 +66,13 @@ export function summarizeOccurrence(
     intervalBlocks: runPlan ? expandIntervals(runPlan) : [],
   };
 }
+
+/** The median of one player is that player's value, so it is not labelled as a median. */
+export function hasOneAssignee({ ratio, counts }: ResultSummary): boolean {
+  return ratio.totalCount + counts.excused === 1;
+}
+
+/** True for the metrics whose medians are shown beside the ratio. */
+export function isHeadlineMetric(metric: ResultMetric, keyMetric: ResultMetric): boolean {
+  return metric === keyMetric || metric.key === 'effort';
+}

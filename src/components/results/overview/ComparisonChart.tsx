@@ -1,15 +1,15 @@
 import { extent } from 'd3-array';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { describeMetricName, describeMetricValue, formatMetricValue } from '@/i18n/describeMetric';
 import { joinParts } from '@/i18n/describeTask';
-import type { TaskContent } from '@/logic/model/taskContent';
 import { getMetricTarget, getMetricValue } from '@/logic/results/resultMetrics';
 import type { ResultRow } from '@/logic/results/resultRows';
-import type { TeamMedian } from '@/logic/results/resultSummary';
+import type { ResultSummary } from '@/logic/results/resultSummary';
 import { createStyles, SPACING, useColors } from '@/theme';
 
 import { ComparisonMarkers, MARKER_SIZE } from './ComparisonMarkers';
@@ -20,25 +20,30 @@ import { Column, Row } from '../../ui/Flex';
 const LINE_WIDTH = 2;
 
 interface ComparisonChartProps {
+  summary: ResultSummary;
   rows: readonly ResultRow[];
-  /** The metric to plot, with its team median. */
-  median: TeamMedian;
-  taskContent: TaskContent;
+  sortedColumnId: string;
   highlightedPlayerId: string | null;
 }
 
-/** Every player on one axis, against the team median and the target. */
+/** Every player against the team median and the target, in the sorted metric or else the first with values. */
 export const ComparisonChart = memo(function ComparisonChart({
+  summary: {
+    medians,
+    occurrence: { taskContent },
+  },
   rows,
-  median,
-  taskContent,
+  sortedColumnId,
   highlightedPlayerId,
 }: ComparisonChartProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const styles = useStyles();
   const colors = useColors();
-  const [plotWidth, setPlotWidth] = useState(0);
+  const { width: plotWidth, onLayout } = useMeasuredWidth();
+  const knownMedians = medians.filter(({ value }) => value !== undefined);
+  const median = knownMedians.find(({ metric }) => metric.id === sortedColumnId) ?? knownMedians[0];
+  if (!median) return null;
   const { metric } = median;
 
   const points = rows.flatMap(({ playerId, name, result }) => {
@@ -102,7 +107,7 @@ export const ComparisonChart = memo(function ComparisonChart({
             </Row>
           ))}
         </Row>
-        <View style={styles.plot} onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}>
+        <View style={styles.plot} onLayout={onLayout}>
           {/* Offset by one line width, so that both lines show when the median equals the target. */}
           {plotWidth > 0 &&
             referenceLines.map(({ color, value }, index) => (

@@ -37,7 +37,7 @@ function StepButton({
   );
 }
 
-/** The due time and what was asked; for a repeat, between buttons that step through its dates. */
+/** The due time and, on a wide screen, the plan; for a repeat, between buttons that step through its dates. */
 export const DateStepper = memo(function DateStepper({ occurrence }: { occurrence: Occurrence }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -72,12 +72,14 @@ export const DateStepper = memo(function DateStepper({ occurrence }: { occurrenc
             <AppText color="textSecondary">{` · ${t('results.seriesPosition', { ...seriesPosition })}`}</AppText>
           )}
         </AppText>
-        <Row style={styles.plan}>
-          <KindLabel kind={kind} />
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {planText}
-          </AppText>
-        </Row>
+        {isWide && (
+          <Row style={styles.plan}>
+            <KindLabel kind={kind} />
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              {planText}
+            </AppText>
+          </Row>
+        )}
       </Column>
       {repeatDays && (
         <StepButton icon={ChevronRight} label={t('results.nextDate')} occurrenceId={nextOccurrenceId} />
@@ -88,7 +90,7 @@ export const DateStepper = memo(function DateStepper({ occurrence }: { occurrenc
 
 const styles = StyleSheet.create({
   stepper: { minHeight: LAYOUT.touchTarget, marginTop: -SPACING.sm },
-  narrow: { marginHorizontal: -SPACING.md, marginBottom: -SPACING.xs },
+  narrow: { marginHorizontal: -SPACING.md, marginBottom: -SPACING.sm },
   // Keeps the second button under the pointer while the date's text changes.
   wideText: { minWidth: 260, flexShrink: 1 },
   plan: { maxWidth: '100%' },

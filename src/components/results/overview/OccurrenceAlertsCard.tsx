@@ -16,7 +16,8 @@ import { IconTile } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { AlertSummaryCard, REASON_LINE_COUNT } from '../AlertSummaryCard';
 
-const MAX_NAME_COUNT = 3;
+/** A longer list of names would truncate the title, so the players are counted instead. */
+const MAX_NAMES_LENGTH = 26;
 
 interface OccurrenceAlertsCardProps {
   rows: readonly ResultRow[];
@@ -64,20 +65,15 @@ export function OccurrenceAlertsCard({ rows, ...cardProps }: OccurrenceAlertsCar
       </Card>
     );
   }
-  const listedNames =
-    names.length > MAX_NAME_COUNT
-      ? [
-          ...names.slice(0, MAX_NAME_COUNT - 1),
-          t('results.alerts.morePlayers', { total: names.length - MAX_NAME_COUNT + 1 }),
-        ]
-      : names;
+  const namesText = formatter.formatList(names);
   return (
     <AlertSummaryCard
       {...cardProps}
-      title={t('results.alerts.playerNames', {
-        count: names.length,
-        names: formatter.formatList(listedNames),
-      })}
+      title={
+        namesText.length > MAX_NAMES_LENGTH
+          ? t('results.alerts.playerCount', { count: names.length })
+          : t('results.alerts.playerNames', { count: names.length, names: namesText })
+      }
       reasons={reasons}
       mostUrgentType={mostUrgentAlert.type}
       style={styles.card}

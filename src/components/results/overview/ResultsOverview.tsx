@@ -11,13 +11,11 @@ import { ComparisonChart } from './ComparisonChart';
 import { DateStepper } from './DateStepper';
 import { OccurrenceAlertsCard } from './OccurrenceAlertsCard';
 import { SummaryCard } from './SummaryCard';
-import { RemindButton } from '../../notifications/RemindButton';
 import { AppText } from '../../ui/AppText';
 import { Column } from '../../ui/Flex';
-import { useIsRemindInHeader } from '../ResultsHeaderActions';
 
 /** Estimates for a title on two lines of the screen header. One that does not fit is repeated in full. */
-const HEADER_BUTTONS_WIDTH = 220;
+const HEADER_BUTTONS_WIDTH = 176;
 const TITLE_WIDTH_PER_CHARACTER = 5.5;
 
 interface ResultsOverviewProps {
@@ -32,14 +30,11 @@ interface ResultsOverviewProps {
 /** When it was due, how many completed it, how the team did and who needs attention. */
 export function ResultsOverview({ summary, rows, sortedRows, sortOrder, viewState }: ResultsOverviewProps) {
   const isWide = useIsWideLayout();
-  const isRemindInHeader = useIsRemindInHeader();
   const { view, filter, expandedPlayerId, updateState } = viewState;
-  const { occurrence, medians } = summary;
+  const { occurrence } = summary;
   const { title } = occurrence.taskContent;
   const isTitleTruncated =
     title.length * TITLE_WIDTH_PER_CHARACTER > useWindowDimensions().width - HEADER_BUTTONS_WIDTH;
-  const knownMedians = medians.filter(({ value }) => value !== undefined);
-  const chartMedian = knownMedians.find(({ metric }) => metric.id === sortOrder.columnId) ?? knownMedians[0];
 
   const setFilter = useCallback(
     (nextFilter: RowFilter) =>
@@ -75,12 +70,11 @@ export function ResultsOverview({ summary, rows, sortedRows, sortOrder, viewStat
               onPress={toggleAttentionFilter}
             />
           )}
-          {!isRemindInHeader && <RemindButton occurrence={occurrence} />}
-          {rows && chartMedian && (
+          {isWide && rows && (
             <ComparisonChart
+              summary={summary}
               rows={rows}
-              median={chartMedian}
-              taskContent={occurrence.taskContent}
+              sortedColumnId={sortOrder.columnId}
               highlightedPlayerId={expandedPlayerId}
             />
           )}

@@ -4,19 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import {
-  describeMetricChange,
-  describeMetricName,
-  describeMetricUnit,
-  describeMetricValue,
-  formatMetricValue,
-} from '@/i18n/describeMetric';
+import { formatMetricValue } from '@/i18n/describeMetric';
 import { describeMedianLabel, describeMetricHeading } from '@/i18n/describeResult';
-import { joinParts } from '@/i18n/describeTask';
 import type { RowFilter } from '@/logic/results/resultRows';
-import type { ResultSummary, TeamMedian } from '@/logic/results/resultSummary';
+import { hasOneAssignee, isHeadlineMetric, type ResultSummary } from '@/logic/results/resultSummary';
 import { SPACING, TYPOGRAPHY } from '@/theme';
 
+import { SecondaryMedians } from './SecondaryMedians';
 import { StatusFilters } from './StatusFilters';
 import { RatioBar } from '../../task/RatioBar';
 import { AppText } from '../../ui/AppText';
@@ -38,22 +32,9 @@ export const SummaryCard = memo(function SummaryCard({ summary, filter, onFilter
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isWide = useIsWideLayout();
-  const { counts, ratio, previousRatio, medians, keyMetric } = summary;
-  // The median of one player is that player's value.
-  const hasOneAssignee = ratio.totalCount + counts.excused === 1;
-  const describeLabel = hasOneAssignee ? describeMetricHeading : describeMedianLabel;
-  const isHeadline = ({ metric }: TeamMedian) => metric === keyMetric || metric.key === 'effort';
-  const otherMedians = medians.filter((median) => !isHeadline(median) && median.value !== undefined);
-
-  function describeMedian({ metric, value, change }: TeamMedian): string {
-    const valueText = describeMetricUnit(metric, t)
-      ? describeMetricValue(metric, value, t, formatter)
-      : formatMetricValue(metric, value, formatter);
-    const text = `${describeMetricName(metric, t)} ${valueText}`;
-    return change?.difference ? `${text} (${describeMetricChange(metric, change, t, formatter)})` : text;
-  }
-
-  const otherMediansText = joinParts(otherMedians.map(describeMedian));
+  const { counts, ratio, previousRatio, medians } = summary;
+  const describeLabel = hasOneAssignee(summary) ? describeMetricHeading : describeMedianLabel;
+  const headlineMedians = medians.filter(({ metric }) => isHeadlineMetric(metric, summary.keyMetric));
   return (
     <Card style={[styles.card, isWide && styles.wideCard]}>
       <Row align="flex-start" wrap style={styles.figures}>
@@ -74,7 +55,7 @@ export const SummaryCard = memo(function SummaryCard({ summary, filter, onFilter
           )}
         </View>
         <Row align="flex-start" style={styles.medians}>
-          {medians.filter(isHeadline).map(({ metric, value, change }) => (
+          {headlineMedians.map(({ metric, value, change }) => (
             <View key={metric.id} style={styles.median}>
               <Figure value={formatMetricValue(metric, value, formatter)} label={describeLabel(metric, t)} />
               <ChangeText metric={metric} change={change} />
@@ -82,11 +63,7 @@ export const SummaryCard = memo(function SummaryCard({ summary, filter, onFilter
           ))}
         </Row>
       </Row>
-      {otherMedians.length > 0 && (
-        <AppText variant="caption" color="textSecondary" numberOfLines={3}>
-          {hasOneAssignee ? otherMediansText : t('results.otherMedians', { medians: otherMediansText })}
-        </AppText>
-      )}
+      {isWide && <SecondaryMedians summary={summary} />}
       <View>
         <RatioBar counts={counts} />
         <StatusFilters counts={counts} filter={filter} onFilter={onFilter} />

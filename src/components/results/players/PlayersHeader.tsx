@@ -3,25 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { describeMetricName } from '@/i18n/describeMetric';
-import { describeMetricHeading } from '@/i18n/describeResult';
+import { describeShortHeading } from '@/i18n/describeResult';
 import { getInitialDirection } from '@/logic/results/resultRows';
+import type { ResultSummary } from '@/logic/results/resultSummary';
 import type { SortOrder } from '@/logic/results/sortOrder';
 import { SPACING } from '@/theme';
 
 import { COLUMN_WIDTHS, type MetricColumn, type PlayerColumns } from './playerColumns';
+import { SortButton } from './SortButton';
 import { RepetitionHeader } from '../grids/RepetitionCell';
 import { SortableHeader } from '../SortableHeader';
 
 interface PlayersHeaderProps {
   columns: PlayerColumns;
-  repetitionCount: number;
+  summary: ResultSummary;
   sortOrder: SortOrder;
   onSort(sortOrder: SortOrder): void;
 }
 
-export function PlayersHeader({ columns, repetitionCount, ...sortProps }: PlayersHeaderProps) {
+export function PlayersHeader({ columns, summary, ...sortProps }: PlayersHeaderProps) {
   const { t } = useTranslation();
   const { isWide, nameWidth, secondaryColumns, keyColumn, hasRepetitions, hasRunLinks } = columns;
+  const repetitionCount = summary.intervalBlocks.length;
 
   // The effort label is wider than its values. It is the first metric, so it can extend to the left.
   const renderMetricHeader = ({ metric, width }: MetricColumn) => (
@@ -29,9 +32,7 @@ export function PlayersHeader({ columns, repetitionCount, ...sortProps }: Player
       key={metric.id}
       {...sortProps}
       columnId={metric.id}
-      label={
-        metric.key === 'test' ? describeMetricHeading(metric, t) : t(`results.shortMetricNames.${metric.key}`)
-      }
+      label={describeShortHeading(metric, t)}
       columnName={describeMetricName(metric, t)}
       initialDirection={getInitialDirection(metric)}
       align="right"
@@ -43,11 +44,14 @@ export function PlayersHeader({ columns, repetitionCount, ...sortProps }: Player
 
   return (
     <View style={[styles.header, { paddingRight: hasRunLinks ? COLUMN_WIDTHS.runLink : SPACING.md }]}>
+      <View style={styles.sortButton}>
+        <SortButton {...sortProps} summary={summary} />
+      </View>
       <SortableHeader
         {...sortProps}
         columnId="name"
         label={t('results.columns.name')}
-        style={[styles.name, isWide ? { width: nameWidth } : styles.fill]}
+        style={isWide ? { width: nameWidth - COLUMN_WIDTHS.avatar } : styles.fill}
       />
       {isWide && (
         <>
@@ -90,7 +94,7 @@ export function PlayersHeader({ columns, repetitionCount, ...sortProps }: Player
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row' },
-  name: { paddingLeft: SPACING.md },
+  sortButton: { width: COLUMN_WIDTHS.avatar, alignItems: 'center' },
   fill: { flex: 1 },
   completedAt: { width: COLUMN_WIDTHS.completedAt },
   repetitions: { flexDirection: 'row', marginLeft: SPACING.md },

@@ -7,7 +7,7 @@ import { getInitialDirection } from '@/logic/results/resultRows';
 import type { ResultSummary } from '@/logic/results/resultSummary';
 import type { SortOrder } from '@/logic/results/sortOrder';
 
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { Chip, SegmentedControl } from '../../ui/Chip';
 import { Field } from '../../ui/Field';
 import { Row } from '../../ui/Flex';
@@ -80,12 +80,7 @@ export function SortButton(props: SortButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button
-        variant="subtleText"
-        icon={ArrowUpDown}
-        label={t('results.sort.open')}
-        onPress={() => setIsOpen(true)}
-      />
+      <IconButton icon={ArrowUpDown} label={t('results.sort.open')} onPress={() => setIsOpen(true)} />
       {isOpen && <SortSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -5,17 +5,16 @@ import type { Review } from '@/logic/model/review';
 
 import { selectPlayerColumns } from './playerColumns';
 import { PlayerRow } from './PlayerRow';
+import { PlayersFooter } from './PlayersFooter';
 import { PlayersHeader } from './PlayersHeader';
 import { type ReplyTarget, ReplySheet } from './ReplySheet';
 import { ResultDetails } from './ResultDetails';
-import { TaskPlanSection } from './TaskPlanSection';
 import { TableHead, type TableProps, TableRow, type TableView } from '../tableView';
 
-export function usePlayersTable(
-  { summary, rows, sortOrder, viewState: { expandedPlayerId, updateState }, tableWidth }: TableProps,
-  localReviews: readonly Review[],
-): TableView {
+export function usePlayersTable(tableProps: TableProps, localReviews: readonly Review[]): TableView {
   const { t } = useTranslation();
+  const { summary, rows, sortOrder, tableWidth } = tableProps;
+  const { expandedPlayerId, updateState } = tableProps.viewState;
   // Held outside the rows, which a live update can recycle while the reply is being typed.
   const [replyTarget, setReplyTarget] = useState<ReplyTarget | null>(null);
   const columns = useMemo(
@@ -33,7 +32,7 @@ export function usePlayersTable(
       <TableHead emptyMessage={rows.length === 0 && t('results.noMatches')}>
         <PlayersHeader
           columns={columns}
-          repetitionCount={summary.intervalBlocks.length}
+          summary={summary}
           sortOrder={sortOrder}
           onSort={(nextOrder) => updateState({ sortOrder: nextOrder })}
         />
@@ -59,6 +58,6 @@ export function usePlayersTable(
         </TableRow>
       );
     },
-    footer: <TaskPlanSection taskContent={summary.occurrence.taskContent} />,
+    footer: <PlayersFooter {...tableProps} />,
   };
 }

@@ -1,6 +1,6 @@
 import { buildOccurrence } from '@test/support/plannerDocuments';
 
-import { countUncompleted, listTaskActions } from '../taskActions';
+import { countUncompletedPlayers, listTaskActions } from '../taskActions';
 
 const PAST = '2027-01-12T18:00Z';
 const CURRENT = '2027-01-14T18:00Z';
@@ -13,7 +13,9 @@ const buildTask = (repeatDays, endTime, archived = false) => ({
   archived,
 });
 const buildDate = (dueTime, fields) => buildOccurrence('task', dueTime, fields);
-const listActions = (occurrence, task) => listTaskActions(occurrence, task, Date.parse(CURRENT));
+const listPlayers = (occurrence) => Object.keys(occurrence.resultsByPlayerId).map((userId) => ({ userId }));
+const listActions = (occurrence, task) =>
+  listTaskActions(occurrence, task, listPlayers(occurrence), Date.parse(CURRENT));
 
 test.each([
   ['an upcoming one-off task', buildDate(FUTURE), buildTask(null, FUTURE), ['editTask', 'move']],
@@ -71,7 +73,15 @@ test('without the task, only its content can be reused', () => {
 });
 
 test('a reschedule covers open, missed and excused assignments', () => {
-  expect(countUncompleted(buildDate(PAST, { statuses: ['done', 'late', 'open', 'missed', 'excused'] }))).toBe(
-    3,
-  );
+  const occurrence = buildDate(PAST, { statuses: ['done', 'late', 'open', 'missed', 'excused'] });
+  expect(countUncompletedPlayers(occurrence, listPlayers(occurrence))).toBe(3);
+});
+
+test('a reschedule excludes former players and players who joined later', () => {
+  const occurrence = buildDate(PAST, { statuses: ['missed', 'done'] });
+  const activePlayers = [...listPlayers(occurrence).slice(1), { userId: 'newPlayer' }];
+  expect(countUncompletedPlayers(occurrence, activePlayers)).toBe(0);
+  expect(
+    listTaskActions(occurrence, buildTask(null, PAST), activePlayers, Date.parse(CURRENT)),
+  ).not.toContain('reschedule');
 });

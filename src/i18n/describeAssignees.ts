@@ -1,25 +1,23 @@
 import type { TFunction } from 'i18next';
 
 import type { AssigneeOptions } from '@/logic/editor/assigneeValues';
-import type { Assignees, TaskSchedule } from '@/logic/model/task';
+import type { Assignees } from '@/logic/model/task';
+import type { Group } from '@/logic/model/team';
 
-import { describeTeamTime } from './describePlan';
 import type { Formatter } from './formatter';
 
-/** "Sat, 16 Jan, 18:00" or "Tue and Sat at 18:00 until 9 Feb", in team time. */
-export function describeSchedule(
-  { dueAt, repeatDays, repeatUntil }: TaskSchedule,
-  timeZone: string,
+/** "Whole team", "Goalkeepers and Defence" or "3 players". Empty for groups while `groups` is undefined. */
+export function describeAssignees(
+  assignees: Assignees,
+  groups: readonly Group[] | undefined,
   t: TFunction,
   formatter: Formatter,
 ): string {
-  if (!repeatDays || !repeatUntil) return describeTeamTime(dueAt, timeZone, formatter);
-  const weekdayNames = repeatDays.map((isoWeekday) => formatter.formatWeekday(isoWeekday));
-  return t('editor.summary.repeat', {
-    days: repeatDays.length === 7 ? t('editor.summary.daily') : formatter.formatList(weekdayNames),
-    time: formatter.formatTime(dueAt, timeZone),
-    endDate: formatter.formatDate(repeatUntil, 'dayMonth'),
-  });
+  if (assignees.type === 'team') return t('planner.assignees.team');
+  if (assignees.type === 'players') return t('common.playerCount', { count: assignees.playerIds.length });
+  if (!groups) return '';
+  const groupNames = getAssigneeNames(assignees, { players: [], groups }, t);
+  return formatter.formatList(groupNames) || t('planner.card.deletedGroup');
 }
 
 /** The names of the selected groups or players, or "Whole team". */
