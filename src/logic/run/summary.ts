@@ -1,4 +1,4 @@
-import { pairs, range } from 'd3-array';
+import { bisectRight, groups, min, pairs, range } from 'd3-array';
 
 import { findBestTimeSec } from './bestTime';
 import type { RunState } from './engine';
@@ -88,6 +88,21 @@ function summarizeIntervals(
   }));
 }
 
+/** The fastest `lengthM` that spans no planned rest. An interval of that length counts with its own time. */
+function findRunBestSec(state: RunState, segments: readonly TrackPoint[][], lengthM: number): number | null {
+  const phases = listStartedPhases(state);
+  const restBoundsMs = phases.flatMap(({ kind, startMs, endMs }) =>
+    kind === 'rest' ? [startMs, endMs] : [],
+  );
+  const subsegments = segments.flatMap((segment) =>
+    groups(segment, ({ t }) => bisectRight(restBoundsMs, t)).map(([, points]) => points),
+  );
+  const intervalTimesSec = phases
+    .filter(({ meters }) => meters === lengthM)
+    .map(({ startMs, endMs }) => convertToSec(endMs - startMs));
+  return min([findBestTimeSec(subsegments, lengthM), ...intervalTimesSec], (sec) => sec) ?? null;
+}
+
 /** `state` must be that of a finished run. */
 export function summarizeRun(state: RunState): RunSummary {
   const { startedAt, currentTimeMs: endedAt, track } = state;
@@ -116,8 +131,8 @@ export function summarizeRun(state: RunState): RunSummary {
         .slice(0, Math.floor(distanceM / 1000))
         .map((split, index) => ({ km: index + 1, sec: split.sec, steps: countSteps(stepSamples, split) })),
       intervals: summarizeIntervals(state, points, stepSamples),
-      best1KmSec: findBestTimeSec(segments, 1000),
-      best5KmSec: findBestTimeSec(segments, 5000),
+      best1KmSec: findRunBestSec(state, segments, 1000),
+      best5KmSec: findRunBestSec(state, segments, 5000),
     },
     chart: {
       bucketSec,

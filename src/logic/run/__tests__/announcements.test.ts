@@ -132,6 +132,17 @@ describe('kilometres and limits', () => {
     expect(recordRun(buildFixes([200, 2.5], [250, 4], [200, 2.5])).metrics.best1KmSec).toBeCloseTo(250.4, 0);
   });
 
+  test.each([
+    [400, null],
+    [1000, 250],
+  ])('3 × %d m with standing rests give a best kilometre of %s', (workMeters, expectedSec) => {
+    const work = [workMeters / 4, 4];
+    const plan = { intervals: [{ workMeters, restSec: 60 }], repeats: 3 };
+    expect(recordRun(buildFixes(work, [60, 0], work, [60, 0], work), plan).metrics.best1KmSec).toBe(
+      expectedSec,
+    );
+  });
+
   test('the target distance is announced once', () => {
     const result = recordRun(buildFixes([450, 4]), { targetMeters: 1500, intervals: [], repeats: 1 });
     expect(listTimes(result)).toEqual(['250 kilometer', '375 targetReached']);
