@@ -67,11 +67,19 @@ const exerciseValuesSchema = exerciseResultSchema
     ...omitNullish({ testValue }),
   }));
 
+/** Reads "45.30" and "1,05,30" as minutes and seconds. One digit after the separator stays a fraction. */
+function normalizeRunTime(text: string): string {
+  return text.replace(/[.,](?=[0-5]\d([.,]|\s*$))/g, ':');
+}
+
 /** A self-reported run: both totals or neither, at a speed that a person can run. */
 export const runTotalsSchema = z
   .object({
     distanceM: createNumberTextSchema('kilometers', runResultSchema.shape.distanceM.min(MIN_TASK_RUN_METERS)),
-    movingSec: createNumberTextSchema('minutes', runResultSchema.shape.movingSec.min(MIN_TASK_RUN_SEC)),
+    movingSec: z
+      .string()
+      .transform(normalizeRunTime)
+      .pipe(createNumberTextSchema('minutes', runResultSchema.shape.movingSec.min(MIN_TASK_RUN_SEC))),
   })
   .transform(({ distanceM, movingSec }, context) => {
     if (distanceM === undefined && movingSec === undefined) return null;

@@ -87,14 +87,18 @@ test('a checked set starts the rest timer, and an edited unchecked set is asked 
   await expectCompletion({ exerciseResults: [{ planned: SQUAT, sets }] });
 });
 
-test.each(['7,5', '7.5'])('case 5: "%s" km is 7,500 m', async (distanceText) => {
+test.each([
+  ['7,5', '37:30'],
+  ['7.5', '37.30'],
+  ['7,50', '37,5'],
+])('case 5: "%s" km in "%s" minutes is 7,500 m in 2,250 s', async (distanceText, timeText) => {
   const { expectCompletion } = await renderTask(RUN_TASK);
   await fillField('Distance', distanceText);
   await pressControl('Mark done');
   expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
   await fillField('Time', '1:30');
   expect(screen.getByText(/^Too fast for this distance/)).toBeOnTheScreen();
-  await fillField('Time', '37:30');
+  await fillField('Time', timeText);
   await pressControl('Mark done');
   await expectCompletion({
     runId: null,
