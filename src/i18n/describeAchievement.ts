@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Achievement } from '@/logic/model/post';
+import { computeRunTotals } from '@/logic/statistics/runTotals';
 
 import type { Formatter } from './formatter';
 
@@ -16,15 +17,23 @@ export function describeAchievement(
 ): AchievementText {
   const { formatDistance, formatDuration, formatKilometers, formatNumber, formatSeconds } = formatter;
   switch (achievement.type) {
-    case 'run':
+    case 'run': {
+      const { distanceM, movingSec, paceSecPerKm } = achievement;
+      // An interval run's pace leaves out the rests, so it need not equal time over distance.
+      const isOverallPace =
+        formatDuration(paceSecPerKm) === formatDuration(computeRunTotals([achievement]).paceSecPerKm);
       return {
-        title: achievement.taskTitle ?? t('progress.freeRun'),
+        title: achievement.taskTitle ?? t('recorder.freeRun'),
         figures: [
-          { value: formatKilometers(achievement.distanceM), label: t('feed.figures.kilometers') },
-          { value: formatDuration(achievement.movingSec), label: t('feed.figures.time') },
-          { value: formatDuration(achievement.paceSecPerKm), label: t('feed.figures.pace') },
+          { value: formatKilometers(distanceM), label: t('feed.figures.kilometers') },
+          { value: formatDuration(movingSec), label: t('feed.figures.time') },
+          {
+            value: formatDuration(paceSecPerKm),
+            label: t(`runSummary.figures.${isOverallPace ? 'pace' : 'intervalPace'}`),
+          },
         ],
       };
+    }
     case 'task':
       return {
         title: achievement.taskTitle,

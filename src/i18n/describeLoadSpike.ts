@@ -4,7 +4,7 @@ import type { LoadSpike } from '@/logic/statistics/volume';
 
 import type { Formatter } from './formatter';
 
-/** "Load this week is 900, 1.8 times the usual 500". */
+/** "This week’s load of 900 is 1.8 times the usual 500". */
 export function describeLoadSpike(
   { week, load, baselineLoad }: LoadSpike,
   t: TFunction,

@@ -177,7 +177,7 @@ test('a team of 25 has the free runs of all players and a load flag, until that 
 
   await expect(getGroup(page, 'distance: 125 km')).toBeVisible();
   await expect(getGroup(page, 'Weekly volume').getByRole('button')).toHaveText(
-    /Player 25.* 200, 2 times the usual\s100/,
+    /Player 25.* 200 (is|was) 2 times the usual\s100/,
   );
   await page.getByRole('textbox', { name: 'Search players' }).fill('25');
   await expect(page.getByRole('button', { name: 'Player 25 · – · 0 of 0 tasks · High load' })).toBeVisible();

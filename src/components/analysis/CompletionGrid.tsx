@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
-import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { SortOrder } from '@/logic/results/sortOrder';
 import { sortByValue } from '@/logic/sorting';
 import type { Period } from '@/logic/statistics/periods';
@@ -13,6 +13,7 @@ import { matchesSearchText } from '@/logic/text';
 import { LAYOUT, SPACING } from '@/theme';
 
 import { computeGridLayout, type GridLayout } from './gridLayout';
+import { GridLegend } from './GridLegend';
 import { GridRow } from './GridRow';
 import { PlayerGridRow } from './PlayerGridRow';
 import { estimateLabelWidth } from '../charts/barChartLayout';
@@ -77,9 +78,9 @@ function useCellLabels({ columns, columnUnit }: Period) {
 /** Each player's completion rate and its days or weeks, lowest rate first. */
 export function CompletionGrid({ analysis: { players, period, currentTimeMs } }: { analysis: TeamAnalysis }) {
   const { t } = useTranslation();
-  const { width, onLayout } = useMeasuredWidth(
-    Math.min(useWindowDimensions().width, LAYOUT.columnWidth) - 2 * SPACING.lg,
-  );
+  const { size, handleLayout } = useLayoutSize();
+  const estimatedWidth = Math.min(useWindowDimensions().width, LAYOUT.columnWidth) - 2 * SPACING.lg;
+  const width = size?.width ?? estimatedWidth;
   const layout = useMemo(() => computeGridLayout(width, period), [width, period]);
   const labels = useCellLabels(period);
   const [sortOrder, setSortOrder] = useState<GridSortOrder>({ columnId: 'rate', direction: 'ascending' });
@@ -94,7 +95,7 @@ export function CompletionGrid({ analysis: { players, period, currentTimeMs } }:
       {(players.length > INITIAL_ROW_COUNT || searchText !== '') && (
         <SearchField label={t('analysis.grid.search')} onSearch={setSearchText} />
       )}
-      <View onLayout={onLayout}>
+      <View onLayout={handleLayout}>
         {rows.length === 0 ? (
           <EmptyCard icon={SearchX} message={t('analysis.grid.noMatches')} />
         ) : (
@@ -110,6 +111,7 @@ export function CompletionGrid({ analysis: { players, period, currentTimeMs } }:
           />
         )}
       </View>
+      <GridLegend unit={period.columnUnit} />
     </Section>
   );
 }

@@ -20,8 +20,7 @@ import { ListRow } from '../ui/ListRow';
 import { PagedList } from '../ui/PagedList';
 import { Section } from '../ui/Section';
 
-const COLLAPSED_RUN_COUNT = 1;
-
+/** A player's only run, or the totals of several in a row that expands to them. */
 function PlayerFreeRuns({
   player: { displayName, freeRuns },
   currentTimeMs,
@@ -33,33 +32,37 @@ function PlayerFreeRuns({
   const styles = useStyles();
   const { formatDistance, formatDuration } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
+  const toggleExpanded = () => setIsExpanded(!isExpanded);
   const name = displayName ?? t('common.formerPlayer');
   const { distanceM, paceSecPerKm } = computeRunTotals(freeRuns);
+  if (freeRuns.length === 1)
+    return <RunRow run={freeRuns[0]!} runnerName={name} currentTimeMs={currentTimeMs} />;
   return (
     <View role="group" aria-label={name}>
-      <View style={styles.header}>
-        <ListRow
-          title={name}
-          subtitle={joinParts([
-            t('analysis.freeRuns.runCount', { count: freeRuns.length }),
-            formatDistance(distanceM),
-            paceSecPerKm && t('units.pace', { value: formatDuration(paceSecPerKm) }),
-          ])}
-          leading={<Avatar name={name} size={42} />}
-          action={
-            freeRuns.length > COLLAPSED_RUN_COUNT && (
-              <IconButton
-                icon={isExpanded ? ChevronUp : ChevronDown}
-                label={t(isExpanded ? 'analysis.freeRuns.collapse' : 'analysis.freeRuns.expand', { name })}
-                onPress={() => setIsExpanded(!isExpanded)}
-              />
-            )
-          }
-        />
-      </View>
-      {(isExpanded ? freeRuns : freeRuns.slice(0, COLLAPSED_RUN_COUNT)).map((run) => (
-        <RunRow key={run.id} run={run} currentTimeMs={currentTimeMs} />
-      ))}
+      <ListRow
+        title={name}
+        subtitle={joinParts([
+          t('analysis.freeRuns.runCount', { count: freeRuns.length }),
+          formatDistance(distanceM),
+          paceSecPerKm && t('units.pace', { value: formatDuration(paceSecPerKm) }),
+        ])}
+        leading={<Avatar name={name} size={42} />}
+        action={
+          <IconButton
+            icon={isExpanded ? ChevronUp : ChevronDown}
+            label={t(isExpanded ? 'analysis.freeRuns.collapse' : 'analysis.freeRuns.expand', { name })}
+            onPress={toggleExpanded}
+          />
+        }
+        onPress={toggleExpanded}
+      />
+      {isExpanded && (
+        <View style={styles.runs}>
+          {freeRuns.map((run) => (
+            <RunRow key={run.id} run={run} currentTimeMs={currentTimeMs} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -85,4 +88,4 @@ export function FreeRunsSection({ analysis: { players, currentTimeMs } }: { anal
   );
 }
 
-const useStyles = createStyles((colors) => ({ header: { backgroundColor: colors.surfaceRaised } }));
+const useStyles = createStyles((colors) => ({ runs: { backgroundColor: colors.surfaceRaised } }));

@@ -11,9 +11,9 @@ import { AppText } from '../ui/AppText';
 
 const MAX_HEIGHT = 26;
 const MIN_WEEK_TEXT_WIDTH = 36;
-const STATUSES: readonly DisplayStatus[] = ['done', 'late', 'missed', 'open', 'excused'];
-const GOOD_RATE = 0.8;
-const FAIR_RATE = 0.5;
+export const GRID_STATUSES: readonly DisplayStatus[] = ['done', 'late', 'missed', 'open', 'excused'];
+export const GOOD_RATE = 0.8;
+export const FAIR_RATE = 0.5;
 
 function getRateColor(rate: number): DisplayStatus {
   if (rate >= GOOD_RATE) return 'done';
@@ -40,12 +40,13 @@ export function GridCell({ results, unit, columnName, statusNames, width, curren
   const colors = useColors();
   const height = Math.min(width, MAX_HEIGHT);
   const counts = countStatuses(results);
-  const statuses = STATUSES.filter((status) => counts[status] > 0);
+  const statuses = GRID_STATUSES.filter((status) => counts[status] > 0);
   const description = statuses.map((status) => `${counts[status]} ${statusNames[status]}`).join(', ');
   const accessibleName = `${columnName}: ${description || statusNames.notAssigned}`;
   const { rate, completedCount, totalCount } =
     unit === 'day' ? getProgressRatio(counts) : computeCompletionRate(results, currentTimeMs);
-  if (rate === null || (unit === 'day' && statuses.length === 1))
+  const hasOneStatus = statuses.filter((status) => status !== 'excused').length === 1;
+  if (rate === null || (unit === 'day' && hasOneStatus))
     return <StatusCell status={statuses[0]} size={height} accessibleName={accessibleName} />;
 
   const hasText = unit === 'day' || width >= MIN_WEEK_TEXT_WIDTH;

@@ -10,6 +10,7 @@ import { Section } from '../ui/Section';
 const MAX_SAMPLE_COUNT = 14;
 const PAIN_TICKS = [0, 5, 10];
 
+/** Renders nothing for a player who has no task that asks for pain. */
 export function PainTrendSection({ assignments }: { assignments: readonly Assignment[] }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
@@ -24,6 +25,8 @@ export function PainTrendSection({ assignments }: { assignments: readonly Assign
         color: isAboveLimit ? 'danger' : 'excused',
       };
     });
+  if (bars.length === 0 && assignments.every(({ taskContent }) => taskContent.painLimit === null))
+    return null;
   return (
     <Section title={t('analysis.pain.title')}>
       <BarChartCard

@@ -2,7 +2,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { lazy, Suspense } from 'react';
 import { View } from 'react-native';
 
-import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { ColorName } from '@/theme';
 
 import { AppText } from '../ui/AppText';
@@ -39,7 +39,7 @@ interface BarChartCardProps extends BarSeries {
 }
 
 export function BarChartCard({ caption, bars, emptyMessage = caption, ...scaleProps }: BarChartCardProps) {
-  const { width, onLayout } = useMeasuredWidth();
+  const { size, handleLayout } = useLayoutSize();
   if (bars.length === 0) return <EmptyCard icon={ChartColumn} message={emptyMessage} />;
   return (
     <Card>
@@ -50,12 +50,10 @@ export function BarChartCard({ caption, bars, emptyMessage = caption, ...scalePr
         accessible
         role="img"
         aria-label={[caption, ...bars.map(({ description }) => description)].join('. ')}
-        onLayout={onLayout}
+        onLayout={handleLayout}
         style={{ height: CHART_HEIGHT }}
       >
-        <Suspense fallback={null}>
-          {width > 0 && <BarPlot {...scaleProps} bars={bars} width={width} height={CHART_HEIGHT} />}
-        </Suspense>
+        <Suspense fallback={null}>{size && <BarPlot {...scaleProps} bars={bars} {...size} />}</Suspense>
       </View>
     </Card>
   );

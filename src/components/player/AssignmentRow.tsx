@@ -66,7 +66,7 @@ export function AssignmentRow({
         ]
       : [
           formatter.formatDay(completedAt, currentTimeMs),
-          assignment.effort && `${t('task.effort')} ${assignment.effort}`,
+          assignment.effort && t('progress.tasks.effort', { effort: assignment.effort }),
           assignment.completedBy === 'staff' && t('player.enteredByStaff'),
         ];
   return (

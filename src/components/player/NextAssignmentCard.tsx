@@ -22,6 +22,8 @@ import { Row } from '../ui/Flex';
 import { Pill } from '../ui/Pill';
 import { Touchable } from '../ui/Touchable';
 
+const MAX_LARGE_TITLE_LENGTH = 30;
+
 function MainAction({ assignment, onOpenDetail }: { assignment: Assignment; onOpenDetail(): void }) {
   const { t } = useTranslation();
   const { confirmDueDate } = useCompletionActions(assignment);
@@ -62,7 +64,10 @@ export function NextAssignmentCard({
             label={formatter.formatRelativeTime(dueAt, currentTimeMs)}
           />
         </Row>
-        <AppText variant="title" numberOfLines={3}>
+        <AppText
+          variant={taskContent.title.length > MAX_LARGE_TITLE_LENGTH ? 'titleSmall' : 'title'}
+          numberOfLines={3}
+        >
           {taskContent.title}
         </AppText>
         <AppText color="textSecondary">

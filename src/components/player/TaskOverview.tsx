@@ -13,6 +13,9 @@ import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
 
+/** The header can truncate a longer title, so it is repeated in full. */
+const MAX_HEADER_TITLE_LENGTH = 40;
+
 /** The top of Task Detail: kind, due time, instructions and the staff's reply. */
 export function TaskOverview({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation();
@@ -20,7 +23,7 @@ export function TaskOverview({ assignment }: { assignment: Assignment }) {
   const currentTimeMs = useCurrentTime();
   const { timeZone } = useActiveTeam();
   const { dueAt, completedAt, latestReview } = assignment;
-  const { kind, description, painLimit } = assignment.taskContent;
+  const { title, kind, description, painLimit } = assignment.taskContent;
   const status = getDisplayStatus(assignment);
   const isOverdue = (status === 'open' || status === 'missed') && dueAt < currentTimeMs;
   return (
@@ -33,6 +36,7 @@ export function TaskOverview({ assignment }: { assignment: Assignment }) {
           })}
         </AppText>
       </Row>
+      {title.length > MAX_HEADER_TITLE_LENGTH && <AppText variant="heading">{title}</AppText>}
       {(status === 'missed' || status === 'excused') && (
         <Notice
           severity={status === 'missed' ? 'warning' : 'info'}

@@ -1,7 +1,6 @@
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { useShareOffer } from '@/hooks/progress/useShareOffer';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -9,15 +8,10 @@ import { describeAchievement } from '@/i18n/describeAchievement';
 import { joinParts } from '@/i18n/describeTask';
 import type { ShareOffer } from '@/logic/feed/shareOffers';
 import type { Achievement } from '@/logic/model/post';
-import { SPACING } from '@/theme';
 
 import { getAchievementAppearance } from '../feed/achievementAppearance';
 import { SharePostSheet } from '../feed/SharePostSheet';
-import { AppText } from '../ui/AppText';
-import { Button, IconButton } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Flex';
-import { IconTile } from '../ui/Icon';
+import { PromptCard } from '../ui/PromptCard';
 
 interface OfferCardProps {
   achievement: Achievement;
@@ -30,27 +24,23 @@ function OfferCard({ achievement, onShare, onDismiss }: OfferCardProps) {
   const formatter = useFormatter();
   const { title } = describeAchievement(achievement, t, formatter);
   return (
-    <Card isPadded={false}>
-      <Row role="group" aria-label={t('progress.offer.name')} gap="none" style={styles.content}>
-        <IconTile {...getAchievementAppearance(achievement)} />
-        <Column fill gap="none" style={styles.text}>
-          <AppText variant="bodyBold">{title}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {joinParts([
-              achievement.type === 'personalBest' && formatter.formatDuration(achievement.durationSec),
-              t('progress.offer.question'),
-            ])}
-          </AppText>
-        </Column>
-        <Button
-          variant="text"
-          label={t('common.share')}
-          accessibleName={t('progress.shareItem', { title })}
-          onPress={onShare}
-        />
-        <IconButton icon={X} label={t('common.dismiss')} onPress={onDismiss} />
-      </Row>
-    </Card>
+    <View role="group" aria-label={t('progress.offer.name')}>
+      <PromptCard
+        {...getAchievementAppearance(achievement)}
+        title={title}
+        message={joinParts([
+          achievement.type === 'personalBest' && formatter.formatDuration(achievement.durationSec),
+          t('progress.offer.question'),
+        ])}
+        action={{
+          label: t('common.share'),
+          accessibleName: t('progress.shareItem', { title }),
+          onPress: onShare,
+        }}
+        dismissLabel={t('common.dismiss')}
+        onDismiss={onDismiss}
+      />
+    </View>
   );
 }
 
@@ -77,8 +67,3 @@ export function AchievementOffer() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { padding: SPACING.md, paddingRight: SPACING.xs },
-  text: { marginLeft: SPACING.md },
-});

@@ -28,7 +28,7 @@ export function ProgressSummary({
   const { rate, completedCount, totalCount } = summarizeRate(assignments, period, useCurrentTime());
   return (
     <Card>
-      <Row align="flex-start">
+      <Row gap="lg" align="flex-start">
         <Figure
           fill
           isLarge
@@ -41,7 +41,11 @@ export function ProgressSummary({
             isLarge
             color="accent"
             value={formatPercent(rate)}
-            label={t('progress.rateCaption', { completedCount, totalCount, dayCount: period.dayCount })}
+            label={t(rate === null ? 'progress.noRateCaption' : 'progress.rateCaption', {
+              completedCount,
+              totalCount,
+              dayCount: period.dayCount,
+            })}
           />
         </Column>
       </Row>

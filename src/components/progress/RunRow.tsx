@@ -11,19 +11,27 @@ import { computeRunPace } from '@/logic/statistics/runTotals';
 
 import { KindTile } from '../task/KindLabel';
 import { AppText } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
 import { Column } from '../ui/Flex';
 import { ListRow } from '../ui/ListRow';
 import { Pill } from '../ui/Pill';
 
-export function RunRow({ run, currentTimeMs }: { run: Run; currentTimeMs: number }) {
+interface RunRowProps {
+  run: Run;
+  currentTimeMs: number;
+  /** Replaces the run's title and icon in a list of several players. */
+  runnerName?: string;
+}
+
+export function RunRow({ run, currentTimeMs, runnerName }: RunRowProps) {
   const { t } = useTranslation();
   const { formatDay, formatDistance, formatDuration } = useFormatter();
   const isUploadPending = useIsUploadPending(getRunPath(run.id));
   const paceSecPerKm = computeRunPace(run);
   return (
     <ListRow
-      title={run.taskTitle ?? t('progress.freeRun')}
-      leading={<KindTile kind="run" />}
+      title={runnerName ?? run.taskTitle ?? t('recorder.freeRun')}
+      leading={runnerName ? <Avatar name={runnerName} size={42} /> : <KindTile kind="run" />}
       subtitle={
         <Column gap="xs" align="flex-start">
           <AppText variant="caption" color="textSecondary">
@@ -33,9 +41,7 @@ export function RunRow({ run, currentTimeMs }: { run: Run; currentTimeMs: number
               paceSecPerKm && t('units.pace', { value: formatDuration(paceSecPerKm) }),
             ])}
           </AppText>
-          {isUploadPending && (
-            <Pill icon={CloudUpload} color="excused" label={t('common.waitingForUpload')} />
-          )}
+          {isUploadPending && <Pill icon={CloudUpload} label={t('common.waitingForUpload')} />}
         </Column>
       }
       onPress={() => router.push(`/runs/${run.id}`)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useOwnAssignmentHistory } from '@/hooks/progress/useAssignmentHistory';
-import { computeStreakLength } from '@/logic/statistics/streak';
+import { computeStreakLength, MIN_STREAK_LENGTH } from '@/logic/statistics/streak';
 import { LAYOUT } from '@/theme';
 
 import { STREAK_APPEARANCE } from '../feed/achievementAppearance';
@@ -14,7 +14,7 @@ import { Touchable } from '../ui/Touchable';
 export function StreakPill() {
   const { t } = useTranslation();
   const count = computeStreakLength(useOwnAssignmentHistory().result.data ?? []);
-  if (count === 0) return null;
+  if (count < MIN_STREAK_LENGTH) return null;
   return (
     <Touchable
       aria-label={t('progress.streak', { count })}

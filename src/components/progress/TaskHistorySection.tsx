@@ -7,6 +7,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { PagedResult } from '@/hooks/usePagedQuery';
 import { joinParts } from '@/i18n/describeTask';
 import type { Assignment } from '@/logic/model/assignment';
+import { sortByValue } from '@/logic/sorting';
 import { getDisplayStatus, isCompletedStatus } from '@/logic/status';
 
 import { KindTile } from '../task/KindLabel';
@@ -21,17 +22,26 @@ interface TaskHistorySectionProps {
   getHref(assignment: Assignment): Href;
 }
 
-/** The assignments that are past due or completed. */
+function getHistoryTime({ completedAt, dueAt }: Assignment): number {
+  return completedAt ?? dueAt;
+}
+
+/** The assignments that are past due or completed, dated as on the Tasks tab. */
 export function TaskHistorySection({ history, getHref }: TaskHistorySectionProps) {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
   const currentTimeMs = useCurrentTime();
-  const assignments = (history.result.data ?? []).filter(
-    ({ status, dueAt }) => dueAt <= currentTimeMs || isCompletedStatus(status),
+  const assignments = sortByValue(
+    (history.result.data ?? []).filter(
+      ({ status, dueAt }) => dueAt <= currentTimeMs || isCompletedStatus(status),
+    ),
+    getHistoryTime,
+    'descending',
   );
 
   function renderAssignment(assignment: Assignment) {
-    const { id, taskContent, dueAt, effort } = assignment;
+    const { id, taskContent, effort } = assignment;
+    const day = formatDay(getHistoryTime(assignment), currentTimeMs);
     const status = getDisplayStatus(assignment);
     return (
       <ListRow
@@ -43,7 +53,7 @@ export function TaskHistorySection({ history, getHref }: TaskHistorySectionProps
             <AppText variant="captionBold" color={status}>
               {t(`common.statuses.${status}`)}
             </AppText>
-            {` · ${joinParts([formatDay(dueAt, currentTimeMs), effort && t('progress.tasks.effort', { effort })])}`}
+            {` · ${joinParts([day, effort && t('progress.tasks.effort', { effort })])}`}
           </AppText>
         }
         onPress={() => router.push(getHref(assignment))}

@@ -6,15 +6,13 @@ import {
 } from '@/logic/feed/postSubjects';
 import type { PostSubject } from '@/logic/model/post';
 import { sortByValue } from '@/logic/sorting';
-import { computeStreakLength } from '@/logic/statistics/streak';
+import { computeStreakLength, MIN_STREAK_LENGTH } from '@/logic/statistics/streak';
 
 import { useOwnAssignmentHistory } from '../progress/useAssignmentHistory';
 import { usePersonalBests } from '../progress/usePersonalBests';
 import { useRunHistory } from '../progress/useRunHistory';
 import { useActiveTeam } from '../useActiveTeam';
 import { combineQueryResults, type QueryResult } from '../useLiveQuery';
-
-const MIN_STREAK_LENGTH = 2;
 
 interface ShareableSubject {
   subject: PostSubject;

@@ -18,7 +18,7 @@ export const analysis: typeof en.analysis = {
   trend: {
     title: 'Verlauf der Quote',
     chartCaption: 'Erledigungsquote pro Woche (%)',
-    caption: 'letzte {{dayCount}} Tage zu den {{dayCount}} davor',
+    caption: 'letzte {{dayCount}} Tage gegenüber den {{dayCount}} davor',
     up_one: '+{{count}} Punkt',
     up_other: '+{{count}} Punkte',
     down_one: '−{{count}} Punkt',
@@ -28,11 +28,13 @@ export const analysis: typeof en.analysis = {
   grid: {
     title: 'Quote pro Spieler',
     rate: 'Quote',
+    fromRate: 'ab {{rate}}',
+    underRate: 'unter {{rate}}',
     search: 'Spieler suchen',
     noMatches: 'Niemand heißt so. Prüfe die Schreibweise.',
   },
   loadSpike: {
-    flag: 'Hohe Last',
+    flag: 'Hoch belastet',
     current: 'Belastung diese Woche: {{load}}, das {{ratio}}-Fache der üblichen\u00A0{{baselineLoad}}',
     previous: 'Belastung letzte Woche: {{load}}, das {{ratio}}-Fache der üblichen\u00A0{{baselineLoad}}',
   },
@@ -42,8 +44,8 @@ export const analysis: typeof en.analysis = {
       'Keine freien Läufe in diesem Zeitraum. Hier erscheinen Läufe, die ohne Aufgabe aufgezeichnet werden.',
     runCount_one: '{{count}} Lauf',
     runCount_other: '{{count}} Läufe',
-    expand: 'Alle Läufe von {{name}} zeigen',
-    collapse: 'Nur den letzten Lauf von {{name}} zeigen',
+    expand: 'Läufe von {{name}} zeigen',
+    collapse: 'Läufe von {{name}} ausblenden',
   },
   emptyTeam: {
     title: 'Noch keine Spieler',
@@ -78,7 +80,7 @@ export const analysis: typeof en.analysis = {
   absences: {
     title: 'Abwesenheiten',
     manage: 'Abwesenheiten verwalten',
-    empty: 'Keine Abwesenheiten. Trage eine ein, um bei Krankheit, Verletzung oder Urlaub zu entschuldigen.',
+    empty: 'Keine Abwesenheiten. Hier entschuldigst du, wer krank, verletzt oder im Urlaub ist.',
     current: 'Aktuell',
     dayCount_one: '{{count}} Tag',
     dayCount_other: '{{count}} Tage',

@@ -8,7 +8,7 @@ export const feed: typeof en.feed = {
   postBy: 'Beitrag von {{name}}',
   justNow: 'Gerade eben',
   newBest: 'Neue Bestzeit über {{distance}}',
-  figures: { kilometers: 'km', time: 'Zeit', pace: 'pro km', gain: 'verbessert', streak: 'Serie' },
+  figures: { kilometers: 'km', time: 'Zeit', gain: 'verbessert', streak: 'Serie' },
   react_one: 'Daumen hoch, {{count}} Reaktion',
   react_other: 'Daumen hoch, {{count}} Reaktionen',
   share: {

@@ -57,13 +57,13 @@ export const player: typeof en.player = {
     question: 'Wie stark war der Schmerz?',
     scale: '0 ist schmerzfrei, 10 der stärkste vorstellbare Schmerz.',
     limit: 'Hör auf, wenn der Schmerz über {{limit}} von 10 steigt',
-    physio: 'Was deine Physiotherapie dir sagt, geht immer vor.',
+    physio: 'Was dein Physio sagt, geht immer vor.',
     stopTitle: 'Hör jetzt auf',
     stopMessage:
-      'Das liegt über deiner Grenze von {{limit}}. Dein Trainerteam sieht es, sobald du speicherst. Sprich mit deiner Physiotherapie, bevor du weitermachst.',
+      'Das liegt über deiner Grenze von {{limit}}. Dein Trainerteam sieht es, sobald du speicherst. Sprich mit deinem Physio, bevor du weitermachst.',
     reportedTitle: 'Über deiner Schmerzgrenze',
     reportedMessage:
-      'Das ist für dein Trainerteam markiert. Sprich vor der nächsten Einheit mit deiner Physiotherapie.',
+      'Das ist für dein Trainerteam markiert. Sprich vor der nächsten Einheit mit deinem Physio.',
   },
   soreness: {
     question: 'Wie stark ist dein Muskelkater?',
@@ -140,7 +140,7 @@ export const player: typeof en.player = {
     },
     mute: 'Ansagen ausschalten',
     unmute: 'Ansagen einschalten',
-    finishedTitle: 'Einheit geschafft',
+    finishedTitle: 'Einheit beendet',
     review: 'Prüfen',
     backToTask: 'Zurück zur Aufgabe',
   },

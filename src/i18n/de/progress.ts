@@ -2,7 +2,6 @@ import type * as en from '../en/progress';
 
 export const progress: typeof en.progress = {
   title: 'Fortschritt',
-  freeRun: 'Freier Lauf',
   weekOf: 'Woche ab {{date}}',
   streak_one: '{{count}} Aufgabe in Folge',
   streak_other: '{{count}} Aufgaben in Folge',
@@ -10,6 +9,7 @@ export const progress: typeof en.progress = {
   streakCaption_one: 'Aufgabe in Folge',
   streakCaption_other: 'Aufgaben in Folge',
   rateCaption: '{{completedCount}} von {{totalCount}} in {{dayCount}} Tagen',
+  noRateCaption: 'noch keine Quote',
   shareItem: 'Teilen: {{title}}',
   offer: { name: 'Erfolg', question: 'Dem Team zeigen?' },
   volume: {

@@ -30,7 +30,7 @@ export const recorder: typeof en.recorder = {
   nextWork: 'Danach: {{amount}} laufen',
   nextRest: 'Danach: {{amount}} Pause',
   lastPhase: 'Gleich geschafft',
-  finishHint: 'Lauf locker aus und beende dann den Lauf.',
+  finishHint: 'Jetzt locker auslaufen, dann beenden.',
   lastSplit: 'Letzter Kilometer: {{duration}}',
   figures: {
     time: 'Zeit',
@@ -63,10 +63,10 @@ export const recorder: typeof en.recorder = {
     denied: {
       title: 'Kein Zugriff auf deinen Standort',
       message:
-        'Erlaube den Standort in den Einstellungen, um Läufe aufzuzeichnen. Aufgaben kannst du trotzdem als erledigt markieren.',
+        'Erlaube den Standort in den Einstellungen, um Läufe aufzuzeichnen. Aufgaben kannst du trotzdem abhaken.',
     },
     deniedInBrowser:
-      'Erlaube dieser Seite den Standort in den Einstellungen deines Browsers, um Läufe aufzuzeichnen. Aufgaben kannst du trotzdem als erledigt markieren.',
+      'Erlaube dieser Seite den Standort in den Einstellungen deines Browsers, um Läufe aufzuzeichnen. Aufgaben kannst du trotzdem abhaken.',
     approximate: {
       title: 'Der genaue Standort ist aus',
       message:

@@ -10,7 +10,8 @@ export const runSummary: typeof en.runSummary = {
     steps: 'Schritte',
   },
   pausedFor: '{{duration}} Pause',
-  bestStretch: 'Bestzeit {{km}} km {{duration}}',
+  bestStretch_one: 'schnellster km {{duration}}',
+  bestStretch_other: 'schnellste {{count}}\u00A0km {{duration}}',
   effort: 'Anstrengung {{effort}} von 10',
   route: {
     title: 'Strecke',

@@ -26,21 +26,23 @@ export const analysis = {
   grid: {
     title: 'Completion by player',
     rate: 'Rate',
+    fromRate: 'from {{rate}}',
+    underRate: 'under {{rate}}',
     search: 'Search players',
     noMatches: 'No player has this name. Check the spelling.',
   },
   loadSpike: {
     flag: 'High load',
-    current: 'Load this week is {{load}}, {{ratio}} times the usual\u00A0{{baselineLoad}}',
-    previous: 'Load last week was {{load}}, {{ratio}} times the usual\u00A0{{baselineLoad}}',
+    current: 'This week’s load of {{load}} is {{ratio}} times the usual\u00A0{{baselineLoad}}',
+    previous: 'Last week’s load of {{load}} was {{ratio}} times the usual\u00A0{{baselineLoad}}',
   },
   freeRuns: {
     title: 'Free runs',
     empty: 'No free runs in this period. Runs that players record without a task appear here.',
     runCount_one: '{{count}} run',
     runCount_other: '{{count}} runs',
-    expand: 'Show all runs by {{name}}',
-    collapse: 'Show only the latest run by {{name}}',
+    expand: 'Show the runs by {{name}}',
+    collapse: 'Hide the runs by {{name}}',
   },
   emptyTeam: {
     title: 'No players yet',

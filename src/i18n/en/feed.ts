@@ -5,7 +5,7 @@ export const feed = {
   postBy: 'Post by {{name}}',
   justNow: 'Just now',
   newBest: 'New {{distance}} best',
-  figures: { kilometers: 'km', time: 'time', pace: 'per km', gain: 'on last best', streak: 'streak' },
+  figures: { kilometers: 'km', time: 'time', gain: 'on last best', streak: 'streak' },
   react_one: 'Thumbs up, {{count}} reaction',
   react_other: 'Thumbs up, {{count}} reactions',
   share: {

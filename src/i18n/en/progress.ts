@@ -1,6 +1,5 @@
 export const progress = {
   title: 'My progress',
-  freeRun: 'Free run',
   weekOf: 'Week of {{date}}',
   streak_one: '{{count}} task in a row',
   streak_other: '{{count}} tasks in a row',
@@ -8,6 +7,7 @@ export const progress = {
   streakCaption_one: 'task in a row',
   streakCaption_other: 'tasks in a row',
   rateCaption: '{{completedCount}} of {{totalCount}} in {{dayCount}} days',
+  noRateCaption: 'no completion rate yet',
   shareItem: 'Share: {{title}}',
   offer: { name: 'Achievement', question: 'Tell your team?' },
   volume: {
@@ -49,6 +49,6 @@ export const progress = {
   tasks: {
     title: 'Task history',
     empty: 'Tasks are listed here once they are done or past due.',
-    effort: 'effort\u00A0{{effort}}',
+    effort: 'Effort\u00A0{{effort}}',
   },
 };

@@ -8,7 +8,8 @@ export const runSummary = {
     steps: 'steps',
   },
   pausedFor: '{{duration}} paused',
-  bestStretch: 'best {{km}} km {{duration}}',
+  bestStretch_one: 'fastest km {{duration}}',
+  bestStretch_other: 'fastest {{count}}\u00A0km {{duration}}',
   effort: 'Effort {{effort}} of 10',
   route: {
     title: 'Route',

@@ -15,7 +15,7 @@ export interface NotificationContent extends NotificationText {
 }
 
 /** The `data` of every notification: who it is for and what a tap opens. */
-export const notificationTargetSchema = z.object({
+const notificationTargetSchema = z.object({
   userId: documentIdSchema,
   teamId: documentIdSchema,
   assignmentId: documentIdSchema.optional(),

@@ -5,6 +5,8 @@ import { isCompletedStatus } from '../status';
 
 type StreakAssignment = Pick<Assignment, 'status' | 'dueAt' | 'completedAt'>;
 
+/** A shorter streak is neither shown on Tasks nor shareable. */
+export const MIN_STREAK_LENGTH = 2;
 const EARLY_MILESTONES = [25, 10, 5];
 const MILESTONE_INTERVAL = 50;
 

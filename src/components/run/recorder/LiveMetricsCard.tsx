@@ -9,13 +9,14 @@ import { Card } from '../../ui/Card';
 import { Figure } from '../../ui/Figure';
 import { Row } from '../../ui/Flex';
 
-/** The window width at which a large time with hours fits into half of the card. */
-const MIN_WIDTH_FOR_HOURS = 375;
+/** The window width at which a large "1:00:00" or "10,000" fits into half of the card. */
+const MIN_WIDTH_FOR_LONG_VALUES = 375;
 
 export function LiveMetricsCard({ elapsedSec, distanceM, paceSecPerKm, steps }: LiveMetrics) {
   const { t } = useTranslation();
   const { formatDuration, formatKilometers, formatNumber } = useFormatter();
-  const isLarge = useWindowDimensions().width >= MIN_WIDTH_FOR_HOURS || elapsedSec < 3600;
+  const hasLongValue = elapsedSec >= 3600 || (steps ?? 0) >= 10_000;
+  const isLarge = useWindowDimensions().width >= MIN_WIDTH_FOR_LONG_VALUES || !hasLongValue;
   const figureProps = { fill: true, isCounter: isLarge, align: 'center' } as const;
   return (
     <Card style={styles.card}>

@@ -4,7 +4,7 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { decodeRoute, type EncodedRoute, TRIMMED_DISTANCE_M } from '@/logic/run/route';
 import { getServices } from '@/services';
@@ -19,17 +19,29 @@ import { Icon } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
 import { Touchable } from '../../ui/Touchable';
 
+const ASPECT_RATIO = 1.85;
+const MAX_HEIGHT = 260;
+
+/** Not `aspectRatio` with `maxHeight`, which makes Yoga narrow the card on a tablet. */
+function useCardHeight(): number {
+  return Math.min(MAX_HEIGHT, (useWindowDimensions().width - 2 * SPACING.lg) / ASPECT_RATIO);
+}
+
 /** Holds the space of a route that has not loaded yet. */
 export function RoutePlaceholder() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const height = useCardHeight();
   if (useIsOffline()) return <Notice icon={CloudOff} message={t('runSummary.route.offline')} />;
-  return <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.card} />;
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.card, { height }]} />
+  );
 }
 
 export function RouteCard({ route, isTrimmed }: { route: EncodedRoute; isTrimmed?: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const height = useCardHeight();
   const [isExpanded, setIsExpanded] = useState(false);
   const segments = useMemo(() => decodeRoute(route, 0), [route]);
   const { RouteMap } = getServices();
@@ -44,7 +56,7 @@ export function RouteCard({ route, isTrimmed }: { route: EncodedRoute; isTrimmed
       <Touchable
         aria-label={t('runSummary.route.expand')}
         onPress={() => setIsExpanded(true)}
-        style={styles.card}
+        style={[styles.card, { height }]}
       >
         <View style={styles.preview}>
           <RouteView segments={segments} />
@@ -75,8 +87,6 @@ export function RouteCard({ route, isTrimmed }: { route: EncodedRoute; isTrimmed
 const useStyles = createStyles((colors) => ({
   card: {
     width: '100%',
-    aspectRatio: 1.85,
-    maxHeight: 260,
     overflow: 'hidden',
     borderRadius: RADIUS.md,
     borderWidth: 1,

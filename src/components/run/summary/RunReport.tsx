@@ -9,13 +9,11 @@ import { useIsUploadPending } from '@/hooks/usePendingWrites';
 import { joinParts } from '@/i18n/describeTask';
 import type { Run } from '@/logic/model/run';
 import { getRunPath } from '@/logic/paths';
-import { listFinishedWorkIntervals } from '@/logic/run/documents';
-import { computeRunPace } from '@/logic/statistics/runTotals';
 
+import { RunTotals } from './RunTotals';
 import { SplitsSection } from './SplitsSection';
 import { AppText } from '../../ui/AppText';
-import { Figure } from '../../ui/Figure';
-import { Column, Row } from '../../ui/Flex';
+import { Column } from '../../ui/Flex';
 import { Pill } from '../../ui/Pill';
 
 interface RunReportProps {
@@ -29,18 +27,13 @@ interface RunReportProps {
 /** What every viewer sees of a run, saved or not. */
 export function RunReport({ run, routeCard, chartCard, children }: RunReportProps) {
   const { t } = useTranslation();
-  const { formatDay, formatTime, formatDuration, formatKilometers, formatNumber } = useFormatter();
+  const { formatDay, formatTime, formatDuration } = useFormatter();
   const currentTimeMs = useCurrentTime();
   const isUploadPending = useIsUploadPending(getRunPath(run.id));
-  const hasIntervals = listFinishedWorkIntervals(run).length > 0;
   const detailText = joinParts([
     run.pausedSec >= 1 && t('runSummary.pausedFor', { duration: formatDuration(run.pausedSec) }),
-    !hasIntervals &&
-      run.best1KmSec &&
-      t('runSummary.bestStretch', { km: 1, duration: formatDuration(run.best1KmSec) }),
-    !hasIntervals &&
-      run.best5KmSec &&
-      t('runSummary.bestStretch', { km: 5, duration: formatDuration(run.best5KmSec) }),
+    run.best1KmSec && t('runSummary.bestStretch', { count: 1, duration: formatDuration(run.best1KmSec) }),
+    run.best5KmSec && t('runSummary.bestStretch', { count: 5, duration: formatDuration(run.best5KmSec) }),
   ]);
   return (
     <>
@@ -57,25 +50,7 @@ export function RunReport({ run, routeCard, chartCard, children }: RunReportProp
         {isUploadPending && <Pill icon={CloudUpload} label={t('common.waitingForUpload')} />}
       </Column>
       {routeCard}
-      <Row wrap align="flex-start" justify="space-around">
-        <Figure
-          align="center"
-          color="accent"
-          label={t('runSummary.figures.distance')}
-          value={formatKilometers(run.distanceM)}
-        />
-        <Figure
-          align="center"
-          label={t('runSummary.figures.movingTime')}
-          value={formatDuration(run.movingSec)}
-        />
-        <Figure
-          align="center"
-          label={t(hasIntervals ? 'runSummary.figures.intervalPace' : 'runSummary.figures.pace')}
-          value={formatDuration(computeRunPace(run))}
-        />
-        <Figure align="center" label={t('runSummary.figures.steps')} value={formatNumber(run.steps)} />
-      </Row>
+      <RunTotals run={run} />
       {children}
       {chartCard}
       <SplitsSection run={run} />
