@@ -6,6 +6,7 @@ import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useCurrentDate } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useAbsences } from '@/hooks/useRoster';
+import { describeDateRange } from '@/i18n/describeSchedule';
 import type { Absence } from '@/logic/model/team';
 import { countDaysBetween } from '@/logic/time';
 
@@ -21,7 +22,7 @@ import { Section } from '../ui/Section';
 
 function AbsenceList({ absences }: { absences: readonly Absence[] }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const formatter = useFormatter();
   const currentDate = useCurrentDate(useActiveTeam().timeZone);
   if (absences.length === 0) return <EmptyCard icon={CalendarOff} message={t('analysis.absences.empty')} />;
   return (
@@ -31,7 +32,7 @@ function AbsenceList({ absences }: { absences: readonly Absence[] }) {
       renderItem={({ id, startDate, endDate }) => (
         <ListRow
           key={id}
-          title={[...new Set([startDate, endDate])].map((date) => formatDate(date, 'dayMonth')).join(' – ')}
+          title={describeDateRange(startDate, endDate, formatter)}
           subtitle={t('analysis.absences.dayCount', { count: countDaysBetween(startDate, endDate) + 1 })}
           leading={<IconTile icon={CalendarOff} color="excused" />}
           trailing={
