@@ -250,7 +250,7 @@ test('the summary of a circuit for a group shows its dates, the 60-day limit and
   expect(task?.exercises.at(-1)?.test).toEqual({ unit: 'sec', betterDirection: 'higher' });
 });
 
-test('editing one date leaves the series alone, and editing the series leaves past dates alone', async ({
+test('editing one date does not change the series, and editing the series does not change past dates', async ({
   openApp,
 }) => {
   const context = createDevContext();

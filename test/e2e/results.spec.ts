@@ -191,7 +191,7 @@ test('a coach replies, acknowledges, excuses and marks done in place', async ({ 
   await expect(getVisibleText(playerPage, /Good call. Rest it until Friday./)).toBeVisible();
 });
 
-test('a new result appears live and leaves the scroll position', async ({ openApp }) => {
+test('a new result appears live and preserves the scroll position', async ({ openApp }) => {
   const context = createDevContext();
   const names = Array.from({ length: 40 }, (_, index) => `Player ${index + 1}`);
   const testTeam = await createTestTeam(context, { players: names });

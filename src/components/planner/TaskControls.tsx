@@ -10,7 +10,7 @@ import { createStyles, getTint } from '@/theme';
 import { TaskFilterSheet } from './TaskFilterSheet';
 import { IconButton } from '../ui/Button';
 import { Chip } from '../ui/Chip';
-import { Row } from '../ui/Flex';
+import { Column, Row } from '../ui/Flex';
 import { SearchField } from '../ui/SearchField';
 
 const TASK_VIEWS = ['list', 'week'] as const;
@@ -36,17 +36,20 @@ export function TaskControls({ view, filter, onViewChange, onFilterChange, onSea
   return (
     <>
       <Row wrap>
-        <Row role="radiogroup" aria-label={t('planner.viewLabel')} style={styles.growing}>
-          {TASK_VIEWS.map((option) => (
-            <Chip
-              key={option}
-              label={t(`planner.views.${option}`)}
-              isSelected={option === view}
-              onPress={() => onViewChange(option)}
-              style={styles.growing}
-            />
-          ))}
-        </Row>
+        {/* On phones, Yoga gives a row of growing children the whole line unless a column wraps it. */}
+        <Column style={styles.growing}>
+          <Row role="radiogroup" aria-label={t('planner.viewLabel')}>
+            {TASK_VIEWS.map((option) => (
+              <Chip
+                key={option}
+                label={t(`planner.views.${option}`)}
+                isSelected={option === view}
+                onPress={() => onViewChange(option)}
+                style={styles.growing}
+              />
+            ))}
+          </Row>
+        </Column>
         <Row style={styles.search}>
           <SearchField fill label={t('planner.searchLabel')} onSearch={onSearch} />
           <IconButton

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { type TaskList, useHasPlayers } from '@/hooks/planner/useTaskList';
@@ -11,6 +12,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Column } from '../ui/Flex';
+import { Notice } from '../ui/Notice';
 import { QueryBoundary } from '../ui/QueryBoundary';
 
 function NoTasksState() {
@@ -36,6 +38,18 @@ function NoTasksState() {
   );
 }
 
+function NoPlayersNotice() {
+  const { t } = useTranslation();
+  if (useHasPlayers() !== false) return null;
+  return (
+    <Notice
+      icon={Users}
+      message={t('editor.summary.noPlayers')}
+      action={{ label: t('planner.empty.invitePlayers'), onPress: () => router.push('/roster/invite') }}
+    />
+  );
+}
+
 interface TaskListFooterProps {
   taskList: TaskList;
   onClearFilters(): void;
@@ -47,40 +61,53 @@ export function TaskListFooter({ taskList, onClearFilters }: TaskListFooterProps
   const formatter = useFormatter();
   const { result, sections, isFiltered, hasMore, loadMore, oldestLoadedDueAt } = taskList;
   const isEmpty = sections.length === 0;
+  // A list with any assignment skips the notice, and with it the player query.
+  const isUnassigned =
+    !isEmpty &&
+    sections.every(({ occurrences }) =>
+      occurrences.every(({ resultsByPlayerId }) => Object.keys(resultsByPlayerId).length === 0),
+    );
   return (
     <QueryBoundary result={result}>
       {() => (
-        <Column align="center" gap="sm">
-          {isEmpty && !isFiltered && <NoTasksState />}
-          {isEmpty && isFiltered && (
-            <EmptyState
-              icon={SearchX}
-              title={t('planner.empty.noMatchesTitle')}
-              message={t('planner.empty.noMatchesMessage')}
-            >
-              <Button variant="secondary" label={t('planner.empty.clearFilters')} onPress={onClearFilters} />
-            </EmptyState>
-          )}
-          {isFiltered && hasMore && oldestLoadedDueAt !== undefined && (
-            <AppText variant="caption" color="textSecondary">
-              {t('planner.searchedBackTo', { date: formatter.formatDate(oldestLoadedDueAt, 'withYear') })}
-            </AppText>
-          )}
-          {hasMore && (
+        <>
+          {isUnassigned && <NoPlayersNotice />}
+          <Column align="center" gap="sm">
+            {isEmpty && !isFiltered && <NoTasksState />}
+            {isEmpty && isFiltered && (
+              <EmptyState
+                icon={SearchX}
+                title={t('planner.empty.noMatchesTitle')}
+                message={t('planner.empty.noMatchesMessage')}
+              >
+                <Button
+                  variant="secondary"
+                  label={t('planner.empty.clearFilters')}
+                  onPress={onClearFilters}
+                />
+              </EmptyState>
+            )}
+            {isFiltered && hasMore && oldestLoadedDueAt !== undefined && (
+              <AppText variant="caption" color="textSecondary">
+                {t('planner.searchedBackTo', { date: formatter.formatDate(oldestLoadedDueAt, 'withYear') })}
+              </AppText>
+            )}
+            {hasMore && (
+              <Button
+                variant="secondary"
+                isCompact
+                label={t(isFiltered ? 'planner.searchEarlier' : 'planner.showEarlier')}
+                onPress={loadMore}
+              />
+            )}
             <Button
-              variant="secondary"
-              isCompact
-              label={t(isFiltered ? 'planner.searchEarlier' : 'planner.showEarlier')}
-              onPress={loadMore}
+              variant="subtleText"
+              icon={Archive}
+              label={t('planner.archive.open')}
+              onPress={() => router.push('/tasks/archive')}
             />
-          )}
-          <Button
-            variant="subtleText"
-            icon={Archive}
-            label={t('planner.archive.open')}
-            onPress={() => router.push('/tasks/archive')}
-          />
-        </Column>
+          </Column>
+        </>
       )}
     </QueryBoundary>
   );

@@ -1,22 +1,21 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import Users from 'lucide-react-native/icons/users';
 import { useEffect, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ResultsView, ResultsViewState } from '@/hooks/results/useResultsViewState';
 import { useTaskResults } from '@/hooks/results/useTaskResults';
 import type { Occurrence } from '@/logic/model/assignment';
-import { filterResultRows, resolveSortOrder, sortResultRows } from '@/logic/results/resultRows';
+import { filterResultRows } from '@/logic/results/resultRows';
+import { resolveSortOrder, sortResultRows } from '@/logic/results/resultSorting';
 
 import { useIntervalsTable } from './grids/useIntervalsTable';
 import { useSeriesTable } from './grids/useSeriesTable';
+import { NoAssigneesState } from './NoAssigneesState';
 import { ResultsOverview } from './overview/ResultsOverview';
 import { usePlayersTable } from './players/usePlayersTable';
 import { ResultsHeaderActions } from './ResultsHeaderActions';
 import { ResultsToolbar } from './ResultsToolbar';
 import { useTableWidth } from './tableView';
 import { ListScreen } from '../shell/ListScreen';
-import { EmptyState } from '../ui/EmptyState';
 import { QueryFallback } from '../ui/QueryBoundary';
 
 /** A row that is scrolled to ends up this far down the viewport, with room below it for its details. */
@@ -29,7 +28,6 @@ export function OccurrenceResults({
   occurrence: Occurrence;
   viewState: ResultsViewState;
 }) {
-  const { t } = useTranslation();
   const { filter, searchText, scrollTarget, updateState } = viewState;
   const { summary, rowsResult, localReviews } = useTaskResults(occurrence);
   const sortOrder = useMemo(
@@ -98,13 +96,7 @@ export function OccurrenceResults({
             viewState={viewState}
           />
           {!rowsResult.data && <QueryFallback result={rowsResult} />}
-          {rowsResult.data?.length === 0 && (
-            <EmptyState
-              icon={Users}
-              title={t('results.noAssigneesTitle')}
-              message={t('results.noAssigneesMessage')}
-            />
-          )}
+          {rowsResult.data?.length === 0 && <NoAssigneesState />}
           {sortedRows.length > 0 && (
             <>
               <ResultsToolbar views={views} view={view} tableProps={tableProps} />

@@ -23,7 +23,7 @@ interface InvitePanelProps {
   onRegenerate(): Promise<void>;
 }
 
-/** An invite with the ways to pass it on. */
+/** An invite with its copy, share and regenerate actions. */
 export function InvitePanel({ invite, onRegenerate }: InvitePanelProps) {
   const { t } = useTranslation();
   const fieldStyles = useFieldStyles();

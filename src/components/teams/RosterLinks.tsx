@@ -7,7 +7,7 @@ import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
-/** Leads staff to the groups and the absences. */
+/** The staff's links to the Groups and Absences screens. */
 export function RosterLinks({ groupCount, absentCount }: { groupCount: number; absentCount: number }) {
   const { t } = useTranslation();
   return (

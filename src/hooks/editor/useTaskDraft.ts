@@ -47,7 +47,7 @@ function createPristineDraft(source: EditorSource, timeZone: string): TaskDraft 
   };
 }
 
-/** Opening the editor for another date moves the stored draft there; a reload leaves its date alone. */
+/** Opening the editor for another date moves the stored draft there; a reload does not change its date. */
 function applyRequestedDate(storedDraft: TaskDraft, { requestedDate, values }: TaskDraft): TaskDraft {
   if (requestedDate === null || requestedDate === storedDraft.requestedDate) return storedDraft;
   const schedule = { ...storedDraft.values.schedule, dueAt: values.schedule.dueAt };

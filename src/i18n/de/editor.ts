@@ -2,8 +2,8 @@ import type * as en from '../en/editor';
 
 export const editor: typeof en.editor = {
   newTask: 'Neue Aufgabe',
-  editTask: 'Aufgabe ändern',
-  editDate: 'Termin ändern',
+  editTask: 'Aufgabe bearbeiten',
+  editDate: 'Termin bearbeiten',
   useSuggestedTitle: '„{{title}}“ verwenden',
   fields: {
     kind: 'Art',
@@ -167,7 +167,7 @@ export const editor: typeof en.editor = {
     selectedCount: '{{selectedCount}} von {{totalCount}} gewählt',
     selectAll: 'Alle wählen',
     selectNone: 'Alle abwählen',
-    none: 'Noch ist niemand beigetreten. Teile den Team-Link, um Spieler einzuladen.',
+    none: 'Noch ist niemand beigetreten. Teile den Teamlink, um Spieler einzuladen.',
     noMatches: 'Niemand im Team heißt so.',
     awayUntil: 'Abwesend bis {{endDate}}',
   },
@@ -214,7 +214,7 @@ export const editor: typeof en.editor = {
     title: 'Vorlagen',
     search: 'Vorlagen suchen',
     team: 'Teamvorlagen',
-    noMatches: 'Keine Vorlage passt. Versuch ein anderes Wort oder eine andere Art.',
+    noMatches: 'Keine Vorlage passt. Versuche ein anderes Wort oder eine andere Art.',
     loadFailed: 'Die Vorlagen deines Teams wurden nicht geladen.',
     applied: 'Vorlage übernommen',
     save: 'Als Vorlage speichern',

@@ -18,7 +18,7 @@ export const planner: typeof en.planner = {
   showUpcoming_other: '{{count}} weitere Aufgaben anzeigen',
   showEarlier: 'Frühere Aufgaben anzeigen',
   searchEarlier: 'In früheren Aufgaben suchen',
-  searchedBackTo: 'Durchsucht bis zurück zum {{date}}',
+  searchedBackTo: 'Durchsucht bis zum {{date}}',
   card: {
     ratio: '{{completedCount}} von {{totalCount}} erledigt',
     missedCount: '{{number}} verpasst',
@@ -105,15 +105,15 @@ export const planner: typeof en.planner = {
     addTask: 'Neue Aufgabe am {{date}}',
     add: 'Neu',
     teamTimeHint: 'Tage und Uhrzeiten gelten in Teamzeit. Dort ist es jetzt {{time}}.',
-    beyondGeneration: `Wiederholte Aufgaben erscheinen hier ${LIMITS.generationDays} Tage im Voraus.`,
+    beyondGeneration: `Wiederkehrende Aufgaben erscheinen hier ${LIMITS.generationDays} Tage im Voraus.`,
   },
   copy: {
     title: 'Woche kopieren',
     message:
-      'Diese einmaligen Aufgaben werden mit Wochentag, Uhrzeit und Spielern kopiert. Wiederholte Aufgaben laufen von selbst weiter.',
+      'Diese einmaligen Aufgaben werden mit Wochentag, Uhrzeit und Spielern kopiert. Wiederkehrende Aufgaben laufen von selbst weiter.',
     emptyTitle: 'Keine einmaligen Aufgaben',
     emptyMessage:
-      'Plane welche in dieser Woche und kopiere sie dann in die Folgewochen. Wiederholte Aufgaben laufen von selbst weiter.',
+      'Plane welche in dieser Woche und kopiere sie dann in die Folgewochen. Wiederkehrende Aufgaben laufen von selbst weiter.',
     weekCount: 'Folgewochen',
     target: 'Ziel: {{dateRange}}',
     exceptions:

@@ -36,7 +36,7 @@ export const results = {
   notAssigned: 'Not assigned',
   noAssigneesTitle: 'Nobody is assigned',
   noAssigneesMessage: 'Players appear here as soon as they get this task.',
-  cancelledTitle: 'This date is off',
+  cancelledTitle: 'This date is cancelled',
   cancelledMessage: 'It was skipped or archived before anyone completed it.',
   taskPlan: 'The task',
   views: { label: 'View', players: 'Players', intervals: 'Intervals', series: 'All dates' },

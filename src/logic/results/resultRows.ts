@@ -1,7 +1,7 @@
 import { group } from 'd3-array';
 
 import type { DisplayStatus, Occurrence, PlayerResult } from '../model/assignment';
-import { sortByValue, type SortDirection, type SortValue } from '../sorting';
+import { sortByValue } from '../sorting';
 import { isCompletedStatus } from '../status';
 import { matchesSearchText } from '../text';
 import { type Alert, applyMissedStreak, findOccurrenceAlerts } from './alerts';
@@ -9,7 +9,6 @@ import { type DatedResult, flattenOccurrence } from './datedResults';
 import { analyzeIntervals, type IntervalAnalysis } from './intervals';
 import { computeMetricChange, getMetricValue, type MetricChange, type ResultMetric } from './resultMetrics';
 import type { ResultSummary } from './resultSummary';
-import type { SortOrder } from './sortOrder';
 
 export const STATUS_ORDER: readonly DisplayStatus[] = ['done', 'late', 'missed', 'open', 'excused'];
 
@@ -70,7 +69,7 @@ export function buildResultRows({
   );
 }
 
-function getStatusRank(row: ResultRow): number {
+export function getStatusRank(row: ResultRow): number {
   return STATUS_ORDER.indexOf(row.result.status);
 }
 
@@ -123,51 +122,5 @@ export function filterResultRows(
     (row) =>
       (filter === null || (filter === 'attention' ? needsAttention(row) : row.result.status === filter)) &&
       (searchText === '' || matchesSearchText(row.name, searchText)),
-  );
-}
-
-export function getRepetitionColumnId(index: number): string {
-  return `repetition:${index}`;
-}
-
-/** Best first, except that the highest pain, soreness and effort come first. */
-export function getInitialDirection(metric: ResultMetric): SortDirection {
-  return metric.betterDirection === 'lower' && metric.key !== 'pain' && metric.key !== 'soreness'
-    ? 'ascending'
-    : 'descending';
-}
-
-/** The sort value of each column that the tables of `summary` can have. */
-function createValueGetters({ metrics, keyMetric, intervalBlocks }: ResultSummary) {
-  const gettersByColumnId = new Map<string, (row: ResultRow) => SortValue>([
-    ['name', (row) => row.name],
-    ['status', getStatusRank],
-    ['completedAt', (row) => row.result.completedAt],
-    ['change', (row) => computeAttemptChange(row, keyMetric)?.difference],
-    ['fade', (row) => row.intervals.fade],
-  ]);
-  metrics.forEach((metric) => gettersByColumnId.set(metric.id, (row) => getMetricValue(row.result, metric)));
-  intervalBlocks.forEach((_block, index) =>
-    gettersByColumnId.set(getRepetitionColumnId(index), (row) => row.intervals.repetitions[index]?.valueSec),
-  );
-  return gettersByColumnId;
-}
-
-/** `sortOrder` if this occurrence has its column, otherwise the default order by key metric. */
-export function resolveSortOrder(sortOrder: SortOrder | null, summary: ResultSummary): SortOrder {
-  return sortOrder && createValueGetters(summary).has(sortOrder.columnId)
-    ? sortOrder
-    : { columnId: summary.keyMetric.id, direction: getInitialDirection(summary.keyMetric) };
-}
-
-export function sortResultRows(
-  rows: readonly ResultRow[],
-  sortOrder: SortOrder,
-  summary: ResultSummary,
-): ResultRow[] {
-  return sortByValue(
-    rows,
-    createValueGetters(summary).get(sortOrder.columnId) ?? getStatusRank,
-    sortOrder.direction,
   );
 }

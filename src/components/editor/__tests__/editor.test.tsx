@@ -51,7 +51,7 @@ test('a failed save keeps the form, a retry reuses the task id, and a second tas
   expect(taskIds[2]).not.toBe(taskIds[0]);
 });
 
-test('an empty title is named beside the field and the button, and the suggestion restores it', async () => {
+test('an empty title is reported beside the field and the button, and the suggestion restores it', async () => {
   const { backend } = await renderApp('coach', '/tasks/new');
   await typeTitle('');
   await pressButton('Assign to 2 players');

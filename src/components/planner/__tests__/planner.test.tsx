@@ -15,7 +15,7 @@ async function pressButton(name) {
   await act(async () => fireEvent.press(button));
 }
 
-test('a team without tasks is led to a template, and to the invite while it has no players', async () => {
+test('the empty state links to the templates, and to the invite while the team has no players', async () => {
   const { backend } = await renderApp('coach', '/');
   expect(queryButton('Start from a template')).toBeOnTheScreen();
   expect(queryButton('Invite players')).toBeNull();

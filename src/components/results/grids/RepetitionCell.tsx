@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDuration } from '@/logic/formatDuration';
 import type { Repetition } from '@/logic/results/intervals';
-import { getRepetitionColumnId } from '@/logic/results/resultRows';
+import { getRepetitionColumnId } from '@/logic/results/resultSorting';
 import type { SortOrder } from '@/logic/results/sortOrder';
 import { applyOpacity, SPACING, useColors } from '@/theme';
 

@@ -5,7 +5,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useSeriesNavigation } from '@/hooks/results/useTaskResults';
+import { useSeriesNavigation } from '@/hooks/results/useSeriesNavigation';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';

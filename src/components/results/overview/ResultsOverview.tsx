@@ -33,6 +33,7 @@ export function ResultsOverview({ summary, rows, sortedRows, sortOrder, viewStat
   const { view, filter, expandedPlayerId, updateState } = viewState;
   const { occurrence } = summary;
   const { title } = occurrence.taskContent;
+  const hasAssignees = Object.keys(occurrence.resultsByPlayerId).length > 0;
   const isTitleTruncated =
     title.length * TITLE_WIDTH_PER_CHARACTER > useWindowDimensions().width - HEADER_BUTTONS_WIDTH;
 
@@ -60,26 +61,28 @@ export function ResultsOverview({ summary, rows, sortedRows, sortOrder, viewStat
         </AppText>
       )}
       <DateStepper occurrence={occurrence} />
-      <Column style={isWide && styles.sideBySide}>
-        <SummaryCard summary={summary} filter={filter} onFilter={setFilter} />
-        <Column fill={isWide}>
-          {rows && rows.length > 0 && (
-            <OccurrenceAlertsCard
-              rows={rows}
-              isHighlighted={filter === 'attention'}
-              onPress={toggleAttentionFilter}
-            />
-          )}
-          {isWide && rows && (
-            <ComparisonChart
-              summary={summary}
-              rows={rows}
-              sortedColumnId={sortOrder.columnId}
-              highlightedPlayerId={expandedPlayerId}
-            />
-          )}
+      {hasAssignees && (
+        <Column style={isWide && styles.sideBySide}>
+          <SummaryCard summary={summary} filter={filter} onFilter={setFilter} />
+          <Column fill={isWide}>
+            {rows && (
+              <OccurrenceAlertsCard
+                rows={rows}
+                isHighlighted={filter === 'attention'}
+                onPress={toggleAttentionFilter}
+              />
+            )}
+            {isWide && rows && (
+              <ComparisonChart
+                summary={summary}
+                rows={rows}
+                sortedColumnId={sortOrder.columnId}
+                highlightedPlayerId={expandedPlayerId}
+              />
+            )}
+          </Column>
         </Column>
-      </Column>
+      )}
     </>
   );
 }

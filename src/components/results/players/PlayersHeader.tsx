@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeMetricName } from '@/i18n/describeMetric';
 import { describeShortHeading } from '@/i18n/describeResult';
-import { getInitialDirection } from '@/logic/results/resultRows';
+import { getInitialDirection } from '@/logic/results/resultSorting';
 import type { ResultSummary } from '@/logic/results/resultSummary';
 import type { SortOrder } from '@/logic/results/sortOrder';
 import { SPACING } from '@/theme';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeMetricName } from '@/i18n/describeMetric';
-import { getInitialDirection } from '@/logic/results/resultRows';
+import { getInitialDirection } from '@/logic/results/resultSorting';
 import type { ResultSummary } from '@/logic/results/resultSummary';
 import type { SortOrder } from '@/logic/results/sortOrder';
 

@@ -7,13 +7,8 @@ import { layOutMarkers } from '../chartMarkers';
 import { flattenOccurrence } from '../datedResults';
 import { analyzeIntervals } from '../intervals';
 import { computeMetricChange, createResultMetric, getMetricTarget, listTaskMetrics } from '../resultMetrics';
-import {
-  buildResultRows,
-  computeAttemptChange,
-  getDelayedUploadTime,
-  resolveSortOrder,
-  sortResultRows,
-} from '../resultRows';
+import { buildResultRows, computeAttemptChange, getDelayedUploadTime } from '../resultRows';
+import { resolveSortOrder, sortResultRows } from '../resultSorting';
 import { summarizeOccurrence } from '../resultSummary';
 import { buildSeriesGrid, getSeriesPosition } from '../series';
 import { buildOccurrence, CURRENT_TIME_MS, getPlayerLabel } from './buildOccurrence';
