@@ -140,6 +140,10 @@ test('case 5: "7,5" km is saved as 7,500 m, in team time, for a team without pla
   await selectDueTime(page, '7.30');
   await expect(getVisibleText(page, /^This is team time/)).toBeVisible();
   await submitTask(page);
+  await expect(getVisibleText(page, /^No players yet/)).toBeVisible();
+  await getButton(page, /^7.5 km run,/).click();
+  await expect(getVisibleText(page, 'Nobody is assigned')).toBeVisible();
+  await expect(getButton(page, 'Invite players')).toBeVisible();
   expect(await readTasks(teamId)).toMatchObject([
     {
       title: '7.5 km run',

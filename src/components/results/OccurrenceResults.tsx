@@ -1,5 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { ResultsView, ResultsViewState } from '@/hooks/results/useResultsViewState';
 import { useTaskResults } from '@/hooks/results/useTaskResults';
@@ -16,10 +18,14 @@ import { ResultsHeaderActions } from './ResultsHeaderActions';
 import { ResultsToolbar } from './ResultsToolbar';
 import { useTableWidth } from './tableView';
 import { ListScreen } from '../shell/ListScreen';
+import { AppText } from '../ui/AppText';
 import { QueryFallback } from '../ui/QueryBoundary';
 
 /** A row that is scrolled to ends up this far down the viewport, with room below it for its details. */
 const SCROLL_VIEW_POSITION = 0.25;
+/** Estimates for a title on two lines of the screen header. One that does not fit is shown below the header. */
+const HEADER_BUTTONS_WIDTH = 176;
+const TITLE_WIDTH_PER_CHARACTER = 5.5;
 
 export function OccurrenceResults({
   occurrence,
@@ -28,6 +34,10 @@ export function OccurrenceResults({
   occurrence: Occurrence;
   viewState: ResultsViewState;
 }) {
+  const { t } = useTranslation();
+  const { title } = occurrence.taskContent;
+  const isTitleInHeader =
+    title.length * TITLE_WIDTH_PER_CHARACTER <= useWindowDimensions().width - HEADER_BUTTONS_WIDTH;
   const { filter, searchText, scrollTarget, updateState } = viewState;
   const { summary, rowsResult, localReviews } = useTaskResults(occurrence);
   const sortOrder = useMemo(
@@ -78,7 +88,7 @@ export function OccurrenceResults({
 
   return (
     <ListScreen
-      title={occurrence.taskContent.title}
+      title={isTitleInHeader ? title : t('results.title')}
       isFullWidth
       headerActions={<ResultsHeaderActions {...tableProps} />}
       listRef={listRef}
@@ -88,6 +98,11 @@ export function OccurrenceResults({
       renderItem={table.renderRow}
       listHeader={
         <>
+          {!isTitleInHeader && (
+            <AppText role="heading" aria-level={2} variant="heading" align="center">
+              {title}
+            </AppText>
+          )}
           <ResultsOverview
             summary={summary}
             rows={rowsResult.data}

@@ -205,7 +205,7 @@ export const results: typeof en.results = {
     thisDate: 'Diesen Termin',
     spreadsheetLanguage: 'Sprache deiner Tabellenkalkulation',
     languages: { en: 'Englisch (7.5)', de: 'Deutsch (7,5)' },
-    hint: 'Die CSV-Datei nutzt deren Trennzeichen, damit Spalten und Zahlen stimmen. Das PDF ist eine Seite zum Drucken oder Verschicken.',
+    hint: 'Danach richten sich die Trennzeichen der CSV-Datei, damit Spalten und Zahlen stimmen. Das PDF ist eine Seite zum Drucken oder Verschicken.',
     csv: 'CSV',
     pdf: 'PDF',
     formerPlayer: '{{name}} (nicht mehr im Team)',

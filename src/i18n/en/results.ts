@@ -197,7 +197,7 @@ export const results = {
     thisDate: 'This date',
     spreadsheetLanguage: 'Language of your spreadsheet app',
     languages: { en: 'English (7.5)', de: 'German (7,5)' },
-    hint: 'The CSV file uses its separators, so columns and numbers open correctly. The PDF is one page to print or send.',
+    hint: 'This sets the CSV file’s separators, so columns and numbers open correctly. The PDF is one page to print or send.',
     csv: 'CSV',
     pdf: 'PDF',
     formerPlayer: '{{name}} (former player)',

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ResultsViewState } from '@/hooks/results/useResultsViewState';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
@@ -11,12 +11,7 @@ import { ComparisonChart } from './ComparisonChart';
 import { DateStepper } from './DateStepper';
 import { OccurrenceAlertsCard } from './OccurrenceAlertsCard';
 import { SummaryCard } from './SummaryCard';
-import { AppText } from '../../ui/AppText';
 import { Column } from '../../ui/Flex';
-
-/** Estimates for a title on two lines of the screen header. One that does not fit is repeated in full. */
-const HEADER_BUTTONS_WIDTH = 176;
-const TITLE_WIDTH_PER_CHARACTER = 5.5;
 
 interface ResultsOverviewProps {
   summary: ResultSummary;
@@ -32,10 +27,7 @@ export function ResultsOverview({ summary, rows, sortedRows, sortOrder, viewStat
   const isWide = useIsWideLayout();
   const { view, filter, expandedPlayerId, updateState } = viewState;
   const { occurrence } = summary;
-  const { title } = occurrence.taskContent;
   const hasAssignees = Object.keys(occurrence.resultsByPlayerId).length > 0;
-  const isTitleTruncated =
-    title.length * TITLE_WIDTH_PER_CHARACTER > useWindowDimensions().width - HEADER_BUTTONS_WIDTH;
 
   const setFilter = useCallback(
     (nextFilter: RowFilter) =>
@@ -55,11 +47,6 @@ export function ResultsOverview({ summary, rows, sortedRows, sortOrder, viewStat
 
   return (
     <>
-      {isTitleTruncated && (
-        <AppText variant="bodyBold" align="center">
-          {title}
-        </AppText>
-      )}
       <DateStepper occurrence={occurrence} />
       {hasAssignees && (
         <Column style={isWide && styles.sideBySide}>

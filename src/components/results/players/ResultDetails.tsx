@@ -45,6 +45,7 @@ export function ResultDetails({ row, metrics, localReview, onReply }: ResultDeta
   const sentText = review?.authorId === userId ? review.text : '';
   const isAbsent = result.status === 'excused' && Boolean(assignment?.excusal?.absenceId);
   const knownMetrics = metrics.filter((metric) => getMetricValue(result, metric) !== undefined);
+  const hasReport = result.completedBy === 'player';
   const hasTests = knownMetrics.some(({ key }) => key === 'test');
 
   function renderComparison() {
@@ -60,7 +61,7 @@ export function ResultDetails({ row, metrics, localReview, onReply }: ResultDeta
 
   return (
     <Column style={[styles.details, isWide && styles.wideDetails]}>
-      {result.completedBy === 'player' && (
+      {hasReport && (
         <Column fill={isWide}>
           {knownMetrics.length > 0 ? (
             <Row align="flex-start" wrap style={styles.figures}>
@@ -77,7 +78,7 @@ export function ResultDetails({ row, metrics, localReview, onReply }: ResultDeta
           ) : (
             <AppText color="textSecondary">{t('results.details.noValues')}</AppText>
           )}
-          {renderComparison()}
+          {isWide && renderComparison()}
         </Column>
       )}
       <Column fill={isWide}>
@@ -90,6 +91,8 @@ export function ResultDetails({ row, metrics, localReview, onReply }: ResultDeta
           onReply={() => onReply(sentText)}
         />
       </Column>
+      {/* Last on a phone, where up to 30 exercises would push the note and the actions off the screen. */}
+      {hasReport && !isWide && renderComparison()}
     </Column>
   );
 }
