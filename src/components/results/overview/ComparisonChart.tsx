@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
-import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { describeMetricName, describeMetricValue, formatMetricValue } from '@/i18n/describeMetric';
 import { joinParts } from '@/i18n/describeTask';
 import { getMetricTarget, getMetricValue } from '@/logic/results/resultMetrics';
@@ -40,7 +40,8 @@ export const ComparisonChart = memo(function ComparisonChart({
   const formatter = useFormatter();
   const styles = useStyles();
   const colors = useColors();
-  const { width: plotWidth, onLayout } = useMeasuredWidth();
+  const { size, handleLayout } = useLayoutSize();
+  const plotWidth = size?.width ?? 0;
   const knownMedians = medians.filter(({ value }) => value !== undefined);
   const median = knownMedians.find(({ metric }) => metric.id === sortedColumnId) ?? knownMedians[0];
   if (!median) return null;
@@ -107,7 +108,7 @@ export const ComparisonChart = memo(function ComparisonChart({
             </Row>
           ))}
         </Row>
-        <View style={styles.plot} onLayout={onLayout}>
+        <View style={styles.plot} onLayout={handleLayout}>
           {/* Offset by one line width, so that both lines show when the median equals the target. */}
           {plotWidth > 0 &&
             referenceLines.map(({ color, value }, index) => (
