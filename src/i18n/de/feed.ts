@@ -7,7 +7,7 @@ export const feed: typeof en.feed = {
   emptyMessageStaff: 'Hier erscheinen Läufe, Bestzeiten und Serien, sobald dein Team sie teilt.',
   postBy: 'Beitrag von {{name}}',
   justNow: 'Gerade eben',
-  newBest: 'Neue Bestzeit über {{distance}}',
+  newBest: 'Bestzeit über {{distance}}',
   figures: { kilometers: 'km', time: 'Zeit', gain: 'verbessert', streak: 'Serie' },
   react_one: 'Daumen hoch, {{count}} Reaktion',
   react_other: 'Daumen hoch, {{count}} Reaktionen',
