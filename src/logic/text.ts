@@ -17,16 +17,20 @@ export function matchesSearchText(text: string, searchText: string): boolean {
     .every((word) => normalizedText.includes(word));
 }
 
+/** Leaves out words that are only emoji or punctuation, unless there are no others. */
+function splitName(name: string): string[] {
+  const words = name.trim().split(/\s+/);
+  const textWords = words.filter((word) => /[\p{L}\p{N}]/u.test(word));
+  return textWords.length > 0 ? textWords : words;
+}
+
 export function getFirstName(displayName: string): string {
-  return displayName.split(' ')[0] ?? displayName;
+  return splitName(displayName)[0] ?? displayName;
 }
 
 /** "Mia Kern" gives "MK". A single word of up to three characters, such as "U17", stays whole. */
 export function getInitials(name: string): string {
-  const words = name
-    .trim()
-    .split(/\s+/)
-    .map((word) => Array.from(word));
+  const words = splitName(name).map((word) => Array.from(word));
   const [firstWord = []] = words;
   const characters =
     words.length > 1 ? [firstWord[0], words.at(-1)?.[0]] : firstWord.slice(0, firstWord.length <= 3 ? 3 : 1);

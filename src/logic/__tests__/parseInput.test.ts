@@ -51,6 +51,6 @@ test('initials come from the first and last word', () => {
     'MK',
     'U17',
     'L',
-    '🦁P',
+    'P',
   ]);
 });
