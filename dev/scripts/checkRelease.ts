@@ -3,7 +3,7 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { CALLABLES, JOBS, TRIGGERS } from '@functions/handlers';
+import { CALLABLES, JOBS, TRIGGER_GROUPS } from '@functions/handlers';
 
 import { exportProductionApp } from './exportProductionApp';
 import { ROOT_DIRECTORY, runProcess, runScript } from './processes';
@@ -65,7 +65,7 @@ async function checkFunctions(deployDirectory: string): Promise<void> {
     [...bundle.matchAll(/^\/\/ (\S+)$/gm)].map(([, sourcePath = '']) => sourcePath),
   );
 
-  const expectedNames = JSON.stringify(Object.keys({ ...CALLABLES, ...TRIGGERS, ...JOBS }));
+  const expectedNames = JSON.stringify(Object.keys({ ...CALLABLES, ...TRIGGER_GROUPS, ...JOBS }));
   const options = { cwd: deployDirectory, env: { ...process.env, GCLOUD_PROJECT: PROJECT_ID } };
   await runProcess('npm', ['install', '--omit=dev', '--ignore-scripts', '--loglevel=error'], options);
   await runProcess(

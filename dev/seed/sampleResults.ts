@@ -7,7 +7,7 @@ import type { Exercise } from '@/logic/model/taskContent';
 import { omitNullish } from '@/logic/objects';
 import { getReviewId } from '@/logic/paths';
 import { DAY_MS, HOUR_MS } from '@/logic/time';
-import { syncAssignment } from '@functions/assignments/syncAssignment';
+import { syncReviews } from '@functions/assignments/syncAssignment';
 import type { ServerContext } from '@functions/context';
 import { getTeamCollection } from '@functions/documents';
 
@@ -64,7 +64,7 @@ async function addReview(
     createdAt,
   };
   await getTeamCollection(context, teamId, 'reviews').doc(review.id).set(review);
-  await syncAssignment(context, teamId, assignmentId);
+  await syncReviews(context, teamId, assignmentId);
 }
 
 /** Completes the assignment as `player` would have by now, or leaves it open. */

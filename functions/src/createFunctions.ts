@@ -7,7 +7,7 @@ import type { CallableName } from '@/logic/api';
 import { AppError, ERROR_CODE_BY_REASON } from '@/logic/errors';
 
 import { createServerContext, type ServerDependencies } from './context';
-import { CALLABLES, invokeCallable, JOBS, TRIGGERS } from './handlers';
+import { CALLABLES, invokeCallable, JOBS, TRIGGER_GROUPS } from './handlers';
 
 const JOB_TIMEOUT_SECONDS = 1800;
 
@@ -27,10 +27,11 @@ export function createFunctions(createDependencies: () => ServerDependencies): R
       }
     });
   }
-  for (const [name, { document, handleEvent }] of Object.entries(TRIGGERS)) {
-    functions[name] = onDocumentWritten({ document, retry: true }, ({ params, data }) =>
-      handleEvent(createContext(), { params, before: data?.before.data(), after: data?.after.data() }),
-    );
+  for (const [name, { document, triggers }] of Object.entries(TRIGGER_GROUPS)) {
+    functions[name] = onDocumentWritten({ document, retry: true }, async ({ params, data }) => {
+      const event = { params, before: data?.before.data(), after: data?.after.data() };
+      for (const { handleEvent } of triggers) await handleEvent(createContext(), event);
+    });
   }
   for (const [name, { schedule, runJob }] of Object.entries(JOBS)) {
     functions[name] = onSchedule({ schedule, timeZone: 'UTC', timeoutSeconds: JOB_TIMEOUT_SECONDS }, () =>

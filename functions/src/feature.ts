@@ -31,7 +31,7 @@ export interface Job {
   runJob(context: ServerContext): Promise<void>;
 }
 
-/** Each key becomes the name of a deployed function. */
+/** The key of a callable or a job becomes the name of a deployed function. */
 export interface Feature {
   callables?: Partial<CallableHandlers>;
   triggers?: Record<string, Trigger>;

@@ -1,3 +1,4 @@
+import { groups } from 'd3-array';
 import { z } from 'zod';
 
 import { CALLABLE_CONTRACTS, type CallableInput, type CallableName, type CallableOutput } from '@/logic/api';
@@ -30,6 +31,17 @@ export const TRIGGERS: Record<string, Trigger> = Object.assign(
   ...FEATURES.map((feature) => feature.triggers),
 );
 export const JOBS: Record<string, Job> = Object.assign({}, ...FEATURES.map((feature) => feature.jobs));
+
+/** The triggers on one collection share a function, such as `onCompletionsWritten`, so a write costs one invocation. */
+export const TRIGGER_GROUPS = Object.fromEntries(
+  groups(Object.values(TRIGGERS), ({ document }) => document).map(([document, triggers]) => {
+    const collectionId = document.split('/').at(-2) ?? '';
+    return [
+      `on${collectionId.charAt(0).toUpperCase()}${collectionId.slice(1)}Written`,
+      { document, triggers },
+    ];
+  }),
+);
 
 const MAX_INPUT_LENGTH = 64 * 1024;
 

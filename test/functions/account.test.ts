@@ -5,7 +5,7 @@ import { addDays, DAY_MS, getLocalDate, HOUR_MS } from '@/logic/time';
 import { assignTestTask, completeTestAssignment } from '@dev/seed/taskBuilder';
 import { buildTaskContent } from '@dev/seed/taskContent';
 import { createTestTeam, createTestUser } from '@dev/seed/teamBuilder';
-import { syncAssignment } from '@functions/assignments/syncAssignment';
+import { syncReviews } from '@functions/assignments/syncAssignment';
 import { getTeamCollection, readDocument } from '@functions/documents';
 import { syncPostStats } from '@functions/feed/syncPostStats';
 import { invokeCallable, JOBS, TRIGGERS } from '@functions/handlers';
@@ -55,7 +55,7 @@ async function writeReview(teamId, occurrenceId, playerId, authorId, text) {
     text,
     createdAt: 0,
   });
-  await syncAssignment(context, teamId, assignmentId);
+  await syncReviews(context, teamId, assignmentId);
 }
 
 async function writePost(teamId, postId, authorId, reactorId) {

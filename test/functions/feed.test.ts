@@ -28,7 +28,7 @@ async function arrangePost(fields: Partial<Post> = {}) {
     readStats: () => readDocument(getTeamCollection(context, teamId, 'postStats').doc(post.id)),
     removePost: (userId: string) =>
       invokeCallable(context, userId, 'removePost', { teamId, postId: post.id }),
-    deliverEvent: (triggerName = 'onReactionWritten') =>
+    deliverEvent: (triggerName = 'applyReaction') =>
       TRIGGERS[triggerName]!.handleEvent(context, {
         params: { teamId, postId: post.id },
         before: undefined,
@@ -65,7 +65,7 @@ describe('reaction count', () => {
     await Promise.all([addReaction('first'), addReaction('second')]);
     await reactions.doc('first').delete();
     await deliverEvent();
-    await deliverEvent('onPostWritten');
+    await deliverEvent('applyPost');
     expect(await readStats()).toMatchObject({ reactions: 1, reactorIds: ['second'] });
   });
 
@@ -85,13 +85,13 @@ describe('postedAt', () => {
     const { deliverEvent, readStats, receivedAt } = await arrangePost({
       createdAt: Date.now() + 365 * DAY_MS,
     });
-    await deliverEvent('onPostWritten');
+    await deliverEvent('applyPost');
     expect(await readStats()).toMatchObject({ postedAt: receivedAt });
   });
 
   test('is the device time for a post that was uploaded later', async () => {
     const { deliverEvent, readStats, post } = await arrangePost({ createdAt: Date.now() - DAY_MS });
-    await deliverEvent('onPostWritten');
+    await deliverEvent('applyPost');
     expect(await readStats()).toMatchObject({ postedAt: post.createdAt });
   });
 });

@@ -4,7 +4,7 @@ import { removeUserFromOccurrence, removeUserFromTask } from '@/logic/account/re
 import type { Group, Membership } from '@/logic/model/team';
 import type { TeamCollection } from '@/logic/paths';
 
-import { syncAssignment } from '../assignments/syncAssignment';
+import { syncReviews } from '../assignments/syncAssignment';
 import type { ServerContext } from '../context';
 import { getTeamCollection, readDocument, readDocuments } from '../documents';
 import { deletePost } from '../feed/removePost';
@@ -46,7 +46,7 @@ function listTeamLocations(context: ServerContext, teamId: string, userId: strin
     { query: queryByUser('reviews', 'authorId'), exportSection: 'writtenReviews' },
     {
       query: queryByUser('assignments', 'latestReview.authorId'),
-      eraseData: ({ id }) => syncAssignment(context, teamId, id),
+      eraseData: ({ id }) => syncReviews(context, teamId, id),
     },
     {
       query: queryByUser('posts', 'authorId'),

@@ -5,7 +5,7 @@ import { isCompletedStatus } from '@/logic/status';
 
 import type { ServerContext } from '../context';
 import type { CallableHandler, DocumentEvent } from '../feature';
-import { syncAssignment } from './syncAssignment';
+import { syncAssignment, syncReviews } from './syncAssignment';
 import { createOccurrenceReconciler } from '../tasks/reconcile';
 
 /** Edits pass over a completed assignment, so one whose completion was taken back catches up with its task. */
@@ -39,7 +39,7 @@ export async function applyReview(
   { params: { teamId = '' }, before, after }: DocumentEvent,
 ): Promise<void> {
   const assignmentId = documentIdSchema.safeParse((after ?? before)?.assignmentId).data;
-  if (assignmentId) await syncAssignment(context, teamId, assignmentId);
+  if (assignmentId) await syncReviews(context, teamId, assignmentId);
 }
 
 export const setStaffCompletion: CallableHandler<'setStaffCompletion'> = async (

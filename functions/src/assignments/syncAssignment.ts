@@ -68,6 +68,7 @@ export function syncAssignment(
   teamId: string,
   assignmentId: string,
   changeAssignment: AssignmentChange = (assignment) => assignment,
+  hasChangedReviews = false,
 ): Promise<Assignment | undefined> {
   const { firestore, currentTimeMs } = context;
   const assignmentRef = getTeamCollection(context, teamId, 'assignments').doc(assignmentId);
@@ -78,9 +79,13 @@ export function syncAssignment(
     );
     const storedAssignment = assignmentSnapshot?.data() as Assignment | undefined;
     if (!storedAssignment || !completionSnapshot) return undefined;
-    const reviews = await transaction.get(
-      getTeamCollection(context, teamId, 'reviews').where('assignmentId', '==', assignmentId),
+    const reviewQuery = getTeamCollection(context, teamId, 'reviews').where(
+      'assignmentId',
+      '==',
+      assignmentId,
     );
+    const reviews =
+      hasChangedReviews || storedAssignment.latestReview ? (await transaction.get(reviewQuery)).docs : [];
 
     const receivedAt = Math.min(
       Math.floor(completionSnapshot.updateTime?.toMillis() ?? Infinity),
@@ -93,9 +98,14 @@ export function syncAssignment(
         currentTimeMs,
         receivedAt,
       ),
-      latestReview: findLatestReview(reviews.docs, completionSnapshot),
+      latestReview: findLatestReview(reviews, completionSnapshot),
     };
     if (!isEqual(assignment, storedAssignment)) writeAssignment(context, transaction, assignment);
     return assignment;
   });
+}
+
+/** For an assignment that may have received its first review, which `syncAssignment` does not look for. */
+export function syncReviews(context: ServerContext, teamId: string, assignmentId: string) {
+  return syncAssignment(context, teamId, assignmentId, undefined, true);
 }

@@ -10,7 +10,7 @@ const handleEvent: Trigger['handleEvent'] = (context, { params }) =>
 export const feedFeature: Feature = {
   callables: { removePost },
   triggers: {
-    onPostWritten: { document: POST_PATH, handleEvent },
-    onReactionWritten: { document: `${POST_PATH}/reactions/{userId}`, handleEvent },
+    applyPost: { document: POST_PATH, handleEvent },
+    applyReaction: { document: `${POST_PATH}/reactions/{userId}`, handleEvent },
   },
 };
