@@ -82,6 +82,9 @@ export function createFormatter(language: Language, t: TFunction, uses24HourCloc
     /** "Tomorrow, 18:00", with team time beside it for a traveller. */
     formatDueAt: (dueAt: number, teamTimeZone: string, currentTimeMs: number) =>
       `${formatDay(dueAt, currentTimeMs)}, ${formatDueTime(dueAt, teamTimeZone)}`,
+    /** "Yesterday, 17:30". */
+    formatDayAndTime: (timeMs: number, currentTimeMs: number) =>
+      `${formatDay(timeMs, currentTimeMs)}, ${formatTime(timeMs)}`,
     /** "in 2 hours" or "5 minutes ago". */
     formatRelativeTime: (timeMs: number, currentTimeMs: number) => createMoment(timeMs).from(currentTimeMs),
     formatWeekday: (isoWeekday: number, style: 'short' | 'long' = 'short') =>

@@ -57,7 +57,7 @@ export function countDoneSets(result: ExerciseResult): number {
 }
 
 /** Reps × weight over the sets done, twice for an exercise done on each side. */
-export function computeVolumeKg({ planned, sets }: ExerciseResult): number {
+function computeVolumeKg({ planned, sets }: ExerciseResult): number {
   return getSideCount(planned) * sum(sets, (set) => (set.done ? (set.reps ?? 0) * (set.weightKg ?? 0) : 0));
 }
 

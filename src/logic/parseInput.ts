@@ -1,7 +1,6 @@
 import type { LocalTime } from './time';
 
-/** Each parser returns null for text that it cannot read. */
-export type InputParser = (text: string) => number | null;
+// Each parser returns null for text that it cannot read.
 
 /** Reads "7,5", "7.5", ",5" and " 12 ". A separator is always a decimal separator. */
 export function parseDecimal(text: string): number | null {

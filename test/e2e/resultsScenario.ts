@@ -7,7 +7,7 @@ import { createTestTeam } from '@dev/seed/teamBuilder';
 import type { ServerContext } from '@functions/context';
 import { invokeCallable } from '@functions/handlers';
 
-export const TIME_ZONE = 'Europe/Berlin';
+const TIME_ZONE = 'Europe/Berlin';
 export const LONG_NOTE = 'Calf felt tight after the second lap, so I stopped and walked home.';
 
 const RUN_PLAN: RunPlan = { intervals: [{ workMeters: 400, restSec: 60 }], repeats: 4 };

@@ -3,7 +3,7 @@ import { listPendingPlayerIds } from '@/logic/notifications/reminders';
 import { getAssignmentId } from '@/logic/paths';
 import { HOUR_MS } from '@/logic/time';
 
-import { getTeamCollection, readDocument, readUser } from '../documents';
+import { getTeamCollection, readDocument, readDocuments, readUser } from '../documents';
 import type { CallableHandler } from '../feature';
 import { deliverOnce } from './deliverOnce';
 import { findRecipient } from './recipients';
@@ -14,13 +14,14 @@ export const remindPlayers: CallableHandler<'remindPlayers'> = async (
   { teamId, occurrenceId },
   caller,
 ) => {
-  const [occurrence, sender] = await Promise.all([
+  const [occurrence, sender, memberships] = await Promise.all([
     readDocument(getTeamCollection(context, teamId, 'occurrences').doc(occurrenceId)),
     readUser(context, caller.userId),
+    readDocuments(getTeamCollection(context, teamId, 'memberships')),
   ]);
   if (!occurrence) throw new AppError('notFound', `occurrenceId ${occurrenceId} does not exist`);
 
-  const playerIds = listPendingPlayerIds(occurrence);
+  const playerIds = listPendingPlayerIds(occurrence, memberships);
   const recipients = (
     await Promise.all(
       playerIds.map((playerId) => findRecipient(context, teamId, playerId, 'reminderLeadMin')),

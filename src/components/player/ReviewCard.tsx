@@ -27,7 +27,7 @@ export function ReviewCard({ review: { authorId, text, createdAt }, currentTimeM
         <Column fill gap="none">
           <AppText variant="bodyBold">{t(text ? 'player.replyFrom' : 'player.seenBy', { name })}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {`${formatter.formatDay(createdAt, currentTimeMs)}, ${formatter.formatTime(createdAt)}`}
+            {formatter.formatDayAndTime(createdAt, currentTimeMs)}
           </AppText>
         </Column>
         {text === '' && <Icon icon={ThumbsUp} color="accent" />}

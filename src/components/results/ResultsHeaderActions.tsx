@@ -3,11 +3,11 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 
 import { remindPlayers } from '@/hooks/notifications/remindPlayers';
+import { usePendingPlayerCount } from '@/hooks/notifications/usePendingPlayerCount';
 import { type PlayerLabelGetter, usePlayerLabels } from '@/hooks/results/usePlayerLabels';
 import { useResultActions } from '@/hooks/results/useResultActions';
 import { useResultExport } from '@/hooks/results/useResultExport';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import { listPendingPlayerIds } from '@/logic/notifications/reminders';
 import { listAcknowledgeableResults } from '@/logic/results/resultRows';
 
 import type { TableProps } from './tableView';
@@ -34,7 +34,7 @@ export function ResultsHeaderActions({ summary, rows, allRows }: TableProps) {
   const { acknowledgeResults } = useResultActions();
   const isWide = useIsWideLayout();
   const { occurrence } = summary;
-  const pendingCount = listPendingPlayerIds(occurrence).length;
+  const pendingCount = usePendingPlayerCount(occurrence);
   const acknowledgeableResults = listAcknowledgeableResults(rows);
   const resultItems = [
     pendingCount > 0 && {

@@ -21,6 +21,8 @@ interface ListScreenProps<Item>
 
 // Anchoring to a row would scroll the list whenever its order changes.
 const SCROLL_ANCHORING = { disabled: true };
+/** How far beyond the viewport rows are rendered. FlashList's default on web is twice this. */
+const DRAW_DISTANCE = 250;
 
 /** A screen whose content is one virtualized list. */
 export function ListScreen<Item>({
@@ -40,6 +42,7 @@ export function ListScreen<Item>({
       <FlashList
         ref={listRef}
         data={items}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={getItemKey}
         getItemType={getItemType}
         onEndReached={onEndReached}

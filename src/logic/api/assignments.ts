@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { type CallableContracts, teamInputSchema } from './contract';
 import { createLineSchema, documentIdSchema, localDateSchema } from '../model/common';
 
-export const groupNameSchema = createLineSchema(1, LIMITS.groupNameLength);
+const groupNameSchema = createLineSchema(1, LIMITS.groupNameLength);
 
 const assignmentInputSchema = teamInputSchema.extend({ assignmentId: documentIdSchema });
 const groupInputSchema = teamInputSchema.extend({ groupId: documentIdSchema });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { createLineSchema, documentIdSchema, type Language, languageSchema, timeMsSchema } from './common';
 
-export const displayNameSchema = createLineSchema(1, LIMITS.displayNameLength);
+const displayNameSchema = createLineSchema(1, LIMITS.displayNameLength);
 
 /** 0 turns reminders off. */
 export const REMINDER_LEAD_MINUTES = [30, 60, 120, 0] as const;

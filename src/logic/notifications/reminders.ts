@@ -1,4 +1,5 @@
 import type { Assignment, Occurrence } from '../model/assignment';
+import { isActivePlayer, type Membership } from '../model/team';
 import { REMINDER_LEAD_MINUTES } from '../model/user';
 import { getDisplayStatus } from '../status';
 import { MINUTE_MS } from '../time';
@@ -26,9 +27,16 @@ export function listReminders(
   ];
 }
 
-/** The players who have neither completed the occurrence nor been excused from it. */
-export function listPendingPlayerIds({ resultsByPlayerId }: Pick<Occurrence, 'resultsByPlayerId'>): string[] {
-  return Object.entries(resultsByPlayerId)
-    .filter(([, { status }]) => status === 'open' || status === 'missed')
-    .map(([playerId]) => playerId);
+/** The active players who have neither completed the occurrence nor been excused from it. */
+export function listPendingPlayerIds(
+  { resultsByPlayerId }: Pick<Occurrence, 'resultsByPlayerId'>,
+  memberships: readonly Membership[],
+): string[] {
+  return memberships
+    .filter(isActivePlayer)
+    .map(({ userId }) => userId)
+    .filter((playerId) => {
+      const status = resultsByPlayerId[playerId]?.status;
+      return status === 'open' || status === 'missed';
+    });
 }

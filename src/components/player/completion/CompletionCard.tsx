@@ -39,7 +39,7 @@ export function CompletionCard({ assignment }: { assignment: Assignment }) {
         <StatusPill status={status} />
         {completedAt !== null && (
           <AppText variant="caption" color="textSecondary">
-            {`${formatter.formatDay(completedAt, currentTimeMs)}, ${formatter.formatTime(completedAt)}`}
+            {formatter.formatDayAndTime(completedAt, currentTimeMs)}
           </AppText>
         )}
         {completedBy === 'staff' && <Pill color="textSecondary" label={t('player.enteredByStaff')} />}

@@ -27,7 +27,7 @@ interface RunReportProps {
 /** What every viewer sees of a run, saved or not. */
 export function RunReport({ run, routeCard, chartCard, children }: RunReportProps) {
   const { t } = useTranslation();
-  const { formatDay, formatTime, formatDuration } = useFormatter();
+  const { formatDayAndTime, formatDuration } = useFormatter();
   const currentTimeMs = useCurrentTime();
   const isUploadPending = useIsUploadPending(getRunPath(run.id));
   const detailText = joinParts([
@@ -42,10 +42,7 @@ export function RunReport({ run, routeCard, chartCard, children }: RunReportProp
           {getRunTitle(run)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {joinParts([
-            `${formatDay(run.startedAt, currentTimeMs)}, ${formatTime(run.startedAt)}`,
-            detailText,
-          ])}
+          {joinParts([formatDayAndTime(run.startedAt, currentTimeMs), detailText])}
         </AppText>
         {isUploadPending && <Pill icon={CloudUpload} label={t('common.waitingForUpload')} />}
       </Column>

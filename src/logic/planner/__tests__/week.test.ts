@@ -24,13 +24,13 @@ test('an occurrence is on the team-time day of its due time, also after a move',
 });
 
 test('of the cancelled dates, the week keeps only skipped ones that are still upcoming', () => {
-  const cancel = (cancelReason) => ({ cancelReason, cancelledAt: 1, statuses: [] });
+  const buildCancellation = (cancelReason) => ({ cancelReason, cancelledAt: 1, statuses: [] });
   const occurrences = [
     buildOccurrence('past', '2027-01-11T17:00Z'),
-    buildOccurrence('skippedPast', '2027-01-12T17:00Z', cancel('skipped')),
-    buildOccurrence('skipped', '2027-01-15T17:00Z', cancel('skipped')),
-    buildOccurrence('archived', '2027-01-15T17:00Z', cancel('archived')),
-    buildOccurrence('removed', '2027-01-15T17:00Z', cancel('removed')),
+    buildOccurrence('skippedPast', '2027-01-12T17:00Z', buildCancellation('skipped')),
+    buildOccurrence('skipped', '2027-01-15T17:00Z', buildCancellation('skipped')),
+    buildOccurrence('archived', '2027-01-15T17:00Z', buildCancellation('archived')),
+    buildOccurrence('removed', '2027-01-15T17:00Z', buildCancellation('removed')),
     buildOccurrence('archivedWithResult', '2027-01-16T17:00Z', {
       cancelReason: 'archived',
       statuses: ['done'],
