@@ -210,6 +210,9 @@ test('a new result appears live and preserves the scroll position', async ({ ope
   const row = getGroup(page, 'Player 25');
   await expect(getButton(row, 'Excuse')).toBeInViewport();
   await expect(getGroup(page, 'Player 1')).toHaveCount(0);
+  // The list scrolls to the linked row in several steps.
+  await expect.poll(async () => (await row.boundingBox())?.y).toBeLessThan(250);
+  await row.scrollIntoViewIfNeeded();
   const initialBox = await row.boundingBox();
 
   await completeAssignment(9, 4);

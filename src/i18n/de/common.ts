@@ -8,7 +8,6 @@ export const common: typeof en.common = {
   back: 'Zurück',
   cancel: 'Abbrechen',
   close: 'Schließen',
-  delete: 'Löschen',
   dismiss: 'Ausblenden',
   done: 'Fertig',
   edit: 'Bearbeiten',

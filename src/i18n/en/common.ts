@@ -7,7 +7,6 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
-  delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
