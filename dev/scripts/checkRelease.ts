@@ -10,6 +10,7 @@ import { ROOT_DIRECTORY, runProcess, runScript } from './processes';
 import { PROJECT_ID } from '../settings';
 
 const PLATFORMS = ['ios', 'android', 'web'];
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 
 function assertNoDevelopmentCode(bundleName: string, bundle: string, sourcePaths: string[]): void {
   assert.ok(
@@ -28,18 +29,18 @@ async function checkAppExports(outputDirectory: string): Promise<void> {
   await exportProductionApp(outputDirectory, [
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     '--source-maps',
-    '--no-bytecode',
+    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
   ]);
   for (const platform of PLATFORMS) {
     const directory = path.join(outputDirectory, '_expo/static/js', platform);
-    const readFiles = (extension: string) =>
+    const readFiles = (pattern: RegExp) =>
       readdirSync(directory)
-        .filter((name) => name.endsWith(extension))
+        .filter((name) => pattern.test(name))
         .map((name) => readFileSync(path.join(directory, name), 'utf8'));
     assertNoDevelopmentCode(
       `The ${platform} export`,
-      readFiles('.js').join(),
-      readFiles('.map').flatMap((sourceMap) => JSON.parse(sourceMap).sources),
+      readFiles(/\.(js|hbc)$/).join(),
+      readFiles(/\.map$/).flatMap((sourceMap) => JSON.parse(sourceMap).sources),
     );
   }
   const expectedContents = {

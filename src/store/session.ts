@@ -8,6 +8,7 @@ import { createDraftStore, type DraftStore } from '@/sync/draftStore';
 import { createQueryRegistry, type QueryRegistry } from '@/sync/queryRegistry';
 import { createUploadQueue, type UploadItem, type UploadQueue } from '@/sync/uploadQueue';
 
+import { hideToast } from './overlays';
 import { updatePreferences, usePreferences } from './preferences';
 import { useSyncState } from './syncState';
 
@@ -56,6 +57,7 @@ function closeSession(): void {
   const { session } = useSessionState.getState();
   session?.queryRegistry.closeRegistry();
   session?.uploadQueue.closeQueue();
+  hideToast();
   useSyncState.setState({ pendingItems: [], refusedItems: [], isServerUnresponsive: false });
 }
 

@@ -3,7 +3,7 @@ import type * as en from '../en/results';
 export const results: typeof en.results = {
   title: 'Ergebnisse',
   due: 'Fällig {{dueAt}}',
-  seriesPosition: '{{position}} von {{total}}',
+  seriesPosition: '{{position}}\u00A0von\u00A0{{total}}',
   previousDate: 'Vorheriger Termin',
   nextDate: 'Nächster Termin',
   completed: 'erledigt',

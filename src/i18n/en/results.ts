@@ -1,7 +1,7 @@
 export const results = {
   title: 'Results',
   due: 'Due {{dueAt}}',
-  seriesPosition: '{{position}} of {{total}}',
+  seriesPosition: '{{position}}\u00A0of\u00A0{{total}}',
   previousDate: 'Previous date',
   nextDate: 'Next date',
   completed: 'completed',
