@@ -45,7 +45,7 @@ test('the first screen shows the due time, the ratio, the medians and who needs 
   const page = await openApp(coach, lastPath);
 
   for (const locator of [
-    getVisibleText(page, /^Due .*, 20:00 · 3 of 3$/),
+    getVisibleText(page, /^Due .*, 20:00 · 3\sof\s3$/),
     getVisibleText(page, '5/6'),
     getVisibleText(page, 'last time 3/7'),
     getGroup(page, 'median pace: 3:50'),
