@@ -66,10 +66,11 @@ export function createOccurrenceReconciler(
         state,
         includesAllPlayers || task.revision !== task.reconciledRevision,
       );
-      const references = playerIds.map((playerId) =>
-        assignmentCollection.doc(getAssignmentId(occurrenceRef.id, playerId)),
-      );
-      const storedAssignments = stored ? await readAllDocuments(transaction, references) : [];
+      const getAssignmentRef = (playerId: string) =>
+        assignmentCollection.doc(getAssignmentId(occurrenceRef.id, playerId));
+      const storedAssignments = stored
+        ? await readAllDocuments(transaction, playerIds.map(getAssignmentRef))
+        : [];
       const { occurrence, assignments } = diffAssignments(
         state,
         new Map(playerIds.map((playerId, index) => [playerId, storedAssignments[index]])),
@@ -88,6 +89,17 @@ function getNextReconcileAt(task: Task, timeZone: string, currentTimeMs: number)
   return getDayStartMs(addDays(getLocalDate(currentTimeMs, timeZone), 1), timeZone);
 }
 
+/** The upcoming and overdue dates that exist. A new task has none outside its plan. */
+async function readStoredDates(context: ServerContext, { id, teamId, revision, reconciledRevision }: Task) {
+  if (revision === 1 && reconciledRevision === 0) return [];
+  return readDocuments(
+    getTeamCollection(context, teamId, 'occurrences')
+      .where('taskId', '==', id)
+      .where('dueAt', '>', context.currentTimeMs - MISSED_AFTER_MS)
+      .select('localDate'),
+  );
+}
+
 /** Brings the task's upcoming and overdue occurrences in line with it and the roster. Repeating it changes nothing. */
 export async function reconcileTask(
   context: ServerContext,
@@ -98,12 +110,7 @@ export async function reconcileTask(
   const { firestore, currentTimeMs } = context;
   const [team, storedOccurrences] = await Promise.all([
     readDocument(getTeamRef(context, teamId)),
-    readDocuments(
-      getTeamCollection(context, teamId, 'occurrences')
-        .where('taskId', '==', taskId)
-        .where('dueAt', '>', currentTimeMs - MISSED_AFTER_MS)
-        .select('localDate'),
-    ),
+    readStoredDates(context, task),
   ]);
   if (team?.deletedAt !== null) return;
 
