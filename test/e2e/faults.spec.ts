@@ -104,3 +104,24 @@ test("one player's malformed completion, post and run break none of the coach's 
   await expect(page.getByRole('radio', { name: '90 days' })).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 });
+
+test('My Progress opens offline on a device that has only shown Tasks', async ({ openApp }) => {
+  const { context, teamId, player, assignmentId } = await arrangeTask();
+  await completeTestAssignment(context, teamId, assignmentId);
+  await saveTestRun(context, {
+    teamId,
+    userId: player.userId,
+    startedAt: Date.now() - DAY_MS,
+    paceSecPerKm: 300,
+    distanceM: 1200,
+  });
+  const page = await openApp(player);
+  await expect(getTaskButton(page, 'Done', TITLE)).toBeVisible();
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => name.includes('BarPlot')),
+  );
+
+  await page.context().setOffline(true);
+  await page.getByRole('tab', { name: 'Progress' }).click();
+  await expect(page.getByRole('group', { name: 'task in a row: 1' })).toBeVisible();
+});
