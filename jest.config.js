@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ALIASES = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@functions/(.*)$': '<rootDir>/functions/src/$1',
@@ -40,6 +42,8 @@ process.env.TZ = 'Europe/Berlin';
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest's default leaves one of two cores idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     createNodeProject('unit', ['<rootDir>/{src,dev,functions/src,test/config}/**/*.test.ts']),
     createPhoneProject('ios'),

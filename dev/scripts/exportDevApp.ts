@@ -1,10 +1,10 @@
 import path from 'node:path';
 
-import { ROOT_DIRECTORY, runProcess, runScript } from './processes';
+import { EXPORT_ARGS, ROOT_DIRECTORY, runProcess, runScript } from './processes';
 
 // Builds the dev entry for the web into dev/dist, which browser tests and benchmarks load.
 runScript(() =>
-  runProcess('expo', ['export', '--platform', 'web', ...process.argv.slice(2)], {
+  runProcess('expo', [...EXPORT_ARGS, '--platform', 'web', ...process.argv.slice(2)], {
     cwd: path.join(ROOT_DIRECTORY, 'dev'),
   }),
 );

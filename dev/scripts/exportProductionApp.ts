@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
 
-import { ROOT_DIRECTORY, runProcess } from './processes';
+import { EXPORT_ARGS, ROOT_DIRECTORY, runProcess } from './processes';
 
 /** Exports the production entry with the placeholder configuration of .env.example. */
 export async function exportProductionApp(outputDirectory: string, exportArgs: string[]): Promise<void> {
@@ -12,7 +12,7 @@ export async function exportProductionApp(outputDirectory: string, exportArgs: s
     APPLE_TEAM_ID: 'EXAMPLE123',
     ANDROID_CERTIFICATE_SHA256: '00:11',
   };
-  await runProcess('expo', ['export', '--output-dir', outputDirectory, ...exportArgs], {
+  await runProcess('expo', [...EXPORT_ARGS, '--output-dir', outputDirectory, ...exportArgs], {
     env,
     stdio: ['ignore', 'ignore', 'inherit'],
   });

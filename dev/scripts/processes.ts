@@ -1,10 +1,14 @@
 import { type ChildProcess, spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { TOOL_ENVIRONMENT } from '../settings';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+
+/** `expo export` with a Metro worker on every core. */
+export const EXPORT_ARGS = ['export', '--max-workers', String(availableParallelism())];
 
 const runningProcesses = new Set<ChildProcess>();
 let isExiting = false;
