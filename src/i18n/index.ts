@@ -1,6 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { createInstance, type TFunction } from 'i18next';
 
 import { type Language, languageSchema } from '@/logic/model/common';
 
@@ -23,7 +22,7 @@ export function getDeviceLanguage(): Language {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: { en: { translation: en }, de: { translation: de } },
   lng: 'en',
   fallbackLng: 'en',
@@ -36,12 +35,23 @@ export function getLanguage(): Language {
   return i18n.language as Language;
 }
 
-const formattersByLanguage: Partial<Record<Language, Formatter>> = {};
+export interface Locale {
+  language: Language;
+  t: TFunction;
+  formatter: Formatter;
+}
 
-export function getFormatter(language = getLanguage()): Formatter {
-  return (formattersByLanguage[language] ??= createFormatter(
-    language,
-    i18n.getFixedT(language),
-    getCalendars()[0].uses24hourClock ?? true,
-  ));
+const localesByLanguage: Partial<Record<Language, Locale>> = {};
+
+function createLocale(language: Language): Locale {
+  const t = i18n.getFixedT(language);
+  return { language, t, formatter: createFormatter(language, t, getCalendars()[0].uses24hourClock ?? true) };
+}
+
+export function getLocale(language = getLanguage()): Locale {
+  return (localesByLanguage[language] ??= createLocale(language));
+}
+
+export function getFormatter(language?: Language): Formatter {
+  return getLocale(language).formatter;
 }

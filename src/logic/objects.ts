@@ -9,6 +9,14 @@ export function omitNullish<Source extends object>(
   };
 }
 
+export function mapValues<Source extends object, Value>(
+  source: Source,
+  mapValue: (value: Source[keyof Source]) => Value,
+): Record<keyof Source, Value> {
+  const entries = Object.entries(source).map(([key, value]) => [key, mapValue(value)]);
+  return Object.fromEntries(entries);
+}
+
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }

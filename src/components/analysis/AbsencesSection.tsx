@@ -1,11 +1,11 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useCurrentDate } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useAbsences } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeDateRange } from '@/i18n/describeSchedule';
 import type { Absence } from '@/logic/model/team';
 import { countDaysBetween } from '@/logic/time';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { TASK_KINDS, type TaskKind } from '@/logic/model/taskContent';
 import type { Group } from '@/logic/model/team';
 import type { AnalysisFilter } from '@/logic/statistics/teamAnalysis';

@@ -1,10 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { SortOrder } from '@/logic/results/sortOrder';
 import { sortByValue } from '@/logic/sorting';
 import type { Period } from '@/logic/statistics/periods';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Period } from '@/logic/statistics/periods';
 
 import { FAIR_RATE, GOOD_RATE, GRID_STATUSES } from './GridCell';

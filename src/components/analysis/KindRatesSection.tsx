@@ -1,8 +1,8 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useTranslation } from 'react-i18next';
 
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
 import type { Period } from '@/logic/statistics/periods';
 import { summarizeRatesByKind } from '@/logic/statistics/rates';

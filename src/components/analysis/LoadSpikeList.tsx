@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeLoadSpike } from '@/i18n/describeLoadSpike';
 import { sortByValue } from '@/logic/sorting';
 import type { PlayerAnalysis } from '@/logic/statistics/teamAnalysis';

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/hooks/useTranslation';
 import { PERIOD_DAY_COUNTS, type PeriodDayCount } from '@/logic/statistics/periods';
 
 import { SegmentedControl } from '../ui/Chip';

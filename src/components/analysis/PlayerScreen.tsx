@@ -1,6 +1,5 @@
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePeriod } from '@/hooks/analysis/usePeriod';
 import { usePlayerAssignmentHistory } from '@/hooks/analysis/usePlayerAssignmentHistory';
@@ -9,6 +8,7 @@ import { useRunHistory } from '@/hooks/progress/useRunHistory';
 import { useFormatter } from '@/hooks/useFormatter';
 import { combineQueryResults } from '@/hooks/useLiveQuery';
 import { useRoster } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeLoadSpike } from '@/i18n/describeLoadSpike';
 import { isActivePlayer, type Membership } from '@/logic/model/team';
 import type { PeriodDayCount } from '@/logic/statistics/periods';

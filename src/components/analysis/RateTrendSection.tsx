@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { TeamAnalysis } from '@/logic/statistics/teamAnalysis';
 
 import { BarChartCard, type ChartBar } from '../charts/BarChartCard';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePeriod } from '@/hooks/analysis/usePeriod';
 import { useTeamAnalysis } from '@/hooks/analysis/useTeamAnalysis';
@@ -9,6 +8,7 @@ import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { QueryResult } from '@/hooks/useLiveQuery';
 import { useGroups } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import { buildPlayerTable, buildWeekTable } from '@/i18n/analysisTables';
 import type { TaskKind } from '@/logic/model/taskContent';
 import type { PeriodDayCount } from '@/logic/statistics/periods';

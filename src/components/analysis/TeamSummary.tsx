@@ -2,11 +2,11 @@ import { sum } from 'd3-array';
 import MoveRight from 'lucide-react-native/icons/move-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { RateTrend } from '@/logic/statistics/rates';
 import type { TeamAnalysis } from '@/logic/statistics/teamAnalysis';
 import { getKilometerFractionDigits } from '@/logic/statistics/volume';

@@ -1,12 +1,12 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useTaskForm, useTaskFormErrors, useTaskFormValue } from '@/hooks/editor/useTaskForm';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useCurrentDate } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useAbsences } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import { abbreviateNames, getAssigneeNames } from '@/i18n/describeAssignees';
 import { resolveAssignees } from '@/logic/assignees';
 import { type AssigneeOptions, buildAssignees } from '@/logic/editor/assigneeValues';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useTaskForm, useTaskFormValue } from '@/hooks/editor/useTaskForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { LIMITS } from '@/logic/limits';
 import { SPACING } from '@/theme';
 

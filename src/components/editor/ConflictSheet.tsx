@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeTaskVersion, type VersionRow } from '@/i18n/describeTaskVersion';
 import type { AssigneeOptions } from '@/logic/editor/assigneeValues';
 import type { EditTarget } from '@/logic/editor/editTarget';

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useTaskForm, useTaskFormValue } from '@/hooks/editor/useTaskForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { KIND_DEFINITIONS, type KindDefinition } from '@/logic/kinds';
 import { TASK_KINDS } from '@/logic/model/taskContent';
 

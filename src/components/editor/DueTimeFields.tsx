@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useCurrentDate } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { addDays, getIsoWeekday, getLocalDate, getLocalTime, getTimeMs, type LocalDate } from '@/logic/time';
 
 import { TimeField } from './TimeField';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { EditTarget } from '@/logic/editor/editTarget';
 
 import { Notice } from '../ui/Notice';

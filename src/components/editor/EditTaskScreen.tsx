@@ -1,8 +1,8 @@
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useTranslation } from 'react-i18next';
 
 import { useEditedTask } from '@/hooks/editor/useEditorSource';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { LocalDate } from '@/logic/time';
 
 import { TaskEditor } from './TaskEditor';

@@ -1,11 +1,11 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 
 import { contentFormSchema } from '@/hooks/editor/taskFormSchema';
 import { useTaskForm } from '@/hooks/editor/useTaskForm';
 import { saveTemplate } from '@/hooks/editor/useTemplates';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
+import { useTranslation } from '@/hooks/useTranslation';
 import { showToast } from '@/store/overlays';
 
 import { MenuButton } from '../ui/MenuSheet';

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   circuitFieldsSchema,
   exerciseFieldsSchema,
   pickActiveExerciseValues,
 } from '@/hooks/editor/fieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeExercise } from '@/i18n/describeTask';
 import { type ExerciseContext, hasCircuit } from '@/logic/editor/exerciseFields';
 import type { ExerciseValues } from '@/logic/editor/formValues';

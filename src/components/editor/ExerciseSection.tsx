@@ -5,12 +5,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { createExerciseValues } from '@/hooks/editor/createFormValues';
 import { useExerciseList } from '@/hooks/editor/useExerciseList';
 import { useTaskFormValue } from '@/hooks/editor/useTaskForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { KIND_DEFINITIONS } from '@/logic/kinds';
 import type { Exercise } from '@/logic/model/taskContent';
 import { SPACING } from '@/theme';

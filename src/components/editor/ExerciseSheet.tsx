@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useTaskForm } from '@/hooks/editor/useTaskForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import {
   type ExerciseContext,
   getActiveExerciseFields,

@@ -1,7 +1,6 @@
 import { type FieldPathByValue, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
-import { useTaskForm } from '@/hooks/editor/useTaskForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { TaskFormValues } from '@/logic/editor/formValues';
 
 import { NumberField, TextField, type TextFieldProps } from '../ui/TextField';
@@ -11,7 +10,7 @@ interface FormFieldProps extends TextFieldProps {
 }
 
 function useTextFieldProps(name: FormFieldProps['name']) {
-  const { field, fieldState } = useController({ control: useTaskForm().control, name });
+  const { field, fieldState } = useController<TaskFormValues, typeof name>({ name });
   const { ref, value, onChange, onBlur } = field;
   return { ref, value, onChangeText: onChange, onBlur, error: fieldState.error?.message };
 }

@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { intervalFieldsSchema } from '@/hooks/editor/fieldSchemas';
 import { useTaskForm, useTaskFormValue } from '@/hooks/editor/useTaskForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatNumberField } from '@/i18n/validation';
 import { LIMITS } from '@/logic/limits';
 import { estimateWorkSec } from '@/logic/runPlan';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { TaskKind } from '@/logic/model/taskContent';
 import { SPACING } from '@/theme';
 

@@ -1,8 +1,8 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getLibraryEntries } from '@/i18n/library';
 import { groupByKind, orderKinds } from '@/logic/editor/kindSections';
 import type { Exercise, TaskKind } from '@/logic/model/taskContent';

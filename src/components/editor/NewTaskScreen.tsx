@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDuplicatedOccurrence } from '@/hooks/editor/useEditorSource';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { LocalDate } from '@/logic/time';
 
 import { TaskEditor } from './TaskEditor';

@@ -1,7 +1,7 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import { useTranslation } from 'react-i18next';
 
 import { useTaskForm, useTaskFormValue } from '@/hooks/editor/useTaskForm';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

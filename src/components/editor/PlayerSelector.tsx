@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useRoster } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import { matchesSearchText } from '@/logic/text';
 
 import { SheetList } from './SheetList';

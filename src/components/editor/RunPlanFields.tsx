@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { runPlanFieldsSchema } from '@/hooks/editor/fieldSchemas';
 import { useTaskForm, useTaskFormValue } from '@/hooks/editor/useTaskForm';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeRunPlan, joinParts } from '@/i18n/describeTask';
 import type { RunPlan } from '@/logic/model/taskContent';
 import { estimateWorkSec, getRunPlanTotals } from '@/logic/runPlan';

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAssignmentPreview } from '@/hooks/editor/useAssignmentPreview';
 import { useTaskFormErrors } from '@/hooks/editor/useTaskForm';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeSchedule } from '@/i18n/describeSchedule';
 import { type AssigneeOptions, findEmptySelectionField } from '@/logic/editor/assigneeValues';
 import type { EditTarget } from '@/logic/editor/editTarget';

@@ -1,8 +1,8 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useTranslation } from 'react-i18next';
 
 import { useTaskForm, useTaskFormErrors, useTaskFormValue } from '@/hooks/editor/useTaskForm';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
+import { useTranslation } from '@/hooks/useTranslation';
 import { buildSchedule } from '@/logic/editor/scheduleValues';
 import { countDaysBetween, getLocalDate, type LocalDate } from '@/logic/time';
 

@@ -1,9 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAssignmentPreview } from '@/hooks/editor/useAssignmentPreview';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { abbreviateNames, getAssigneeNames } from '@/i18n/describeAssignees';
 import { describeDateRange, describeSchedule } from '@/i18n/describeSchedule';
 import { joinParts } from '@/i18n/describeTask';
@@ -64,7 +65,7 @@ interface SummaryCardProps {
   editTarget?: EditTarget;
 }
 
-export function SummaryCard({ assigneeOptions, editTarget }: SummaryCardProps) {
+export const SummaryCard = memo(function SummaryCard({ assigneeOptions, editTarget }: SummaryCardProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { timeZone } = useActiveTeam();
@@ -123,6 +124,6 @@ export function SummaryCard({ assigneeOptions, editTarget }: SummaryCardProps) {
       </Section>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ label: { flexShrink: 0 } });

@@ -2,13 +2,13 @@ import { useNavigation } from 'expo-router';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import { useRef, useState } from 'react';
 import { type FieldErrors, FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import type { EditorSource } from '@/hooks/editor/useTaskDraft';
 import { useTaskEditor } from '@/hooks/editor/useTaskEditor';
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { AssigneeOptions } from '@/logic/editor/assigneeValues';
 import type { TaskFormValues } from '@/logic/editor/formValues';
 import { SPACING } from '@/theme';

@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createContentValues } from '@/hooks/editor/createFormValues';
 import { useTaskForm, useTaskFormValue } from '@/hooks/editor/useTaskForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ContentValues } from '@/logic/editor/formValues';
 import type { TaskContent } from '@/logic/model/taskContent';
 import { showUndoToast } from '@/store/overlays';

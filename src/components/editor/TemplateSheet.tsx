@@ -1,11 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { deleteTemplate, useTemplates, writeTemplate } from '@/hooks/editor/useTemplates';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRoster } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeRunPlan, joinParts } from '@/i18n/describeTask';
 import { type BuiltInTemplate, getBuiltInTemplates } from '@/i18n/library';
 import { groupByKind, orderKinds } from '@/logic/editor/kindSections';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ExerciseValues } from '@/logic/editor/formValues';
 import { TEST_UNITS, type TestUnit } from '@/logic/model/taskContent';
 import { SPACING } from '@/theme';

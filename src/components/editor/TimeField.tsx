@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Formatter } from '@/i18n/formatter';
 import { parseLocalTime } from '@/logic/parseInput';
 import { getTimeMs, type LocalTime } from '@/logic/time';

@@ -1,9 +1,9 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { suggestTitle } from '@/hooks/editor/suggestTitle';
 import { useTaskForm, useTaskFormValue } from '@/hooks/editor/useTaskForm';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Chip } from '../ui/Chip';
 import { Column, Row } from '../ui/Flex';

@@ -1,8 +1,8 @@
 import { range } from 'd3-array';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { LAYOUT, SPACING } from '@/theme';
 
 import { Chip } from '../ui/Chip';

@@ -1,8 +1,8 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { type ExportScopes, ExportSheet } from './ExportSheet';
 import { Button, IconButton } from '../ui/Button';

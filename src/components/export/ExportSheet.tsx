@@ -1,10 +1,10 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { shareTableAsCsv, shareTableAsPdf } from '@/hooks/results/shareTable';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getLanguage } from '@/i18n';
 import type { ExportFormat, ExportTable } from '@/logic/export/exportTable';
 import { LANGUAGES } from '@/logic/model/common';

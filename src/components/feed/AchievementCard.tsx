@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeAchievement } from '@/i18n/describeAchievement';
 import type { Achievement } from '@/logic/model/post';
 import { applyOpacity, getTint, SPACING, useColors } from '@/theme';

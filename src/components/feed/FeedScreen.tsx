@@ -2,7 +2,6 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Trash from 'lucide-react-native/icons/trash';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { removePost } from '@/hooks/feed/postActions';
 import { useFeed } from '@/hooks/feed/useFeed';
@@ -12,6 +11,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRoster } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { FeedEntry } from '@/logic/feed/feedEntries';
 import { requestConfirmation, showError, showToast } from '@/store/overlays';
 

@@ -1,11 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getPostPath } from '@/hooks/feed/postActions';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsUploadPending } from '@/hooks/usePendingWrites';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { FeedEntry } from '@/logic/feed/feedEntries';
 import { HOUR_MS, MINUTE_MS } from '@/logic/time';
 import { SPACING } from '@/theme';

@@ -1,11 +1,11 @@
 import Send from 'lucide-react-native/icons/send';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useShareableSubjects } from '@/hooks/feed/useShareableSubjects';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeAchievement } from '@/i18n/describeAchievement';
 import { joinParts } from '@/i18n/describeTask';
 import type { PostSubject } from '@/logic/model/post';

@@ -1,10 +1,10 @@
 import Share from 'lucide-react-native/icons/share';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { FeedEntry } from '@/logic/feed/feedEntries';
 import { getLocalDate } from '@/logic/time';
 import { getServices } from '@/services';

@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { publishPost } from '@/hooks/feed/postActions';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDraftAccess } from '@/hooks/useDraft';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeAchievement } from '@/i18n/describeAchievement';
 import { describeIssue } from '@/i18n/validation';
 import { postSchema, type PostSubject } from '@/logic/model/post';

@@ -1,8 +1,8 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { useTranslation } from 'react-i18next';
 
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useDraft } from '@/hooks/useDraft';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useAppStatus } from '@/store/appStatus';
 import { requestNotificationPermission, useNotificationState } from '@/store/notifications';
 

@@ -1,8 +1,8 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { useTranslation } from 'react-i18next';
 
 import { remindPlayers } from '@/hooks/notifications/remindPlayers';
 import { usePendingPlayerCount } from '@/hooks/notifications/usePendingPlayerCount';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Occurrence } from '@/logic/model/assignment';
 
 import { Button } from '../ui/Button';

@@ -1,9 +1,9 @@
 import Archive from 'lucide-react-native/icons/archive';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useArchivedTasks } from '@/hooks/planner/useArchivedTasks';
+import { useTranslation } from '@/hooks/useTranslation';
 import { matchesTaskSearch } from '@/logic/planner/taskFilter';
 
 import { ArchivedTaskCard } from './ArchivedTaskCard';

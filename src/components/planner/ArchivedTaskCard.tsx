@@ -1,11 +1,11 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { restoreTask } from '@/hooks/planner/taskCommands';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useGroups } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeAssignees } from '@/i18n/describeAssignees';
 import { describeDateRange, describeRepeatDays, describeTeamTime } from '@/i18n/describeSchedule';
 import { joinParts } from '@/i18n/describeTask';

@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { callFunction } from '@/hooks/callFunction';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeDateRange, describeTeamTime } from '@/i18n/describeSchedule';
 import { MAX_COPIED_WEEKS } from '@/logic/api/tasks';
 import type { Occurrence } from '@/logic/model/assignment';

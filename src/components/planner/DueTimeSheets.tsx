@@ -1,12 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { callFunction } from '@/hooks/callFunction';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useCurrentDate, useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRoster } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeTeamTime } from '@/i18n/describeSchedule';
 import type { Occurrence } from '@/logic/model/assignment';
 import { countUncompletedPlayers } from '@/logic/planner/taskActions';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useOccurrenceSummary } from '@/hooks/planner/useOccurrenceSummary';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeRepeatDays } from '@/i18n/describeSchedule';
 import { joinParts } from '@/i18n/describeTask';
 import type { Occurrence } from '@/logic/model/assignment';

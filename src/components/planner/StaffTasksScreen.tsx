@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useTaskList } from '@/hooks/planner/useTaskList';
+import { useTranslation } from '@/hooks/useTranslation';
 import { EMPTY_TASK_FILTER } from '@/logic/planner/taskFilter';
 import { buildListRows } from '@/logic/planner/taskSections';
 

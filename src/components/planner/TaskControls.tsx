@@ -1,9 +1,9 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFilterCriteria } from '@/hooks/planner/useFilterCriteria';
+import { useTranslation } from '@/hooks/useTranslation';
 import { countFilterValues, EMPTY_TASK_FILTER, type TaskFilter } from '@/logic/planner/taskFilter';
 import { createStyles, getTint } from '@/theme';
 

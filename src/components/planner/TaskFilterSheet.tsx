@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import type { FilterCriterion } from '@/hooks/planner/useFilterCriteria';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';

@@ -3,10 +3,10 @@ import Archive from 'lucide-react-native/icons/archive';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
-import { useTranslation } from 'react-i18next';
 
 import { type TaskList, useHasPlayers } from '@/hooks/planner/useTaskList';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

@@ -1,8 +1,8 @@
 import { range } from 'd3-array';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import type { TaskListRow } from '@/logic/planner/taskSections';
 import { LAYOUT, SPACING } from '@/theme';
 

@@ -1,8 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useOccurrenceTask } from '@/hooks/planner/useOccurrenceTask';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Occurrence } from '@/logic/model/assignment';
 
 import { MoveSheet, RescheduleSheet } from './DueTimeSheets';

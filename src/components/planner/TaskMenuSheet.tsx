@@ -9,7 +9,6 @@ import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useTranslation } from 'react-i18next';
 
 import { saveTemplate } from '@/hooks/editor/useTemplates';
 import { archiveTask, restoreDate, restoreTask, skipDate } from '@/hooks/planner/taskCommands';
@@ -18,6 +17,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { QueryResult } from '@/hooks/useLiveQuery';
 import { useRoster } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Occurrence } from '@/logic/model/assignment';
 import type { Task } from '@/logic/model/task';
 import { countUncompletedPlayers, listTaskActions, type TaskAction } from '@/logic/planner/taskActions';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/i18n/describeTask';
 import type { PlannedDay } from '@/logic/planner/week';
 import type { LocalDate } from '@/logic/time';

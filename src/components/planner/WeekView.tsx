@@ -2,7 +2,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useWeekOccurrences } from '@/hooks/planner/useWeekOccurrences';
@@ -10,6 +9,7 @@ import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeDateRange } from '@/i18n/describeSchedule';
 import { filterOccurrences, isFilterActive, type TaskFilter } from '@/logic/planner/taskFilter';
 import { DAYS_PER_WEEK, groupByDay, selectCopyableOccurrences } from '@/logic/planner/week';

@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useOwnAssignment } from '@/hooks/useOwnAssignments';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
 import { getPlanKey } from '@/logic/player/exerciseResults';
 

@@ -3,13 +3,13 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pause from 'lucide-react-native/icons/pause';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
-import { useTranslation } from 'react-i18next';
 
 import { useReviewerName } from '@/hooks/player/useReviewerName';
 import { useSessionDraft } from '@/hooks/player/useSessionDraft';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsCompletionPending } from '@/hooks/useOwnAssignments';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/i18n/describeTask';
 import { describeWorkload } from '@/i18n/describeWorkload';
 import type { Assignment } from '@/logic/model/assignment';

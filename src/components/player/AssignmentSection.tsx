@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
 import type { AssignmentGroupName } from '@/logic/player/assignmentGroups';
 import type { ColorName } from '@/theme';

@@ -1,12 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
-import { useTranslation } from 'react-i18next';
 
 import { useCompletionActions } from '@/hooks/player/useCompletionActions';
 import { useSessionDraft } from '@/hooks/player/useSessionDraft';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/i18n/describeTask';
 import { describeWorkload } from '@/i18n/describeWorkload';
 import type { Assignment } from '@/logic/model/assignment';

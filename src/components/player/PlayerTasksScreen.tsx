@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useTranslation } from 'react-i18next';
 
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useOwnAssignments } from '@/hooks/useOwnAssignments';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
 import {
   ASSIGNMENT_GROUP_NAMES,

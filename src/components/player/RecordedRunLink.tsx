@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
 
 import { ListCard } from '../ui/Card';

@@ -1,8 +1,8 @@
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
-import { useTranslation } from 'react-i18next';
 
 import { useReviewerName } from '@/hooks/player/useReviewerName';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
 
 import { AppText } from '../ui/AppText';

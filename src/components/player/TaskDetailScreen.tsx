@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCompletionActions } from '@/hooks/player/useCompletionActions';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
 
 import { AssignmentBoundary } from './AssignmentBoundary';

@@ -1,9 +1,9 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import { useTranslation } from 'react-i18next';
 
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
 import { getDisplayStatus } from '@/logic/status';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useShareOffer } from '@/hooks/progress/useShareOffer';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeAchievement } from '@/i18n/describeAchievement';
 import { joinParts } from '@/i18n/describeTask';
 import type { ShareOffer } from '@/logic/feed/shareOffers';

@@ -1,8 +1,8 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeMetricChange, describeMetricName, describeMetricValue } from '@/i18n/describeMetric';
 import type { Assignment } from '@/logic/model/assignment';
 import { computeMetricChange } from '@/logic/results/resultMetrics';

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { usePeriod } from '@/hooks/analysis/usePeriod';
 import { useOwnAssignmentHistory } from '@/hooks/progress/useAssignmentHistory';
 import { usePersonalBests } from '@/hooks/progress/usePersonalBests';
 import { useRunHistory } from '@/hooks/progress/useRunHistory';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { combineQueryResults } from '@/hooks/useLiveQuery';
+import { useTranslation } from '@/hooks/useTranslation';
 import { PLAYER_PERIOD_DAY_COUNT } from '@/logic/statistics/periods';
 import { computeWeeklyVolumes, listSessions } from '@/logic/statistics/volume';
 

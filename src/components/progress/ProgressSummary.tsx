@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
 import type { Period } from '@/logic/statistics/periods';
 import { summarizeRate } from '@/logic/statistics/rates';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { PagedResult } from '@/hooks/usePagedQuery';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Run } from '@/logic/model/run';
 import { useIsOffline } from '@/store/syncState';
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsUploadPending } from '@/hooks/usePendingWrites';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/i18n/describeTask';
 import type { Run } from '@/logic/model/run';
 import { getRunPath } from '@/logic/paths';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useOwnAssignmentHistory } from '@/hooks/progress/useAssignmentHistory';
+import { useTranslation } from '@/hooks/useTranslation';
 import { computeStreakLength, MIN_STREAK_LENGTH } from '@/logic/statistics/streak';
 import { LAYOUT } from '@/theme';
 

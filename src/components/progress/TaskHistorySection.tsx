@@ -1,10 +1,10 @@
 import { type Href, router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useTranslation } from 'react-i18next';
 
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PagedResult } from '@/hooks/usePagedQuery';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/i18n/describeTask';
 import type { Assignment } from '@/logic/model/assignment';
 import { sortByValue } from '@/logic/sorting';

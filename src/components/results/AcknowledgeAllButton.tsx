@@ -1,7 +1,7 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useTranslation } from 'react-i18next';
 
 import { useResultActions } from '@/hooks/results/useResultActions';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { DatedResult } from '@/logic/results/datedResults';
 
 import { Button, type ButtonProps } from '../ui/Button';

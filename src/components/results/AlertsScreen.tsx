@@ -1,11 +1,11 @@
 import { groups } from 'd3-array';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePlayerLabels } from '@/hooks/results/usePlayerLabels';
 import { useTeamAlerts } from '@/hooks/results/useTeamAlerts';
 import { combineQueryResults } from '@/hooks/useLiveQuery';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ALERT_HISTORY_DAYS } from '@/logic/results/alerts';
 
 import { AcknowledgeAllButton } from './AcknowledgeAllButton';

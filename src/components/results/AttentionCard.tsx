@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useTeamAlerts } from '@/hooks/results/useTeamAlerts';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { summarizeAlerts } from '@/i18n/describeAlert';
 
 import { AlertSummaryCard } from './AlertSummaryCard';

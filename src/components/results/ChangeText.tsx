@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeMetricChange } from '@/i18n/describeMetric';
 import type { MetricChange, ResultMetric } from '@/logic/results/resultMetrics';
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
-import { useTranslation } from 'react-i18next';
 
 import { useRoster } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

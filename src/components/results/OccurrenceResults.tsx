@@ -1,10 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { ResultsView, ResultsViewState } from '@/hooks/results/useResultsViewState';
 import { useTaskResults } from '@/hooks/results/useTaskResults';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Occurrence } from '@/logic/model/assignment';
 import { filterResultRows } from '@/logic/results/resultRows';
 import { resolveSortOrder, sortResultRows } from '@/logic/results/resultSorting';

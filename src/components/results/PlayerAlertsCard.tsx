@@ -1,11 +1,11 @@
 import { groups } from 'd3-array';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useResultActions } from '@/hooks/results/useResultActions';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeAlert } from '@/i18n/describeAlert';
 import type { Alert } from '@/logic/results/alerts';
 import type { PlayerLabel } from '@/logic/results/resultRows';

@@ -1,6 +1,5 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useTranslation } from 'react-i18next';
 
 import { remindPlayers } from '@/hooks/notifications/remindPlayers';
 import { usePendingPlayerCount } from '@/hooks/notifications/usePendingPlayerCount';
@@ -8,6 +7,7 @@ import { type PlayerLabelGetter, usePlayerLabels } from '@/hooks/results/usePlay
 import { useResultActions } from '@/hooks/results/useResultActions';
 import { useResultExport } from '@/hooks/results/useResultExport';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useTranslation } from '@/hooks/useTranslation';
 import { listAcknowledgeableResults } from '@/logic/results/resultRows';
 
 import type { TableProps } from './tableView';

@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ResultsView } from '@/hooks/results/useResultsViewState';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useTranslation } from '@/hooks/useTranslation';
 import { listAcknowledgeableResults } from '@/logic/results/resultRows';
 
 import { AcknowledgeAllButton } from './AcknowledgeAllButton';

@@ -1,8 +1,8 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { getNextSortOrder, type SortOrder } from '@/logic/results/sortOrder';
 import type { SortDirection } from '@/logic/sorting';
 import { LAYOUT } from '@/theme';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import type { DisplayStatus } from '@/logic/model/assignment';
 import { getTint, RADIUS, useColors } from '@/theme';
 

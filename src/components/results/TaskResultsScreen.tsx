@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { useTranslation } from 'react-i18next';
 
 import { useOccurrence } from '@/hooks/results/useOccurrence';
 import { useResultsViewState } from '@/hooks/results/useResultsViewState';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { OccurrenceResults } from './OccurrenceResults';
 import { Screen } from '../shell/Screen';

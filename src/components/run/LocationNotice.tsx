@@ -1,7 +1,7 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useTranslation } from 'react-i18next';
 
 import { useSettingsAction } from '@/hooks/run/useSettingsAction';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { LocationAccess } from '@/services/run';
 
 import { Notice } from '../ui/Notice';

@@ -1,8 +1,8 @@
 import { router, usePathname } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/i18n/describeTask';
 import { computeLiveMetrics } from '@/logic/run/liveMetrics';
 import { useLiveRunState } from '@/store/liveRun';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import type { QueryResult } from '@/hooks/useLiveQuery';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Screen } from '../shell/Screen';
 import { QueryFallback } from '../ui/QueryBoundary';

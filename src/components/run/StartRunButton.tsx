@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { getServices } from '@/services';
 import type { LocationAccess } from '@/services/run';
 import { useLiveRunState } from '@/store/liveRun';

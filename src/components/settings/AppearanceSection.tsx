@@ -2,9 +2,9 @@ import Languages from 'lucide-react-native/icons/languages';
 import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
-import { useTranslation } from 'react-i18next';
 
 import { changeLanguage } from '@/hooks/settings/accountActions';
+import { useTranslation } from '@/hooks/useTranslation';
 import { type Language, LANGUAGES } from '@/logic/model/common';
 import { showError } from '@/store/overlays';
 import { THEME_PREFERENCES, updatePreferences, usePreferences } from '@/store/preferences';

@@ -3,10 +3,10 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import UserX from 'lucide-react-native/icons/user-x';
-import { useTranslation } from 'react-i18next';
 
 import { confirmAndDeleteAccount } from '@/hooks/settings/accountActions';
 import { selectTeam, useOwnMemberships, useTeam } from '@/hooks/useActiveTeam';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { DownloadDataRow } from './DownloadDataRow';
 import { IconLine } from './IconLine';

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/hooks/useAction';
 import { updateCurrentUser, useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDraftAccess } from '@/hooks/useDraft';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeIssue } from '@/i18n/validation';
 import { userSchema } from '@/logic/model/user';
 

@@ -1,9 +1,9 @@
 import Download from 'lucide-react-native/icons/download';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { downloadAccountData } from '@/hooks/settings/accountActions';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useColors } from '@/theme';
 
 import { RowIcon } from './RowIcon';

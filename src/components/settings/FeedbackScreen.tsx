@@ -1,10 +1,10 @@
 import Send from 'lucide-react-native/icons/send';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFeedbackForm } from '@/hooks/settings/useFeedbackForm';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { FEEDBACK_TOPICS } from '@/logic/account/feedback';
 import { LIMITS } from '@/logic/limits';
 

@@ -2,10 +2,10 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Reply from 'lucide-react-native/icons/reply';
-import { useTranslation } from 'react-i18next';
 
 import { useOwnMemberships } from '@/hooks/useActiveTeam';
 import { updateCurrentUser, useCurrentUser } from '@/hooks/useCurrentUser';
+import { useTranslation } from '@/hooks/useTranslation';
 import { isActivePlayer, isStaffRole } from '@/logic/model/team';
 import { REMINDER_LEAD_MINUTES } from '@/logic/model/user';
 import { showError } from '@/store/overlays';

@@ -1,9 +1,9 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useTranslation } from 'react-i18next';
 
 import { registerDevice } from '@/hooks/notifications/pushRegistration';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getServices } from '@/services';
 import { useAppStatus } from '@/store/appStatus';
 import { requestNotificationPermission, useNotificationState } from '@/store/notifications';

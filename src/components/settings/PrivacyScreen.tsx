@@ -4,7 +4,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Server from 'lucide-react-native/icons/server';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { IconLine } from './IconLine';
 import { RowIcon } from './RowIcon';

@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useSessionState } from '@/store/session';
 
 import { DisplayNameSheet } from './DisplayNameSheet';

@@ -4,10 +4,10 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Route from 'lucide-react-native/icons/route';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserX from 'lucide-react-native/icons/user-x';
-import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '@/hooks/settings/useSignOut';
 import { updateCurrentUser, useCurrentUser } from '@/hooks/useCurrentUser';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getServices } from '@/services';
 
 import { AppearanceSection } from './AppearanceSection';

@@ -2,14 +2,14 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Appearance, Platform, useColorScheme, View } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { usePreferences } from '@/store/preferences';
 import { COLORS_BY_SCHEME, ColorSchemeContext } from '@/theme';
 
 export function AppTheme({ children }: { children: ReactNode }) {
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation();
   const preference = usePreferences((state) => state.theme);
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const scheme = preference === 'system' ? systemScheme : preference;

@@ -1,8 +1,8 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { getServices } from '@/services';
 
 import { AppTheme } from './AppTheme';

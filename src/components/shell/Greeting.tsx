@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getFirstName } from '@/logic/text';
 
 import { AppText } from '../ui/AppText';

@@ -1,9 +1,9 @@
 import { type Href, router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { createStyles, LAYOUT, SPACING } from '@/theme';
 
 import { useHasSidebar } from './SidebarLayout';

@@ -1,10 +1,10 @@
 import { router, usePathname } from 'expo-router';
 import { createContext, type ReactNode, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActiveTeamContext } from '@/hooks/useActiveTeam';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createStyles, getTint, LAYOUT, RADIUS, SPACING } from '@/theme';
 
 import { TABS } from './tabs';

@@ -1,8 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { dismissRefusedItem, useIsOffline, useSyncState } from '@/store/syncState';
 
 import { AppText } from '../ui/AppText';

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { createStyles, LAYOUT, SPACING } from '@/theme';
 
 import { TABS } from './tabs';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Settings from 'lucide-react-native/icons/settings';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useActiveTeam } from '@/hooks/useActiveTeam';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createStyles, LAYOUT, SPACING } from '@/theme';
 
 import { LogoMark } from './LogoMark';

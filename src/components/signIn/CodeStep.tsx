@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { requestSignInCode, signInWithCode } from '@/hooks/signIn/signIn';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { useTranslation } from '@/hooks/useTranslation';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES, signInCodeSchema } from '@/logic/api/signIn';
 import { showToast } from '@/store/overlays';
 

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { requestSignInCode } from '@/hooks/signIn/signIn';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { useTranslation } from '@/hooks/useTranslation';
 import { emailSchema } from '@/logic/api/signIn';
 
 import { SocialSignInButtons } from './SocialSignInButtons';

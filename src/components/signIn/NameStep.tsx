@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeIssue } from '@/i18n/validation';
 import { userSchema } from '@/logic/model/user';
 import { signOutAndClearDevice, useSessionState } from '@/store/session';

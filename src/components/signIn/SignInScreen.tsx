@@ -1,10 +1,10 @@
 import { Redirect } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { createCurrentUser, useUserResult } from '@/hooks/useCurrentUser';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatInviteCode } from '@/logic/teams/invite';
 import { usePreferences } from '@/store/preferences';
 import { type Session, useSessionState } from '@/store/session';

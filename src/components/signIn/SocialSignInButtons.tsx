@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useSocialSignIn } from '@/hooks/settings/useSocialSignIn';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeIssue } from '@/i18n/validation';
 import { noteSchema } from '@/logic/model/completion';
 

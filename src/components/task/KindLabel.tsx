@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/hooks/useTranslation';
 import type { TaskKind } from '@/logic/model/taskContent';
 
 import { ICON_BY_KIND } from './kindIcons';

@@ -3,8 +3,8 @@ import Circle from 'lucide-react-native/icons/circle';
 import Clock from 'lucide-react-native/icons/clock';
 import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import type { DisplayStatus } from '@/logic/model/assignment';
 
 import type { IconComponent } from '../ui/Icon';

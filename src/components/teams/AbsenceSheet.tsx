@@ -1,12 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { callFunction } from '@/hooks/callFunction';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useCurrentDate } from '@/hooks/useCurrentTime';
 import { useRoster } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Absence } from '@/logic/model/team';
 import { countAbsenceDays, createDateRange, type DateRange, moveStartDate } from '@/logic/teams/absences';
 import { showUndoToast } from '@/store/overlays';

@@ -2,7 +2,6 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { callFunction } from '@/hooks/callFunction';
@@ -11,6 +10,7 @@ import { useCurrentDate } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { combineQueryResults } from '@/hooks/useLiveQuery';
 import { useAbsences, useRoster } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Absence } from '@/logic/model/team';
 import { indexById } from '@/logic/objects';
 import { countAbsenceDays, groupAbsencesByPeriod } from '@/logic/teams/absences';

@@ -2,10 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { callFunction } from '@/hooks/callFunction';
 import { selectTeamWhenLoaded } from '@/hooks/teams/teamSelection';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { TeamDetails } from '@/logic/model/team';
 import { isKnownTimeZone } from '@/logic/time';
 

@@ -1,13 +1,13 @@
 import Crown from 'lucide-react-native/icons/crown';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { callFunction } from '@/hooks/callFunction';
 import { useTeamActions } from '@/hooks/teams/useTeamActions';
 import { useAction } from '@/hooks/useAction';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useRoster } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { TeamDetails } from '@/logic/model/team';
 import { showToast } from '@/store/overlays';
 

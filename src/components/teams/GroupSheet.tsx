@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { callFunction } from '@/hooks/callFunction';
 import { useFormDraft } from '@/hooks/teams/useFormDraft';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeIssue } from '@/i18n/validation';
 import { assignmentContracts } from '@/logic/api/assignments';
 import type { Group } from '@/logic/model/team';

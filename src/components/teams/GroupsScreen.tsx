@@ -2,11 +2,11 @@ import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { callFunction } from '@/hooks/callFunction';
 import { combineQueryResults } from '@/hooks/useLiveQuery';
 import { useGroups, useRoster } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Group, Membership } from '@/logic/model/team';
 import { getFirstName } from '@/logic/text';
 import { requestConfirmation, showToast } from '@/store/overlays';

@@ -1,9 +1,9 @@
 import type { Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatInviteCode, type InviteSummary } from '@/logic/teams/invite';
 import { COLORS_BY_SCHEME, ColorSchemeContext, SPACING } from '@/theme';
 

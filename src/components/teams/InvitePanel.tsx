@@ -4,10 +4,10 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useActiveTeam } from '@/hooks/useActiveTeam';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatInviteCode, getInviteLink, type InviteSummary } from '@/logic/teams/invite';
 import { getServices } from '@/services';
 import { requestConfirmation, showToast } from '@/store/overlays';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatInviteCode, type InvitePreview } from '@/logic/teams/invite';
 import { SPACING } from '@/theme';
 

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useInvite } from '@/hooks/teams/useInvites';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
+import { useTranslation } from '@/hooks/useTranslation';
 import { type GrantableRole, grantableRoleSchema } from '@/logic/teams/invite';
 
 import { BANDED_CARD_WIDTH } from './BandedCard';

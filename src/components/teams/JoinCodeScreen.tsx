@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatInviteCode, INVITE_CODE_LENGTH, inviteCodeSchema } from '@/logic/teams/invite';
 
 import { Screen } from '../shell/Screen';

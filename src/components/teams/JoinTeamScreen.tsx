@@ -1,12 +1,12 @@
 import { router, useFocusEffect } from 'expo-router';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import { useCallback, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { callFunction } from '@/hooks/callFunction';
 import { selectTeamWhenLoaded } from '@/hooks/teams/teamSelection';
 import { useInvitePreview } from '@/hooks/teams/useInvites';
 import { useUserResult } from '@/hooks/useCurrentUser';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getErrorReason } from '@/logic/errors';
 import { inviteCodeSchema } from '@/logic/teams/invite';
 import { showError, showToast } from '@/store/overlays';

@@ -2,10 +2,10 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Shield from 'lucide-react-native/icons/shield';
 import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import { useTranslation } from 'react-i18next';
 
 import { useTeamActions } from '@/hooks/teams/useTeamActions';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Membership } from '@/logic/model/team';
 
 import { MenuSheet } from '../ui/MenuSheet';

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/hooks/useTranslation';
 import { isStaffRole, type Membership } from '@/logic/model/team';
 
 import { SearchSheet } from './SearchSheet';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { type Group, isStaffRole, type Membership } from '@/logic/model/team';
 import { canRemoveMember } from '@/logic/teams/permissions';
 import type { LocalDate } from '@/logic/time';

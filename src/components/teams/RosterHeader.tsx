@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useTranslation } from 'react-i18next';
 
 import { useTeamActions } from '@/hooks/teams/useTeamActions';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { AppText } from '../ui/AppText';
 import { Button, IconButton } from '../ui/Button';

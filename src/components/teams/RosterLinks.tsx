@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Layers from 'lucide-react-native/icons/layers';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { ListCard } from '../ui/Card';
 import { IconTile } from '../ui/Icon';

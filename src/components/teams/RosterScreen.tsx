@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useRosterDetails } from '@/hooks/teams/useRosterDetails';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useRoster } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import { sortByValue } from '@/logic/sorting';
 import { matchesSearchText } from '@/logic/text';
 

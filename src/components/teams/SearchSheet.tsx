@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { matchesSearchText } from '@/logic/text';
 
 import { SheetList } from '../editor/SheetList';

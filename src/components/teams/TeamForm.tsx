@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useFormDraft } from '@/hooks/teams/useFormDraft';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeIssue } from '@/i18n/validation';
 import { type TeamDetails, teamDetailsSchema } from '@/logic/model/team';
 

@@ -3,10 +3,10 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Link from 'lucide-react-native/icons/link';
 import Settings from 'lucide-react-native/icons/settings';
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActiveTeamContext, selectTeam, useOwnMemberships, useTeam } from '@/hooks/useActiveTeam';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Membership } from '@/logic/model/team';
 import { sortByValue } from '@/logic/sorting';
 import { getFirstName } from '@/logic/text';

@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Globe from 'lucide-react-native/icons/globe';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeTimeZone, listTimeZones } from '@/logic/teams/timeZones';
 import { HOUR_MS } from '@/logic/time';
 

@@ -1,5 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
+import { mapValues } from '@/logic/objects';
 import { type ColorName, createStyles, type TextVariant, TYPOGRAPHY } from '@/theme';
 
 export interface AppTextProps extends TextProps {
@@ -47,10 +48,4 @@ const useStyles = createStyles(() => ({
   right: { textAlign: 'right' },
 }));
 
-const useColorStyles = createStyles(
-  (colors) =>
-    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])) as Record<
-      ColorName,
-      { color: string }
-    >,
-);
+const useColorStyles = createStyles((colors) => mapValues(colors, (color) => ({ color })));

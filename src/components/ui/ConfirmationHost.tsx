@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/hooks/useTranslation';
 import { useOverlayState } from '@/store/overlays';
 
 import { AppText } from './AppText';

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { createStyles, LAYOUT, SPACING } from '@/theme';
 
 import { AppText } from './AppText';

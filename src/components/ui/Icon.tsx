@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { type ColorName, getTint, RADIUS, useColors } from '@/theme';
@@ -13,14 +14,14 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the name. */
-export function Icon({ icon: Glyph, color = 'textSecondary', size = 20 }: IconProps) {
+export const Icon = memo(function Icon({ icon: Glyph, color = 'textSecondary', size = 20 }: IconProps) {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});
 
 /** An icon on a rounded square of its own tint. */
 export function IconTile({ icon, color = 'accent', size = 42 }: IconProps) {

@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { showError } from '@/store/overlays';
 
 import { IconButton } from './Button';

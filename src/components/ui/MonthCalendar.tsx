@@ -1,10 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Calendar, type DateData } from 'react-native-calendars';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { type LocalDate, moment } from '@/logic/time';
 import { createStyles, LAYOUT, RADIUS } from '@/theme';
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

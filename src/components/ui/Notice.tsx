@@ -3,9 +3,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { getTint, RADIUS, SPACING, useColors } from '@/theme';
 
 import { AppText } from './AppText';

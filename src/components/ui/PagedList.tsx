@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Button } from './Button';
 import { ListCard } from './Card';

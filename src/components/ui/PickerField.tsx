@@ -1,9 +1,9 @@
 import { Picker } from '@react-native-picker/picker';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { type ColorName, createStyles, TYPOGRAPHY } from '@/theme';
 
 import { AppText } from './AppText';

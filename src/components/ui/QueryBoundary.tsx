@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { QueryResult } from '@/hooks/useLiveQuery';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getErrorMessage } from '@/store/overlays';
 import { useIsOffline } from '@/store/syncState';
 

@@ -2,9 +2,9 @@ import debounce from 'lodash.debounce';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { LAYOUT, RADIUS } from '@/theme';
 
 import { IconButton } from './Button';

@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -13,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createStyles, LAYOUT, RADIUS, SPACING } from '@/theme';
 
 import { AppText } from './AppText';

@@ -1,7 +1,7 @@
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { dismissUpdate, useAppStatus } from '@/store/appStatus';
 
 import { Notice } from '../ui/Notice';

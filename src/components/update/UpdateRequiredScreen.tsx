@@ -1,7 +1,7 @@
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
-import { useTranslation } from 'react-i18next';
 import { Linking, ScrollView, StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import type { AppVersion } from '@/logic/account/appVersion';
 
 import { TrackBackground } from '../shell/TrackBackground';

@@ -1,10 +1,10 @@
 import { useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { ExerciseValues } from '@/logic/editor/formValues';
 import { LIMITS } from '@/logic/limits';
 import { showToast, showUndoToast } from '@/store/overlays';
 
+import { useTranslation } from '../useTranslation';
 import { useTaskForm } from './useTaskForm';
 
 export function useExerciseList() {

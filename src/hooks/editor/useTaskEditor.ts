@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { AssigneeOptions } from '@/logic/editor/assigneeValues';
 import type { TaskFormValues } from '@/logic/editor/formValues';
@@ -9,6 +8,7 @@ import { getErrorReason } from '@/logic/errors';
 import type { TaskDefinition } from '@/logic/planning/taskEdits';
 import { requestConfirmation, showToast, showUndoToast } from '@/store/overlays';
 
+import { useTranslation } from '../useTranslation';
 import { type EditorSource, useTaskDraft } from './useTaskDraft';
 import { callFunction } from '../callFunction';
 import { useActiveTeam } from '../useActiveTeam';

@@ -11,9 +11,9 @@ export function useTaskForm() {
 export function useTaskFormValue<Name extends FieldPath<TaskFormValues>>(
   name: Name,
 ): FieldPathValue<TaskFormValues, Name> {
-  return useWatch({ control: useTaskForm().control, name });
+  return useWatch<TaskFormValues, Name>({ name });
 }
 
 export function useTaskFormErrors() {
-  return useFormState({ control: useTaskForm().control }).errors;
+  return useFormState<TaskFormValues>().errors;
 }

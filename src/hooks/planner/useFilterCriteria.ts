@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { TASK_KINDS } from '@/logic/model/taskContent';
 import { OCCURRENCE_STATES, type TaskFilter } from '@/logic/planner/taskFilter';
 
 import { useGroups } from '../useRoster';
+import { useTranslation } from '../useTranslation';
 
 interface FilterOption {
   key: string;

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { describeAssignees } from '@/i18n/describeAssignees';
 import { getProgressRatio } from '@/logic/completionRate';
 import type { Occurrence } from '@/logic/model/assignment';
@@ -9,6 +7,7 @@ import { useActiveTeam } from '../useActiveTeam';
 import { useCurrentTime } from '../useCurrentTime';
 import { useFormatter } from '../useFormatter';
 import { useGroups } from '../useRoster';
+import { useTranslation } from '../useTranslation';
 
 /** The counts and texts that the cards of the list and of the week show for an occurrence. */
 export function useOccurrenceSummary(occurrence: Occurrence) {

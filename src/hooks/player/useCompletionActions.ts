@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Assignment } from '@/logic/model/assignment';
 import type { CompletionReport } from '@/logic/model/completion';
 import { findEarlierUpcomingAssignment } from '@/logic/player/assignmentGroups';
 import { requestConfirmation, showToast, showUndoToast } from '@/store/overlays';
 import { enqueueUpload } from '@/store/session';
 
+import { useTranslation } from '../useTranslation';
 import { getAssignmentDraftKey } from './draftKeys';
 import { createReportValues } from './reportSchema';
 import { useDraftAccess } from '../useDraft';

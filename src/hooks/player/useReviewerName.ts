@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useRoster } from '../useRoster';
+import { useTranslation } from '../useTranslation';
 
 /** The display name of a review's author, or "Coach" if the roster does not list `authorId`. */
 export function useReviewerName(authorId: string): string {

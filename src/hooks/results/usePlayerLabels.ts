@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isActivePlayer } from '@/logic/model/team';
 import type { PlayerLabel } from '@/logic/results/resultRows';
 
 import { type QueryResult, useMappedResult } from '../useLiveQuery';
 import { type Roster, useRoster } from '../useRoster';
+import { useTranslation } from '../useTranslation';
 
 export type PlayerLabelGetter = (playerId: string) => PlayerLabel;
 

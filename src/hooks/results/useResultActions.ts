@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Review } from '@/logic/model/review';
 import { getReviewId, getTeamDocumentPath } from '@/logic/paths';
 import type { DatedResult } from '@/logic/results/datedResults';
@@ -9,6 +7,7 @@ import { enqueueUpload } from '@/store/session';
 
 import { callFunction } from '../callFunction';
 import { useActiveTeam } from '../useActiveTeam';
+import { useTranslation } from '../useTranslation';
 
 export function useResultActions() {
   const { t } = useTranslation();

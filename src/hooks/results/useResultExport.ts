@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { createNotedAssignmentsQuery, createSeriesQuery } from '@/firebase/queries/results';
 import { buildOccurrencePrintTable, buildResultsDataTable, buildSeriesPrintTable } from '@/i18n/resultTables';
 import type { ExportFormat, ExportTable } from '@/logic/export/exportTable';
@@ -12,6 +10,7 @@ import { getLocalDate } from '@/logic/time';
 
 import { useActiveTeam } from '../useActiveTeam';
 import { useFormatter } from '../useFormatter';
+import { useTranslation } from '../useTranslation';
 import { readQuery } from './readQuery';
 import type { PlayerLabelGetter } from './usePlayerLabels';
 

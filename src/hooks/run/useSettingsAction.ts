@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { getServices } from '@/services';
+
+import { useTranslation } from '../useTranslation';
 
 /** Opens the system settings, where the platform has any, and then calls `onOpened`. */
 export function useSettingsAction(onOpened: () => unknown) {

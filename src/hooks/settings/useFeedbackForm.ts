@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { describeIssue } from '@/i18n/validation';
 import {
@@ -19,6 +18,7 @@ import { useIsOffline } from '@/store/syncState';
 
 import { useCurrentUser } from '../useCurrentUser';
 import { useDraftAccess } from '../useDraft';
+import { useTranslation } from '../useTranslation';
 
 export function useFeedbackForm(onQueued: () => void) {
   const { t } = useTranslation();

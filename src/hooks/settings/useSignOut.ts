@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { useHasActiveRun } from '@/store/liveRun';
 import { requestConfirmation } from '@/store/overlays';
 import { signOutAndClearDevice } from '@/store/session';
@@ -7,6 +5,7 @@ import { useSyncState } from '@/store/syncState';
 
 import { removeDeviceToken } from '../notifications/pushRegistration';
 import { useCurrentUser } from '../useCurrentUser';
+import { useTranslation } from '../useTranslation';
 
 /** Returns a function that asks for confirmation, naming what would be lost, and then signs out. */
 export function useSignOut(): () => Promise<void> {

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Membership } from '@/logic/model/team';
 import type { GrantableRole } from '@/logic/teams/invite';
 import { requestConfirmation, showToast } from '@/store/overlays';
 
+import { useTranslation } from '../useTranslation';
 import { closeTeam } from './teamSelection';
 import { callFunction } from '../callFunction';
 import { useActiveTeam } from '../useActiveTeam';

@@ -1,10 +1,10 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsCompletionPending } from '@/hooks/useOwnAssignments';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeMetricName, describeMetricUnit, formatMetricValue } from '@/i18n/describeMetric';
 import { joinParts } from '@/i18n/describeTask';
 import type { Assignment } from '@/logic/model/assignment';

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeExerciseResult } from '@/i18n/describeResult';
 import { describeExercise } from '@/i18n/describeTask';
 import { getPlannedExercises } from '@/logic/exercises';

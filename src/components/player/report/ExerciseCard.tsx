@@ -1,13 +1,16 @@
+import { bisect, cumsum } from 'd3-array';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeExerciseResult } from '@/i18n/describeResult';
 import { describeExercise, joinParts } from '@/i18n/describeTask';
+import { getPlannedExercises, getSetCount } from '@/logic/exercises';
 import { KIND_DEFINITIONS } from '@/logic/kinds';
 import type { Assignment } from '@/logic/model/assignment';
 import type { ExerciseResult } from '@/logic/model/completion';
+import type { Exercise, TaskContent, TaskKind } from '@/logic/model/taskContent';
 import { getSetFieldNames } from '@/logic/player/exerciseResults';
 import { countSets, type ReportValues } from '@/logic/player/reportValues';
 import { getWorkSec } from '@/logic/player/sessionSteps';
@@ -20,6 +23,19 @@ import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Flex';
 import { ExerciseTimerButton } from '../session/ExerciseTimerButton';
+
+function isTrackedAsWhole(exercise: Exercise, kind: TaskKind): boolean {
+  return KIND_DEFINITIONS[kind].trackingUnit === 'exercise' && !exercise.test;
+}
+
+/** How many cards at most start within `viewportHeight`, going by the least height of a card and of a set. */
+export function countVisibleExercises(taskContent: TaskContent, viewportHeight: number): number {
+  const cardEnds = cumsum(getPlannedExercises(taskContent), (exercise) => {
+    const setRowCount = isTrackedAsWhole(exercise, taskContent.kind) ? 0 : getSetCount(exercise);
+    return (1 + setRowCount) * (LAYOUT.touchTarget + SPACING.sm) + 2 * SPACING.md;
+  });
+  return bisect(cardEnds, viewportHeight) + 1;
+}
 
 interface ExerciseCardProps {
   assignment: Assignment;
@@ -36,13 +52,13 @@ export function ExerciseCard({ assignment, exerciseIndex, previousResult, onRest
   const values = useWatch({ control, name: `exerciseResults.${exerciseIndex}` });
   const { planned: exercise, sets } = values;
   const { kind, circuit } = assignment.taskContent;
-  const isTrackedAsWhole = KIND_DEFINITIONS[kind].trackingUnit === 'exercise' && !exercise.test;
+  const hasOneCheckbox = isTrackedAsWhole(exercise, kind);
   const hasTimer = assignment.completedAt === null && !circuit && getWorkSec(exercise) !== null;
   const { doneCount, totalCount } = countSets([values]);
   const isPartlyDone = doneCount > 0 && doneCount < totalCount;
   const caption = joinParts([
     describeExercise(exercise, t, formatter),
-    isTrackedAsWhole && isPartlyDone && t('player.doneOf', { done: doneCount, total: totalCount }),
+    hasOneCheckbox && isPartlyDone && t('player.doneOf', { done: doneCount, total: totalCount }),
   ]);
 
   function updateSet(setIndex: number, isDone: boolean): void {
@@ -59,20 +75,20 @@ export function ExerciseCard({ assignment, exerciseIndex, previousResult, onRest
     <Card style={styles.card}>
       <Row>
         <Column fill gap="none">
-          <AppText variant={isTrackedAsWhole ? 'bodyBold' : 'heading'}>{exercise.name}</AppText>
+          <AppText variant={hasOneCheckbox ? 'bodyBold' : 'heading'}>{exercise.name}</AppText>
           {caption !== '' && (
             <AppText variant="caption" color="textSecondary">
               {caption}
             </AppText>
           )}
-          {previousResult && !isTrackedAsWhole && (
+          {previousResult && !hasOneCheckbox && (
             <AppText variant="caption" color="accent">
               {t('player.lastTime', { result: describeExerciseResult(previousResult, t, formatter) })}
             </AppText>
           )}
         </Column>
         {hasTimer && <ExerciseTimerButton assignment={assignment} exerciseIndex={exerciseIndex} />}
-        {isTrackedAsWhole && (
+        {hasOneCheckbox && (
           <RoundCheckbox
             label={exercise.name}
             isChecked={doneCount === totalCount}
@@ -84,7 +100,7 @@ export function ExerciseCard({ assignment, exerciseIndex, previousResult, onRest
       {exercise.test ? (
         <TestValueField exercise={exercise} exerciseIndex={exerciseIndex} unit={exercise.test.unit} />
       ) : (
-        !isTrackedAsWhole &&
+        !hasOneCheckbox &&
         sets.map((set, setIndex) => (
           <SetFields
             key={setIndex}

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useOwnAssignments } from '@/hooks/useOwnAssignments';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeExerciseList } from '@/i18n/describeWorkload';
 import { getExerciseKey } from '@/logic/exercises';
 import type { Assignment } from '@/logic/model/assignment';
@@ -11,14 +11,17 @@ import type { ReportValues } from '@/logic/player/reportValues';
 
 import { ExerciseCard } from './ExerciseCard';
 import { AppText } from '../../ui/AppText';
+import { DeferredContent } from '../../ui/DeferredContent';
 import { Section } from '../../ui/Section';
 
 interface ExerciseListProps {
   assignment: Assignment;
+  /** The exercises from this index on are mounted after the first frame. */
+  firstDeferredIndex: number;
   onRestStart(restSec: number): void;
 }
 
-export function ExerciseList({ assignment, onRestStart }: ExerciseListProps) {
+export function ExerciseList({ assignment, firstDeferredIndex, onRestStart }: ExerciseListProps) {
   const { t } = useTranslation();
   const exercises = useFormContext<ReportValues>().getValues('exerciseResults');
   const { data: assignments } = useOwnAssignments();
@@ -40,11 +43,12 @@ export function ExerciseList({ assignment, onRestStart }: ExerciseListProps) {
       }
     >
       {exercises.map(({ planned }, exerciseIndex) => (
-        <ExerciseCard
-          key={exerciseIndex}
-          {...{ assignment, exerciseIndex, onRestStart }}
-          previousResult={previousResults.get(getExerciseKey(planned))}
-        />
+        <DeferredContent key={exerciseIndex} isDeferred={exerciseIndex >= firstDeferredIndex}>
+          <ExerciseCard
+            {...{ assignment, exerciseIndex, onRestStart }}
+            previousResult={previousResults.get(getExerciseKey(planned))}
+          />
+        </DeferredContent>
       ))}
     </Section>
   );

@@ -1,6 +1,7 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { KIND_DEFINITIONS } from '@/logic/kinds';
 import type { TaskContent } from '@/logic/model/taskContent';
 import { hasRunResult, type ReportValues } from '@/logic/player/reportValues';
@@ -35,7 +36,7 @@ function SymptomField({ name, limit = Infinity }: { name: 'pain' | 'soreness'; l
 }
 
 /** What a player reports about the task as a whole: pain or soreness, effort, a note and the time taken. */
-export function FeedbackFields({ taskContent }: { taskContent: TaskContent }) {
+export const FeedbackFields = memo(function FeedbackFields({ taskContent }: { taskContent: TaskContent }) {
   const { t } = useTranslation();
   const { kind } = taskContent;
   const { reportFields } = KIND_DEFINITIONS[kind];
@@ -64,4 +65,4 @@ export function FeedbackFields({ taskContent }: { taskContent: TaskContent }) {
       )}
     </>
   );
-}
+});

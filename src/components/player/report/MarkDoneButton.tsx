@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useCompletionActions } from '@/hooks/player/useCompletionActions';
+import { useTranslation } from '@/hooks/useTranslation';
 import { hasRunResult } from '@/logic/player/reportValues';
 
 import { SubmitReportButton, type SubmitReportButtonProps } from './SubmitReportButton';

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { type FieldPathByValue, useController } from 'react-hook-form';
 
 import type { NumberFormatName } from '@/i18n/validation';
@@ -15,7 +16,12 @@ interface ReportNumberFieldProps extends TextFieldProps {
   isErrorHidden?: boolean;
 }
 
-export function ReportNumberField({ name, isErrorHidden, boxStyle, ...fieldProps }: ReportNumberFieldProps) {
+export const ReportNumberField = memo(function ReportNumberField({
+  name,
+  isErrorHidden,
+  boxStyle,
+  ...fieldProps
+}: ReportNumberFieldProps) {
   const fieldStyles = useFieldStyles();
   const {
     field: { ref, value, onChange, onBlur },
@@ -31,4 +37,4 @@ export function ReportNumberField({ name, isErrorHidden, boxStyle, ...fieldProps
       boxStyle={[boxStyle, error && fieldStyles.invalid]}
     />
   );
-}
+});

@@ -1,16 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import { useReportForm } from '@/hooks/player/useReportForm';
 import type { Assignment } from '@/logic/model/assignment';
 import { hasRunResult } from '@/logic/player/reportValues';
 import { SECOND_MS } from '@/logic/time';
+import { LAYOUT } from '@/theme';
 
+import { countVisibleExercises } from './ExerciseCard';
 import { ExerciseList } from './ExerciseList';
 import { FeedbackFields } from './FeedbackFields';
 import { RestTimer } from './RestTimer';
 import { RunFields } from './RunFields';
 import { Screen } from '../../shell/Screen';
+import { DeferredContent } from '../../ui/DeferredContent';
 import { Column, Row } from '../../ui/Flex';
 import { TaskOverview } from '../TaskOverview';
 
@@ -25,6 +29,10 @@ export function ReportView({ assignment, children }: ReportViewProps) {
   const form = useReportForm(assignment);
   const [restEndsAt, setRestEndsAt] = useState<number | null>(null);
   const { taskContent } = assignment;
+  const visibleCount = countVisibleExercises(
+    taskContent,
+    useWindowDimensions().height - 2 * LAYOUT.headerHeight,
+  );
 
   function startRest(restSec: number): void {
     if (assignment.completedAt === null) setRestEndsAt(restSec > 0 ? Date.now() + restSec * SECOND_MS : null);
@@ -45,8 +53,10 @@ export function ReportView({ assignment, children }: ReportViewProps) {
       >
         <TaskOverview assignment={assignment} />
         {hasRunResult(taskContent.kind) && <RunFields assignment={assignment} />}
-        <ExerciseList assignment={assignment} onRestStart={startRest} />
-        <FeedbackFields taskContent={taskContent} />
+        <ExerciseList assignment={assignment} firstDeferredIndex={visibleCount} onRestStart={startRest} />
+        <DeferredContent isDeferred={visibleCount < taskContent.exercises.length}>
+          <FeedbackFields taskContent={taskContent} />
+        </DeferredContent>
       </Screen>
     </FormProvider>
   );

@@ -3,10 +3,10 @@ import { useIsFocused } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSpokenCues } from '@/hooks/player/useSpokenCues';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatDuration } from '@/logic/formatDuration';
 import { SECOND_MS } from '@/logic/time';
 

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { runTotalsSchema } from '@/hooks/player/reportSchema';
 import { useCompletionActions } from '@/hooks/player/useCompletionActions';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeRunPlan, joinParts } from '@/i18n/describeTask';
 import { computePace } from '@/logic/metrics';
 import type { Assignment } from '@/logic/model/assignment';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FORMAT_BY_SET_FIELD } from '@/hooks/player/reportSchema';
+import { useTranslation } from '@/hooks/useTranslation';
 import { UNKNOWN_VALUE_TEXT } from '@/logic/formatDuration';
 import type { Exercise } from '@/logic/model/taskContent';
 import type { SetFieldName } from '@/logic/player/exerciseResults';

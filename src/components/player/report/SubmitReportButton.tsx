@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { type FieldErrors, useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { createReportValues } from '@/hooks/player/reportSchema';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
 import type { CompletionReport } from '@/logic/model/completion';
 import { findEditedUncheckedSets, type ReportValues } from '@/logic/player/reportValues';

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/hooks/useTranslation';
 import { getSetCount } from '@/logic/exercises';
 import type { Exercise, TestUnit } from '@/logic/model/taskContent';
 

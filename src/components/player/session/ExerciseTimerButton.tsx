@@ -1,7 +1,7 @@
 import Timer from 'lucide-react-native/icons/timer';
-import { useTranslation } from 'react-i18next';
 
 import { useSessionDraft } from '@/hooks/player/useSessionDraft';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
 
 import { IconButton } from '../../ui/Button';

@@ -4,11 +4,11 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useGuidedSession } from '@/hooks/player/useGuidedSession';
 import { useReportForm } from '@/hooks/player/useReportForm';
 import { useSpokenCues } from '@/hooks/player/useSpokenCues';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeCue } from '@/i18n/describeSession';
 import type { Assignment } from '@/logic/model/assignment';
 import { hasRunResult } from '@/logic/player/reportValues';

@@ -1,7 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
-import { useTranslation } from 'react-i18next';
 
 import { useSessionDraft } from '@/hooks/player/useSessionDraft';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
 
 import { Button } from '../../ui/Button';

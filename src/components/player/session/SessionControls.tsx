@@ -4,9 +4,9 @@ import Play from 'lucide-react-native/icons/play';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import type { ReportValues } from '@/logic/player/reportValues';
 import type { SessionEvent, SessionState } from '@/logic/player/sessionState';
 import type { SessionStep } from '@/logic/player/sessionSteps';

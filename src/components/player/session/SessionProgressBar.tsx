@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { countSets, type ReportValues } from '@/logic/player/reportValues';
 import { type ColorName, createStyles, RADIUS, SPACING, useColors } from '@/theme';
 

@@ -1,7 +1,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatDuration } from '@/logic/formatDuration';
 import type { TaskKind } from '@/logic/model/taskContent';
 import type { SessionState } from '@/logic/player/sessionState';

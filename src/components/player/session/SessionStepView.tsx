@@ -1,7 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeSetNumber } from '@/i18n/describeSession';
 import { describeExercise, joinParts } from '@/i18n/describeTask';
 import { KIND_DEFINITIONS } from '@/logic/kinds';

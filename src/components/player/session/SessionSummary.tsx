@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/i18n/describeTask';
 import { countSets, type ReportValues } from '@/logic/player/reportValues';
 import { SECOND_MS } from '@/logic/time';

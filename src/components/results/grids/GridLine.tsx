@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import type { PlayerLabel } from '@/logic/results/resultRows';
 import { LAYOUT, SPACING } from '@/theme';
 

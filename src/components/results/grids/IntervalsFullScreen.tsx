@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { SPACING } from '@/theme';
 
 import { useIntervalsTable } from './useIntervalsTable';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getViewableRunId, type ResultRow } from '@/logic/results/resultRows';
 
 import { GridLine, GridName } from './GridLine';

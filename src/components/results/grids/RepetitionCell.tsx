@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatDuration } from '@/logic/formatDuration';
 import type { Repetition } from '@/logic/results/intervals';
 import { getRepetitionColumnId } from '@/logic/results/resultSorting';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeTrend } from '@/i18n/describeResult';
 import type { Occurrence } from '@/logic/model/assignment';
 import type { ResultMetric } from '@/logic/results/resultMetrics';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeWork } from '@/i18n/describeTask';
 import { FADE_THRESHOLD } from '@/logic/results/intervals';
 import type { SortOrder } from '@/logic/results/sortOrder';

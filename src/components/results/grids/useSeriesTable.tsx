@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSeriesGrid } from '@/hooks/results/useSeriesGrid';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeMetricName } from '@/i18n/describeMetric';
 import { STATUS_ORDER } from '@/logic/results/resultRows';
 import { type SeriesSortOrder, sortSeriesRows } from '@/logic/results/series';

@@ -1,10 +1,10 @@
 import { extent } from 'd3-array';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeMetricName, describeMetricValue, formatMetricValue } from '@/i18n/describeMetric';
 import { joinParts } from '@/i18n/describeTask';
 import { getMetricTarget, getMetricValue } from '@/logic/results/resultMetrics';

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSeriesNavigation } from '@/hooks/results/useSeriesNavigation';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeRunPlan } from '@/i18n/describeTask';
 import type { Occurrence } from '@/logic/model/assignment';
 import { LAYOUT, SPACING } from '@/theme';

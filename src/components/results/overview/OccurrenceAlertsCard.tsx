@@ -1,10 +1,10 @@
 import { group, groups } from 'd3-array';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeAlert, summarizeAlerts } from '@/i18n/describeAlert';
 import { joinParts } from '@/i18n/describeTask';
 import { sortAlerts } from '@/logic/results/alerts';

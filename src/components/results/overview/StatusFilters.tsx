@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { StatusCounts } from '@/logic/completionRate';
 import { type RowFilter, STATUS_ORDER } from '@/logic/results/resultRows';
 import { LAYOUT, RADIUS, SPACING, useColors } from '@/theme';

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatMetricValue } from '@/i18n/describeMetric';
 import { describeMedianLabel, describeMetricHeading } from '@/i18n/describeResult';
 import type { RowFilter } from '@/logic/results/resultRows';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeExerciseResult, describeRunResult } from '@/i18n/describeResult';
 import { describeExercise, describeRunPlan, joinParts } from '@/i18n/describeTask';
 import { getSetCount } from '@/logic/exercises';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeResultRow, formatResultTime } from '@/i18n/describeResult';
 import { UNKNOWN_VALUE_TEXT } from '@/logic/formatDuration';
 import type { DisplayStatus } from '@/logic/model/assignment';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useTranslation } from '@/hooks/useTranslation';
 import { listAcknowledgeableResults } from '@/logic/results/resultRows';
 
 import { TaskPlanSection } from './TaskPlanSection';

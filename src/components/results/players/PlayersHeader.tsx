@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeMetricName } from '@/i18n/describeMetric';
 import { describeShortHeading } from '@/i18n/describeResult';
 import { getInitialDirection } from '@/logic/results/resultSorting';

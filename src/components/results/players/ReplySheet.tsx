@@ -1,9 +1,9 @@
 import Send from 'lucide-react-native/icons/send';
-import { useTranslation } from 'react-i18next';
 
 import { useAssignment } from '@/hooks/results/useAssignment';
 import { useResultActions } from '@/hooks/results/useResultActions';
 import { useDraft } from '@/hooks/useDraft';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeIssue } from '@/i18n/validation';
 import { reviewSchema } from '@/logic/model/review';
 import type { ResultRow } from '@/logic/results/resultRows';

@@ -6,10 +6,10 @@ import Minus from 'lucide-react-native/icons/minus';
 import Route from 'lucide-react-native/icons/route';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import User from 'lucide-react-native/icons/user';
-import { useTranslation } from 'react-i18next';
 
 import { useResultActions } from '@/hooks/results/useResultActions';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useTranslation } from '@/hooks/useTranslation';
 import { canAcknowledge, getViewableRunId, type ResultRow } from '@/logic/results/resultRows';
 
 import { Button, type ButtonProps } from '../../ui/Button';

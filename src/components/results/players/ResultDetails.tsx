@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAssignment } from '@/hooks/results/useAssignment';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeMetricHeading, formatResultValue } from '@/i18n/describeResult';
 import type { Review } from '@/logic/model/review';
 import { getMetricValue, type ResultMetric } from '@/logic/results/resultMetrics';

@@ -1,11 +1,11 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsUploadPending } from '@/hooks/usePendingWrites';
 import { useRoster } from '@/hooks/useRoster';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatResultTime } from '@/i18n/describeResult';
 import { joinParts } from '@/i18n/describeTask';
 import type { Review } from '@/logic/model/review';

@@ -1,8 +1,8 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeAlert } from '@/i18n/describeAlert';
 import { formatResultTime } from '@/i18n/describeResult';
 import { getDelayedUploadTime, getResultSource, type ResultRow } from '@/logic/results/resultRows';

@@ -1,7 +1,7 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeMetricName } from '@/i18n/describeMetric';
 import { getInitialDirection } from '@/logic/results/resultSorting';
 import type { ResultSummary } from '@/logic/results/resultSummary';

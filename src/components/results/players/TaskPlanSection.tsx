@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeExercise, describeRunPlan } from '@/i18n/describeTask';
 import { getPlannedExercises } from '@/logic/exercises';
 import type { TaskContent } from '@/logic/model/taskContent';

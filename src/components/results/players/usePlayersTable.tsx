@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Review } from '@/logic/model/review';
 
 import { selectPlayerColumns } from './playerColumns';
@@ -9,6 +9,7 @@ import { PlayersFooter } from './PlayersFooter';
 import { PlayersHeader } from './PlayersHeader';
 import { type ReplyTarget, ReplySheet } from './ReplySheet';
 import { ResultDetails } from './ResultDetails';
+import { DeferredContent } from '../../ui/DeferredContent';
 import { TableHead, type TableProps, TableRow, type TableView } from '../tableView';
 
 export function usePlayersTable(tableProps: TableProps, localReviews: readonly Review[]): TableView {
@@ -58,6 +59,10 @@ export function usePlayersTable(tableProps: TableProps, localReviews: readonly R
         </TableRow>
       );
     },
-    footer: <PlayersFooter {...tableProps} />,
+    footer: (
+      <DeferredContent>
+        <PlayersFooter {...tableProps} />
+      </DeferredContent>
+    ),
   };
 }

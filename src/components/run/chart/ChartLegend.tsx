@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { applyOpacity, createStyles, SPACING } from '@/theme';
 
 import { AppText } from '../../ui/AppText';

@@ -1,10 +1,10 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { type ComponentType, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/hooks/useAction';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useTranslation } from '@/hooks/useTranslation';
 import { AppError } from '@/logic/errors';
 import { getFullWindow } from '@/logic/run/chartPoints';
 import type { ChartSamples } from '@/logic/run/summary';

@@ -3,13 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useChartGestures } from '@/hooks/run/useChartGestures';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useTranslation } from '@/hooks/useTranslation';
 import { getFullWindow, readChartAtTime } from '@/logic/run/chartPoints';
 import type { ChartSamples } from '@/logic/run/summary';
 import { createStyles, SPACING } from '@/theme';

@@ -1,9 +1,9 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import Lock from 'lucide-react-native/icons/lock';
-import { useTranslation } from 'react-i18next';
 
 import type { RunAccess } from '@/hooks/run/useRunAccess';
 import { useSettingsAction } from '@/hooks/run/useSettingsAction';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useSyncState } from '@/store/syncState';
 
 import { Notice } from '../../ui/Notice';

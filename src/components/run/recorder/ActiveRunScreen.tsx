@@ -1,10 +1,10 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useRunAccess } from '@/hooks/run/useRunAccess';
+import { useTranslation } from '@/hooks/useTranslation';
 import { computeLiveMetrics } from '@/logic/run/liveMetrics';
 import type { LiveRun } from '@/recorder/runJournal';
 import { getServices } from '@/services';

@@ -1,6 +1,6 @@
 import Satellite from 'lucide-react-native/icons/satellite';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import type { GpsQuality } from '@/logic/run/liveMetrics';
 import type { ColorName } from '@/theme';
 

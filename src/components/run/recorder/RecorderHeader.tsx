@@ -3,9 +3,9 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Pause from 'lucide-react-native/icons/pause';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { getGpsQuality } from '@/logic/run/liveMetrics';
 import type { LiveRun } from '@/recorder/runJournal';
 import { getServices } from '@/services';

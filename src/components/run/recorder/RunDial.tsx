@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { type TextStyle, useWindowDimensions } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { spellDuration, spellWork } from '@/i18n/describeAnnouncement';
 import type { Formatter } from '@/i18n/formatter';
 import type { RunState } from '@/logic/run/engine';

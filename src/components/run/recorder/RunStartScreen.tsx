@@ -2,12 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import { useIsFocused } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Play from 'lucide-react-native/icons/play';
-import { useTranslation } from 'react-i18next';
 
 import { useGpsPreview } from '@/hooks/run/useGpsPreview';
 import { useRunAccess } from '@/hooks/run/useRunAccess';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { describeRunPlan } from '@/i18n/describeTask';
 import type { Assignment } from '@/logic/model/assignment';
 import { getRunRecorder } from '@/store/liveRun';

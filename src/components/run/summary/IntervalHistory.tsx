@@ -1,8 +1,8 @@
 import { extent } from 'd3-array';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/i18n/describeTask';
 import { computePace } from '@/logic/metrics';
 import type { Run } from '@/logic/model/run';

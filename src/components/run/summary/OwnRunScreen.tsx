@@ -1,10 +1,10 @@
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 
 import { exportRunAsGpx, getRunTitle } from '@/hooks/run/runActions';
 import { useRunDeletion } from '@/hooks/run/useRunDeletion';
 import { useRunDetails } from '@/hooks/run/useSavedRun';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Run } from '@/logic/model/run';
 import { requestConfirmation, showToast } from '@/store/overlays';
 

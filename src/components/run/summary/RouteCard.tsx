@@ -3,9 +3,9 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import { decodeRoute, type EncodedRoute, TRIMMED_DISTANCE_M } from '@/logic/run/route';
 import { getServices } from '@/services';
 import { useIsOffline } from '@/store/syncState';

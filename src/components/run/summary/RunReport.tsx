@@ -1,11 +1,11 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getRunTitle } from '@/hooks/run/runActions';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsUploadPending } from '@/hooks/usePendingWrites';
+import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/i18n/describeTask';
 import type { Run } from '@/logic/model/run';
 import { getRunPath } from '@/logic/paths';

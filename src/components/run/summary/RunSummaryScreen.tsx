@@ -1,8 +1,8 @@
 import { Redirect } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useRunDetails, useRunnerName, useSavedRun } from '@/hooks/run/useSavedRun';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Run } from '@/logic/model/run';
 import { useLiveRunState } from '@/store/liveRun';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Run } from '@/logic/model/run';
 import { listFinishedWorkIntervals } from '@/logic/run/documents';
 import { computeRunPace } from '@/logic/statistics/runTotals';

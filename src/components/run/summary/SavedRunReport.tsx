@@ -1,7 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useTranslation } from 'react-i18next';
 
 import type { useRunDetails } from '@/hooks/run/useSavedRun';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Run } from '@/logic/model/run';
 
 import { RouteCard, RoutePlaceholder } from './RouteCard';

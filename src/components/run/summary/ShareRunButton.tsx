@@ -1,7 +1,7 @@
 import { useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActiveTeamContext } from '@/hooks/useActiveTeam';
+import { useTranslation } from '@/hooks/useTranslation';
 import { createRunSubject } from '@/logic/feed/postSubjects';
 import type { Run } from '@/logic/model/run';
 

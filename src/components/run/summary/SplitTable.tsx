@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/hooks/useTranslation';
 import { computePace } from '@/logic/metrics';
 import type { SplitRow } from '@/logic/run/splitRows';
 import { createStyles, SPACING } from '@/theme';

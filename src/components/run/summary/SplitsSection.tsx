@@ -1,7 +1,7 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Run } from '@/logic/model/run';
 import { listKilometerRows } from '@/logic/run/splitRows';
 

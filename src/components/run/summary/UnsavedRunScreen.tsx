@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDraftReportReader } from '@/hooks/player/useReportForm';
 import { saveRecordedRun } from '@/hooks/run/runActions';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useDraft } from '@/hooks/useDraft';
+import { useTranslation } from '@/hooks/useTranslation';
 import { EMPTY_REPORT, noteSchema } from '@/logic/model/completion';
 import type { Run } from '@/logic/model/run';
 import {
