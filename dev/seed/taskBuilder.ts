@@ -79,7 +79,7 @@ export async function completeTestAssignment(
   // One commit for all three documents leaves the trigger nothing to change.
   await context.firestore.runTransaction(async (transaction) => {
     transaction.set(getTeamCollection(context, teamId, 'completions').doc(assignmentId), completion);
-    writeAssignment(context, transaction, deriveAssignment(assignment, completion, completedAt));
+    writeAssignment(context, transaction, deriveAssignment(assignment, completion, completedAt), assignment);
   });
 }
 

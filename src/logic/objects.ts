@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 /** Drops the properties whose value is null or undefined. */
 export function omitNullish<Source extends object>(
   source: Source,
@@ -7,6 +9,13 @@ export function omitNullish<Source extends object>(
   ) as {
     [Key in keyof Source]?: NonNullable<Source[Key]>;
   };
+}
+
+/** The properties of `source` whose value differs from that in `previous`. */
+export function pickChangedFields<Source extends object>(source: Source, previous: Source): Partial<Source> {
+  return Object.fromEntries(
+    Object.entries(source).filter(([key, value]) => !isEqual(value, previous[key as keyof Source])),
+  ) as Partial<Source>;
 }
 
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {

@@ -1,4 +1,5 @@
 import { range } from 'd3-array';
+import { Transaction } from 'firebase-admin/firestore';
 
 import { countStatuses } from '@/logic/completionRate';
 import { EMPTY_REPORT } from '@/logic/model/completion';
@@ -157,6 +158,19 @@ test('a trigger that arrives twice and out of order applies the current completi
     [staleEvent, staleEvent].map((event) => TRIGGERS.applyCompletion.handleEvent(scenario.context, event)),
   );
   expect((await readResults(scenario)).mia.effort).toBe(4);
+});
+
+test('a correction sends only the fields that it changes', async () => {
+  const scenario = await createAssignedScenario();
+  await scenario.completeAssignment(ASSIGNMENT_ID, { effort: 5 });
+  const updateSpy = jest.spyOn(Transaction.prototype, 'update');
+  await scenario.completeAssignment(ASSIGNMENT_ID, { effort: 7 });
+  const assignmentUpdates = updateSpy.mock.calls.filter(([{ id }]) => id === ASSIGNMENT_ID);
+  updateSpy.mockRestore();
+  expect(assignmentUpdates.map(([, fields]) => fields)).toEqual([
+    { effort: 7, completionRevision: expect.any(Number) },
+  ]);
+  expect((await readResults(scenario)).mia.effort).toBe(7);
 });
 
 test('a completion with malformed results counts as a plain one', async () => {

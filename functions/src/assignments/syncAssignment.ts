@@ -12,6 +12,7 @@ import {
 import type { Assignment } from '@/logic/model/assignment';
 import { type Completion, completionSchema } from '@/logic/model/completion';
 import { reviewSchema } from '@/logic/model/review';
+import { pickChangedFields } from '@/logic/objects';
 import { createPlayerResult, deriveAssignment } from '@/logic/status';
 
 import type { ServerContext } from '../context';
@@ -38,20 +39,25 @@ function findLatestReview(
   return { authorId: review.authorId, text: review.text, createdAt: review.createdAt, isCurrent };
 }
 
-/** Writes the assignment and the player's entry in its occurrence. */
+/** Writes the fields that differ from `storedAssignment`, and the player's entry in the occurrence if it differs. */
 export function writeAssignment(
   context: ServerContext,
   transaction: Transaction,
   assignment: Assignment,
+  storedAssignment: Assignment,
 ): void {
-  const { teamId } = assignment;
-  // Reading the occurrence would make all completions of one task contend for its lock.
-  const occurrenceRef = getTeamCollection(context, teamId, 'occurrences').doc(assignment.occurrenceId);
-  const entryPath = new FieldPath('resultsByPlayerId', assignment.playerId);
+  const { id, teamId, occurrenceId, playerId } = assignment;
+  const changedFields = pickChangedFields(assignment, storedAssignment);
+  if (Object.keys(changedFields).length === 0) return;
+  transaction.update(getTeamCollection(context, teamId, 'assignments').doc(id), changedFields);
+
   const result = createPlayerResult(assignment);
+  if (isEqual(result, createPlayerResult(storedAssignment))) return;
+  // Reading the occurrence would make all completions of one task contend for its lock.
+  const occurrenceRef = getTeamCollection(context, teamId, 'occurrences').doc(occurrenceId);
+  const entryPath = new FieldPath('resultsByPlayerId', playerId);
   if (result) transaction.update(occurrenceRef, entryPath, result, 'cancelledAt', null);
   else transaction.update(occurrenceRef, entryPath, FieldValue.delete());
-  transaction.set(getTeamCollection(context, teamId, 'assignments').doc(assignment.id), assignment);
 }
 
 type AssignmentChange = (
@@ -100,7 +106,7 @@ export function syncAssignment(
       ),
       latestReview: findLatestReview(reviews, completionSnapshot),
     };
-    if (!isEqual(assignment, storedAssignment)) writeAssignment(context, transaction, assignment);
+    writeAssignment(context, transaction, assignment, storedAssignment);
     return assignment;
   });
 }
