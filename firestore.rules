@@ -9,7 +9,8 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == userId;
     }
 
-    // An ID token stays valid for up to an hour after its account was deleted.
+    // An ID token stays valid for up to an hour after its account was deleted. A write that requires a
+    // membership needs no such look-up: the memberships end in the commit that writes the marker.
     function isExistingUser(userId) {
       return isUser(userId)
         && !exists(/databases/$(database)/documents/accountDeletions/$(hashing.sha256(userId).toHexString().lower()));
@@ -34,7 +35,7 @@ service cloud.firestore {
     }
 
     function hasExactFields(data, fields) {
-      return data.keys().hasOnly(fields) && data.keys().hasAll(fields);
+      return data.size() == fields.size() && data.keys().hasAll(fields);
     }
 
     function isText(value, minLength, maxLength) {
@@ -156,7 +157,7 @@ service cloud.firestore {
 
         function isOwnValidCompletion(data) {
           return isMember(teamId)
-            && isExistingUser(data.playerId)
+            && isUser(data.playerId)
             && data.playerId == getAssignedPlayerId(assignmentId)
             && hasExactFields(data, ['id', 'teamId', 'playerId', 'revision', 'completedAt', 'undone', 'effort', 'note',
                 'pain', 'soreness', 'durationSec', 'exerciseResults', 'runResult', 'runId'])
@@ -176,16 +177,15 @@ service cloud.firestore {
         }
 
         allow read: if isStaffOrSubject(teamId);
-        allow create: if isOwnValidCompletion(request.resource.data);
         // Undo is an update too: after a delete, a stale replay would restore the completion.
-        allow update: if isOwnValidCompletion(request.resource.data)
-          && (request.resource.data.revision > resource.data.revision || isReplay());
+        allow create, update: if (resource == null || request.resource.data.revision > resource.data.revision || isReplay())
+          && isOwnValidCompletion(request.resource.data);
       }
 
       match /reviews/{reviewId} {
         function isOwnValidReview(data) {
           return isStaff(teamId)
-            && isExistingUser(data.authorId)
+            && isUser(data.authorId)
             && hasExactFields(data, ['id', 'teamId', 'assignmentId', 'playerId', 'authorId', 'text', 'createdAt'])
             && data.id == reviewId
             && data.id == data.assignmentId + '_' + data.authorId
@@ -221,7 +221,7 @@ service cloud.firestore {
 
         function isOwnValidTemplate(data) {
           return isStaff(teamId)
-            && isExistingUser(data.authorId)
+            && isUser(data.authorId)
             && hasExactFields(data, ['id', 'teamId', 'authorId', 'taskContent', 'createdAt'])
             && data.id == templateId
             && data.teamId == teamId
@@ -275,7 +275,7 @@ service cloud.firestore {
 
         function isOwnValidPost(data) {
           return isMember(teamId)
-            && isExistingUser(data.authorId)
+            && isUser(data.authorId)
             && hasExactFields(data,
                 ['id', 'teamId', 'authorId', 'runId', 'assignmentId', 'achievement', 'text', 'createdAt'])
             && data.id == postId
@@ -307,7 +307,7 @@ service cloud.firestore {
           }
 
           allow read: if isMember(teamId);
-          allow create, update: if isMember(teamId) && isExistingUser(userId)
+          allow create, update: if isMember(teamId) && isUser(userId)
             && isValidReaction(request.resource.data)
             && exists(/databases/$(database)/documents/teams/$(teamId)/posts/$(postId));
           allow delete: if isMember(teamId) && isUser(userId);

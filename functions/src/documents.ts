@@ -61,13 +61,17 @@ export async function readAllDocuments<const References extends readonly Documen
   };
 }
 
+export function getUserRef({ firestore }: ServerContext, userId: string) {
+  return firestore.doc(getUserPath(userId));
+}
+
 /** undefined if the user has no document, or a malformed one. */
 export async function readUser(
-  { firestore }: ServerContext,
+  context: ServerContext,
   userId: string,
   transaction?: Transaction,
 ): Promise<User | undefined> {
-  return userSchema.safeParse(await readDocument(firestore.doc(getUserPath(userId)), transaction)).data;
+  return userSchema.safeParse(await readDocument(getUserRef(context, userId), transaction)).data;
 }
 
 const PAGE_SIZE = 200;

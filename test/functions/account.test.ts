@@ -6,9 +6,10 @@ import { assignTestTask, completeTestAssignment } from '@dev/seed/taskBuilder';
 import { buildTaskContent } from '@dev/seed/taskContent';
 import { createTestTeam, createTestUser } from '@dev/seed/teamBuilder';
 import { syncReviews } from '@functions/assignments/syncAssignment';
+import { getAccountDeletionRef } from '@functions/authorization';
 import { getTeamCollection, readDocument } from '@functions/documents';
 import { syncPostStats } from '@functions/feed/syncPostStats';
-import { invokeCallable, JOBS, TRIGGERS } from '@functions/handlers';
+import { CALLABLES, invokeCallable, JOBS, TRIGGERS } from '@functions/handlers';
 import { hashText } from '@functions/hash';
 import { createFakePushSender } from '@test/support/fakePushSender';
 import { createIsolatedContext } from '@test/support/serverContext';
@@ -185,6 +186,33 @@ describe('deleteAccount', () => {
 
     await JOBS.resumeAccountDeletions.runJob({ ...context, currentTimeMs: context.currentTimeMs + HOUR_MS });
     expect(await findUserReferences()).toEqual([]);
+  });
+
+  test('the commit that writes the marker ends every membership', async () => {
+    const { teamId } = await createTestTeam(context, { players: [USER] });
+    jest.spyOn(context.firestore, 'runTransaction').mockImplementationOnce(async (updateFunction) => {
+      await context.firestore.runTransaction(updateFunction);
+      jest.spyOn(context.firestore, 'collectionGroup').mockImplementation(() => {
+        throw new Error('Simulated outage after the first commit');
+      });
+    });
+    await invokeCallable(context, userId, 'deleteAccount', {});
+    const [membership, marker] = await context.firestore.getAll(
+      getTeamCollection(context, teamId, 'memberships').doc(userId),
+      getAccountDeletionRef(context, userId),
+    );
+    expect(membership.get('active')).toBe(false);
+    expect(membership.updateTime).toEqual(marker.createTime);
+  });
+
+  test('a join that passed the access check before the deletion creates no membership', async () => {
+    const { teamId, coach } = await createTestTeam(context, { players: [] });
+    const { code } = await invokeCallable(context, coach.userId, 'getInvite', { teamId, role: 'player' });
+    await createTestUser(context, USER);
+    await getAccountDeletionRef(context, userId).set({});
+    await expect(CALLABLES.joinTeam(context, { code }, { userId })).rejects.toMatchObject({
+      reason: 'forbidden',
+    });
   });
 
   test('an owner is refused and loses nothing', async () => {

@@ -3,6 +3,7 @@ import { hashText } from '@functions/hash';
 import {
   buildCompletion,
   buildFeedback,
+  buildMembership,
   buildPost,
   buildReaction,
   buildReview,
@@ -17,14 +18,8 @@ const rules = setUpRulesEnvironment();
 
 const markAccountDeleted = (userId) => rules.storeDocuments({ [`accountDeletions/${hashText(userId)}`]: {} });
 
-// The membership stays active, as it does until an interrupted deletion is resumed.
 test.each([
   ['user', buildUser],
-  ['completion', buildCompletion],
-  ['review', buildReview],
-  ['template', buildTemplate],
-  ['post', buildPost],
-  ['reaction', buildReaction],
   ['run', buildRun],
   ['route', (userId) => buildRunDetail(userId, 'route')],
   ['feedback', buildFeedback],
@@ -38,6 +33,27 @@ test.each([
   await rules.storeDocuments({ [document.path]: null });
   expect(await rules.canSet('assistant', document)).toBe(false);
 });
+
+test.each([
+  ['completion', buildCompletion],
+  ['review', buildReview],
+  ['template', buildTemplate],
+  ['post', buildPost],
+  ['reaction', buildReaction],
+])(
+  'a %s depends on the membership that a deletion ends, without a look-up of the marker',
+  async (_name, buildDocument) => {
+    const document = buildDocument('assistant');
+    await markAccountDeleted('assistant');
+    expect(await rules.canSet('assistant', document)).toBe(true);
+
+    const { path, data } = buildMembership('assistant', 'assistant');
+    await rules.storeDocuments({ [path]: { ...data, active: false } });
+    expect(await rules.canSet('assistant', document)).toBe(false);
+    await rules.storeDocuments({ [document.path]: null });
+    expect(await rules.canSet('assistant', document)).toBe(false);
+  },
+);
 
 test('a deletion marker affects no other account', async () => {
   await markAccountDeleted('assistant');

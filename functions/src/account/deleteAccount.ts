@@ -1,7 +1,6 @@
 import { logger } from 'firebase-functions/logger';
 
 import { rejectAfterTimeout } from '@/logic/async';
-import { AppError } from '@/logic/errors';
 import { MINUTE_MS, SECOND_MS } from '@/logic/time';
 
 import { getAccountDeletionRef } from '../authorization';
@@ -10,10 +9,10 @@ import type { ServerContext } from '../context';
 import { readDocuments } from '../documents';
 import type { CallableHandler, Job } from '../feature';
 import { hashText } from '../hash';
-import { deactivateMembership } from '../teams';
 import { deleteAuthRecord, readAuthRecord } from './authRecord';
 import { listUserDataLocations, readAllMemberships } from './userDataLocations';
 import { queryUserMemberships } from '../teams/memberships';
+import { deactivateMembership, prepareDeactivation } from '../teams/removal';
 
 /** The job leaves a deletion to the callable that started it for this long. */
 const RESUME_DELAY_MS = 2 * MINUTE_MS;
@@ -35,9 +34,11 @@ async function eraseAccount(context: ServerContext, userId: string): Promise<voi
 
 export const deleteAccount: CallableHandler<'deleteAccount'> = async (context, _input, { userId }) => {
   await context.firestore.runTransaction(async (transaction) => {
-    const memberships = await readDocuments(queryUserMemberships(context, userId), transaction);
-    const ownership = memberships.find(({ role }) => role === 'coach');
-    if (ownership) throw new AppError('ownsTeam', `The caller owns teamId ${ownership.teamId}`);
+    // Rules and callables that require a membership do not look for the marker, so both change in one commit.
+    const deactivations = [];
+    for (const membership of await readDocuments(queryUserMemberships(context, userId), transaction))
+      deactivations.push(await prepareDeactivation(context, membership, transaction));
+    for (const applyDeactivation of deactivations) applyDeactivation();
     transaction.set(getAccountDeletionRef(context, userId), {
       userId,
       resumeAt: context.currentTimeMs + RESUME_DELAY_MS,

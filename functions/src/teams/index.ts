@@ -7,8 +7,6 @@ import { changeRole, transferOwnership } from './roles';
 import { createTeam, updateTeam } from './teamDetails';
 import type { Feature } from '../feature';
 
-export { deactivateMembership } from './removal';
-
 export const teamFeature: Feature = {
   callables: {
     createTeam,

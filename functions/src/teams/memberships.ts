@@ -3,10 +3,11 @@ import type { Query, Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/logic/errors';
 import { LIMITS } from '@/logic/limits';
 import { isStaffRole, type Membership, type Role } from '@/logic/model/team';
+import { userSchema } from '@/logic/model/user';
 
-import type { TeamCaller } from '../authorization';
+import { getAccountDeletionRef, type TeamCaller } from '../authorization';
 import type { ServerContext } from '../context';
-import { getTeamCollection, readDocument, readUser } from '../documents';
+import { getTeamCollection, getUserRef, readAllDocuments, readDocument } from '../documents';
 
 export function getMembershipRef(context: ServerContext, teamId: string, userId: string) {
   return getTeamCollection(context, teamId, 'memberships').doc(userId);
@@ -72,7 +73,12 @@ export async function prepareMembership(
   { teamId, userId, role }: Pick<Membership, 'teamId' | 'userId' | 'role'>,
   transaction: Transaction,
 ): Promise<Membership> {
-  const user = await readUser(context, userId, transaction);
+  const [userDocument, deletionMarker] = await readAllDocuments(transaction, [
+    getUserRef(context, userId),
+    getAccountDeletionRef(context, userId),
+  ]);
+  if (deletionMarker) throw new AppError('forbidden', `The account of userId ${userId} is deleted`);
+  const user = userSchema.safeParse(userDocument).data;
   if (!user) throw new AppError('forbidden', `userId ${userId} has no user document`);
   if (await isLimitReached(queryUserMemberships(context, userId), LIMITS.teamsPerUser, transaction))
     throw new AppError('teamLimit', `userId ${userId} is in the maximum of ${LIMITS.teamsPerUser} teams`);
