@@ -48,6 +48,10 @@ export async function readDocuments<Document>(
   return (await (transaction ? transaction.get(query) : query.get())).docs.map((snapshot) => snapshot.data());
 }
 
+export async function countDocuments(query: Query): Promise<number> {
+  return (await query.count().get()).data().count;
+}
+
 /** One request for all `references`. Parallel reads in a transaction can fail with an error that is not retried. */
 export async function readAllDocuments<const References extends readonly DocumentReference<object>[]>(
   transaction: Transaction,

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { range, rollup } from 'd3-array';
+import { DocumentReference } from 'firebase-admin/firestore';
+
 import { getErrorReason } from '@/logic/errors';
 import type { Role } from '@/logic/model/team';
 import { getAssignmentId } from '@/logic/paths';
 import type { GrantableRole } from '@/logic/teams/invite';
-import { DAY_MS } from '@/logic/time';
+import { DAY_MS, MINUTE_MS } from '@/logic/time';
 import { assignTestTask, completeTestAssignment } from '@dev/seed/taskBuilder';
 import { addTestMember, createTestTeam, createTestUser, type TestTeam } from '@dev/seed/teamBuilder';
 import { getAccountDeletionRef } from '@functions/authorization';
@@ -194,6 +197,55 @@ describe('invites', () => {
 });
 
 describe('limits', () => {
+  const countOutcomes = (outcomes: string[]) =>
+    Object.fromEntries(
+      rollup(
+        outcomes,
+        ({ length }) => length,
+        (outcome) => outcome,
+      ),
+    );
+
+  async function joinSimultaneously(userCount: number, role: GrantableRole) {
+    const code = await getInviteCode(role);
+    const users = await Promise.all(range(userCount).map(() => createTestUser(context, 'Ada Obi')));
+    return countOutcomes(await Promise.all(users.map(({ userId }) => attemptJoin(userId, code))));
+  }
+
+  test('30 simultaneous assistants fill the staff exactly', async () => {
+    expect(await joinSimultaneously(30, 'assistant')).toEqual({ joined: 18, staffLimit: 12 });
+    expect((await context.firestore.collection('reservations').get()).size).toBe(0);
+  });
+
+  test('simultaneous players fill a remaining capacity of 30 exactly', async () => {
+    await addMemberships(169, { teamId, role: 'player' });
+    expect(await joinSimultaneously(33, 'player')).toEqual({ joined: 30, playerLimit: 3 });
+  });
+
+  test('a user who creates 24 teams simultaneously gets 20', async () => {
+    const outcomes = await Promise.all(
+      range(24).map(() =>
+        invokeCallable(context, outsiderId, 'createTeam', { teamId: randomUUID(), ...DETAILS }).then(
+          () => 'created',
+          getErrorReason,
+        ),
+      ),
+    );
+    expect(countOutcomes(outcomes)).toEqual({ created: 20, teamLimit: 4 });
+  });
+
+  test('a reservation that was never released holds its capacity only until it expires', async () => {
+    await addMemberships(16, { teamId, role: 'assistant' });
+    const deleteSpy = jest
+      .spyOn(DocumentReference.prototype, 'delete')
+      .mockRejectedValue(new Error('UNAVAILABLE'));
+    expect(await joinSimultaneously(1, 'assistant')).toEqual({ joined: 1 });
+    deleteSpy.mockRestore();
+    const code = await getInviteCode('assistant');
+    expect(await attemptJoin(outsiderId, code)).toBe('unavailable');
+    expect(await attemptJoin(outsiderId, code, 5 * MINUTE_MS)).toBe('joined');
+  });
+
   test('a team takes 200 players, also when two join at once', async () => {
     await addMemberships(198, { teamId, role: 'player' });
     const code = await getInviteCode();

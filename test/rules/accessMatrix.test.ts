@@ -138,6 +138,7 @@ const CASES = [
     'pushTokens',
     'invalidPushTokens',
     'deliveries',
+    'reservations',
     'accountDeletions',
     'rosterChanges',
     'unknown',

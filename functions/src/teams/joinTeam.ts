@@ -3,16 +3,17 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/logic/errors';
 import { HOUR_MS } from '@/logic/time';
 
+import { runLimitedTransaction } from './capacity';
 import { getInviteCollection } from './invites';
 import {
-  assertRoleCapacity,
-  countDocuments,
   getMembershipRef,
+  getRoleLimit,
+  getTeamLimit,
   prepareMembership,
   queryTeamMemberships,
 } from './memberships';
 import type { ServerContext } from '../context';
-import { getTeamRef, readDocument } from '../documents';
+import { countDocuments, getTeamRef, readDocument } from '../documents';
 import type { CallableHandler } from '../feature';
 import { consumeRateLimit, type RateLimit } from '../rateLimit';
 import { markRosterChanged, reconcileTeam } from '../tasks/rosterChanges';
@@ -53,11 +54,11 @@ export const previewInvite: CallableHandler<'previewInvite'> = async (context, {
 
 export const joinTeam: CallableHandler<'joinTeam'> = async (context, { code }, { userId }) => {
   await consumeRateLimit(context, INVITE_LOOKUP_LIMIT, userId);
-  const teamId = await context.firestore.runTransaction(async (transaction) => {
+  const teamId = await runLimitedTransaction(context, async (transaction, reserveCapacity) => {
     const { team, role, isMember } = await resolveInvite(context, code, userId, transaction);
     if (isMember) return team.id;
     const membership = await prepareMembership(context, { teamId: team.id, userId, role }, transaction);
-    await assertRoleCapacity(context, team.id, role, transaction);
+    await reserveCapacity(getTeamLimit(context, userId), getRoleLimit(context, team.id, role));
     transaction.set(getMembershipRef(context, team.id, userId), membership);
     markRosterChanged(context, team.id, transaction);
     return team.id;

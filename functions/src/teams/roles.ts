@@ -3,7 +3,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '@/logic/errors';
 import { isStaffRole, type Role } from '@/logic/model/team';
 
-import { assertCallerRole, assertRoleCapacity, getMembershipRef } from './memberships';
+import { type CapacityReserver, runLimitedTransaction } from './capacity';
+import { assertCallerRole, getMembershipRef, getRoleLimit } from './memberships';
 import { prepareRoleCleanup } from './roleCleanup';
 import { getAccountDeletionRef, type TeamCaller } from '../authorization';
 import type { ServerContext } from '../context';
@@ -17,6 +18,7 @@ async function writeRole(
   owner: TeamCaller,
   { userId, role }: { userId: string; role: Role },
   transaction: Transaction,
+  reserveCapacity: CapacityReserver,
 ): Promise<void> {
   const teamId = owner.team.id;
   if (userId === owner.userId) throw new AppError('ownsTeam', `userId ${userId} owns teamId ${teamId}`);
@@ -28,7 +30,7 @@ async function writeRole(
   if (membership.role === role) return;
 
   if (isStaffRole(membership.role) !== isStaffRole(role)) {
-    await assertRoleCapacity(context, teamId, role, transaction);
+    await reserveCapacity(getRoleLimit(context, teamId, role));
     const applyCleanup = await prepareRoleCleanup(context, membership, transaction);
     applyCleanup();
     markRosterChanged(context, teamId, transaction);
@@ -37,7 +39,9 @@ async function writeRole(
 }
 
 export const changeRole: CallableHandler<'changeRole'> = async (context, input, caller) => {
-  await context.firestore.runTransaction((transaction) => writeRole(context, caller, input, transaction));
+  await runLimitedTransaction(context, (transaction, reserveCapacity) =>
+    writeRole(context, caller, input, transaction, reserveCapacity),
+  );
   await reconcileTeam(context, input.teamId);
 };
 
@@ -46,11 +50,11 @@ export const transferOwnership: CallableHandler<'transferOwnership'> = async (
   { teamId, userId },
   caller,
 ) => {
-  await context.firestore.runTransaction(async (transaction) => {
+  await runLimitedTransaction(context, async (transaction, reserveCapacity) => {
     if (await readDocument(getAccountDeletionRef(context, userId), transaction))
       throw new AppError('notFound', `The account of userId ${userId} is being deleted`);
     const applyOwnerCleanup = await prepareRoleCleanup(context, { ...caller, teamId }, transaction);
-    await writeRole(context, caller, { userId, role: 'coach' }, transaction);
+    await writeRole(context, caller, { userId, role: 'coach' }, transaction, reserveCapacity);
     applyOwnerCleanup();
     transaction.update(getMembershipRef(context, teamId, caller.userId), { role: 'assistant' });
     transaction.update(getTeamRef(context, teamId), { ownerId: userId });

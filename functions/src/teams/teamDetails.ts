@@ -1,7 +1,8 @@
 import { AppError } from '@/logic/errors';
 import { HOUR_MS } from '@/logic/time';
 
-import { getMembershipRef, prepareMembership } from './memberships';
+import { runLimitedTransaction } from './capacity';
+import { getMembershipRef, getTeamLimit, prepareMembership } from './memberships';
 import { getTeamRef, readDocument } from '../documents';
 import type { CallableHandler } from '../feature';
 import { consumeRateLimit, type RateLimit } from '../rateLimit';
@@ -15,7 +16,7 @@ export const createTeam: CallableHandler<'createTeam'> = async (
   { userId },
 ) => {
   await consumeRateLimit(context, CREATION_LIMIT, userId);
-  await context.firestore.runTransaction(async (transaction) => {
+  await runLimitedTransaction(context, async (transaction, reserveCapacity) => {
     const teamRef = getTeamRef(context, teamId);
     const existingTeam = await readDocument(teamRef, transaction);
     const isRetry = existingTeam?.ownerId === userId && existingTeam.deletedAt === null;
@@ -23,6 +24,7 @@ export const createTeam: CallableHandler<'createTeam'> = async (
     if (existingTeam) throw new AppError('forbidden', `teamId ${teamId} is already in use`);
 
     const membership = await prepareMembership(context, { teamId, userId, role: 'coach' }, transaction);
+    await reserveCapacity(getTeamLimit(context, userId));
     transaction.set(teamRef, {
       ...details,
       id: teamId,
