@@ -48,6 +48,10 @@ export async function readDocuments<Document>(
   return (await (transaction ? transaction.get(query) : query.get())).docs.map((snapshot) => snapshot.data());
 }
 
+export async function countDocuments(query: Query): Promise<number> {
+  return (await query.count().get()).data().count;
+}
+
 /** One request for all `references`. Parallel reads in a transaction can fail with an error that is not retried. */
 export async function readAllDocuments<const References extends readonly DocumentReference<object>[]>(
   transaction: Transaction,
@@ -61,13 +65,17 @@ export async function readAllDocuments<const References extends readonly Documen
   };
 }
 
+export function getUserRef({ firestore }: ServerContext, userId: string) {
+  return firestore.doc(getUserPath(userId));
+}
+
 /** undefined if the user has no document, or a malformed one. */
 export async function readUser(
-  { firestore }: ServerContext,
+  context: ServerContext,
   userId: string,
   transaction?: Transaction,
 ): Promise<User | undefined> {
-  return userSchema.safeParse(await readDocument(firestore.doc(getUserPath(userId)), transaction)).data;
+  return userSchema.safeParse(await readDocument(getUserRef(context, userId), transaction)).data;
 }
 
 const PAGE_SIZE = 200;
