@@ -32,8 +32,14 @@ function bindQueries<Document extends { id: string }>(
     },
     getResult(): QueryResult<Document[]> {
       const states = queries.map((query) => registry?.getQueryState(query) ?? INITIAL_QUERY_STATE);
-      if (!snapshot || snapshot.states.some((state, index) => state !== states[index]))
-        snapshot = { states, result: mergeStates(states) };
+      if (snapshot?.states.every((state, index) => state === states[index])) return snapshot.result;
+      const result = mergeStates(states);
+      const previous = snapshot?.result;
+      // While the queries answer one by one, the caller renders only when the data is complete, and when it is live.
+      const isInterim = previous?.data
+        ? result.data && !result.isLive && states.some(({ isLive }) => isLive)
+        : !result.data;
+      snapshot = { states, result: isInterim && previous?.error === result.error ? previous : result };
       return snapshot.result;
     },
   };

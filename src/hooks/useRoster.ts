@@ -1,4 +1,9 @@
-import { createAbsencesQuery, createGroupsQuery, createMembershipsQuery } from '@/firebase/queries/core';
+import {
+  createAbsencesQuery,
+  createGroupsQuery,
+  createMembershipQuery,
+  createMembershipsQuery,
+} from '@/firebase/queries/core';
 import { isActivePlayer, isStaffRole, type Membership } from '@/logic/model/team';
 import { indexById } from '@/logic/objects';
 import { sortByValue } from '@/logic/sorting';
@@ -32,6 +37,11 @@ function buildRoster(documents: Membership[]): Roster {
 
 export function useRoster() {
   return useMappedResult(useLiveQuery(createMembershipsQuery(useActiveTeam().teamId)), buildRoster);
+}
+
+export function useMembership(userId: string | undefined) {
+  const { teamId } = useActiveTeam();
+  return useLiveQuery(userId ? createMembershipQuery(teamId, userId) : null);
 }
 
 /** Staff only. */

@@ -1,7 +1,7 @@
 import { groups } from 'd3-array';
 import type { TFunction } from 'i18next';
 
-import { type Alert, sortAlerts } from '@/logic/results/alerts';
+import { type Alert, MIN_PLAN_RATIO } from '@/logic/results/alerts';
 import type { DatedResult } from '@/logic/results/datedResults';
 import { getPainLimit } from '@/logic/results/resultMetrics';
 import { getRunPlanTotals } from '@/logic/runPlan';
@@ -14,7 +14,9 @@ function describeShortfall(
   t: TFunction,
   formatter: Formatter,
 ): string {
-  const { intervalPaces, distanceM, setsDone, setsPlanned, planRatio } = metrics;
+  const { intervalPaces, distanceM, setsDone, setsPlanned, planRatio = 0 } = metrics;
+  // Rounding must not reach the threshold of the alert.
+  const shownRatio = Math.min(planRatio, MIN_PLAN_RATIO - 0.01);
   if (intervalPaces && runPlan)
     return t('results.alerts.stoppedEarly', {
       done: intervalPaces.length,
@@ -22,7 +24,7 @@ function describeShortfall(
     });
   return distanceM === undefined
     ? t('results.alerts.fewSets', { done: setsDone, planned: setsPlanned })
-    : t('results.alerts.underPlan', { percent: formatter.formatPercent(planRatio) });
+    : t('results.alerts.underPlan', { percent: formatter.formatPercent(shownRatio) });
 }
 
 /** The reason in plain words: "Pain 6/10, limit 4". */
@@ -49,13 +51,32 @@ export function describeAlert(alert: Alert, t: TFunction, formatter: Formatter):
   }
 }
 
-/** One phrase per alert type, most urgent first: "Pain 6/10, limit 4 · 2 missed". */
-export function summarizeAlerts(alerts: readonly Alert[], t: TFunction, formatter: Formatter): string {
+/** Counts players by their most urgent alert: "2 missed · 1 overdue". `alerts` has one per player. */
+function describePlayerCounts(alerts: readonly Alert[], t: TFunction): string {
   return joinParts(
-    groups(sortAlerts(alerts), (alert) => alert.type).map(([type, [firstAlert, ...otherAlerts]]) =>
-      firstAlert && otherAlerts.length === 0 && type !== 'missed' && type !== 'overdue'
-        ? describeAlert(firstAlert, t, formatter)
-        : t(`results.alerts.totals.${type}`, { total: otherAlerts.length + 1 }),
+    groups(alerts, ({ type }) => type).map(([type, { length }]) =>
+      t(`results.alerts.totals.${type}`, { total: length }),
     ),
   );
+}
+
+/**
+ * Up to two lines for `alerts`, which are sorted by urgency: the first player's reasons, then those of the second
+ * player or, if there are more or `getName` does not know the second, the others' counts.
+ */
+export function summarizeAlerts(
+  alerts: readonly Alert[],
+  getName: (playerId: string) => string | undefined,
+  t: TFunction,
+  formatter: Formatter,
+): string[] {
+  const players = groups(alerts, ({ result }) => result.playerId);
+  const namedCount = players.length === 2 && getName(players[1]![0]) ? 2 : 1;
+  const lines = players.slice(0, namedCount).map(([playerId, playerAlerts]) => {
+    const reasons = new Set(playerAlerts.map((alert) => describeAlert(alert, t, formatter)));
+    return [getName(playerId), joinParts([...reasons])].filter(Boolean).join(': ');
+  });
+  const otherAlerts = players.slice(namedCount).flatMap(([, playerAlerts]) => playerAlerts.slice(0, 1));
+  if (otherAlerts.length === 0) return lines;
+  return [...lines, t('results.alerts.others', { counts: describePlayerCounts(otherAlerts, t) })];
 }

@@ -84,7 +84,10 @@ export function describeMetricChange(
   const magnitude = Math.abs(difference);
 
   if (metric.key === 'paceSecPerKm' || isTimeTrial(metric)) {
-    const amount = describeTestValue(magnitude, 'sec', t, formatter);
+    const amount =
+      magnitude < 60
+        ? describeTestValue(magnitude, 'sec', t, formatter)
+        : formatter.formatDuration(magnitude);
     return t(difference < 0 ? 'results.change.faster' : 'results.change.slower', { amount });
   }
   const amount =

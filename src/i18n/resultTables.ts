@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 
 import type { ExportCell, ExportColumn, ExportTable } from '@/logic/export/exportTable';
-import type { DisplayStatus, PlayerResult } from '@/logic/model/assignment';
+import type { DisplayStatus, Occurrence, PlayerResult } from '@/logic/model/assignment';
 import { indexById } from '@/logic/objects';
 import type { DatedResult } from '@/logic/results/datedResults';
-import { getMetricValue, listTaskMetrics, type ResultMetric } from '@/logic/results/resultMetrics';
+import { getMetricValue, listOccurrenceMetrics, type ResultMetric } from '@/logic/results/resultMetrics';
 import {
   computeAttemptChange,
   getResultSource,
@@ -68,11 +68,11 @@ function describeSource(result: PlayerResult, t: TFunction): string {
 
 /** One row of raw values per assignment, for a spreadsheet. The content of a series can differ between its dates. */
 export function buildResultsDataTable(
+  occurrences: readonly Occurrence[],
   entries: readonly (PlayerLabel & { result: DatedResult; note: string | undefined })[],
   { t, title, subtitle }: TableContext,
 ): ExportTable {
-  const taskContents = [...new Set(entries.map(({ result }) => result.taskContent))];
-  const metrics = [...indexById(taskContents.flatMap(listTaskMetrics)).values()];
+  const metrics = [...indexById(occurrences.flatMap(listOccurrenceMetrics)).values()];
   return {
     title,
     subtitle,

@@ -30,8 +30,10 @@ export const useOverlayState = create<OverlayState>(() => ({ toast: null, confir
 const SHORT_TOAST_MS = 4000;
 const LONG_TOAST_MS = 8000;
 let toastTimer: ReturnType<typeof setTimeout> | undefined;
+let isToastStale = false;
 
 export function showToast(toast: Toast): void {
+  isToastStale = false;
   clearTimeout(toastTimer);
   toastTimer = setTimeout(hideToast, toast.isError || toast.action ? LONG_TOAST_MS : SHORT_TOAST_MS);
   useOverlayState.setState({ toast });
@@ -39,6 +41,19 @@ export function showToast(toast: Toast): void {
 
 export function hideToast(): void {
   useOverlayState.setState({ toast: null });
+}
+
+/** Called on every press: the current toast then reports an earlier action. */
+export function markToastStale(): void {
+  isToastStale = true;
+}
+
+/** A toast follows the user to the screen that its own action opens, but to no later screen or sheet. */
+export function registerToastHost(hostId: string): () => void {
+  if (isToastStale) hideToast();
+  useOverlayState.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () =>
+    useOverlayState.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
 }
 
 /** Reports a reversible action and offers to reverse it. */

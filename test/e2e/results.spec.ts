@@ -157,6 +157,8 @@ test('a coach replies, acknowledges, excuses and marks done in place', async ({ 
   await getButton(missedRow, 'Remove excuse').click();
   await expect(getVisibleText(page, '5/6')).toBeVisible();
   await getButton(missedRow, 'Mark done').click();
+  await getButton(page, 'On time').click();
+  await expect(getButton(missedRow, 'Nora Lind, Done')).toBeVisible();
   await expect(getVisibleText(page, '6/6')).toBeVisible();
   await expect(missedRow).toContainText('Entered by staff');
   await getButton(missedRow, 'Mark not done').click();
@@ -288,7 +290,7 @@ test('the attention card leads to each alert and disappears once all are settled
 
   await getButton(
     page,
-    /^3 players need attention\s*3 missed in a row · 1 missed · Stopped after 2 of 4/,
+    /^3 players need attention\s*Nora Lind: 3 missed in a row\s*Others: 1 missed · 1 short of the plan/,
   ).click();
   await getButton(page, /Stopped after 2 of 4/).click();
   await expect(getButton(getGroup(page, 'Ella Berg'), 'Reply')).toBeInViewport();

@@ -53,7 +53,7 @@ test('a coach searches and filters the task list, whose ratios are live', async 
   await expect(page.getByRole('heading', { name: 'No matching tasks' })).toBeVisible();
   await pressButton(page, 'Clear search and filters');
   await expect(searchField).toHaveValue('');
-  await expect(getTaskCards(page)).toHaveCount(3);
+  await expect(getTaskCards(page)).toHaveText([/Reaction drills/, /Legs/, /Hill sprints/]);
 
   await searchField.fill('squat');
   await expectCards(page, ['Legs', '0/3']);

@@ -3,6 +3,7 @@ import { Transaction } from 'firebase-admin/firestore';
 
 import { countStatuses } from '@/logic/completionRate';
 import { EMPTY_REPORT } from '@/logic/model/completion';
+import { summarizeOccurrence } from '@/logic/results/resultSummary';
 import { createCompletion } from '@/logic/status';
 import { TRIGGERS } from '@functions/handlers';
 
@@ -85,6 +86,50 @@ test('an offline completion reinstates a cancelled assignment, and undoing it ca
   await scenario.completeAssignment(ASSIGNMENT_ID, null);
   expect(await readResults(scenario)).toEqual({});
   expect((await scenario.readState()).occurrences[0].cancelledAt).not.toBeNull();
+});
+
+test.each([
+  [true, 'done', '2026-01-06T18:00'],
+  [false, 'late', '2026-01-09T09:00'],
+])('a staff completion after the due time with onTime %s is %s', async (onTime, status, completedAt) => {
+  const scenario = await createAssignedScenario();
+  scenario.setTime('2026-01-09T09:00');
+  await scenario.callAsCoach('setStaffCompletion', { assignmentId: ASSIGNMENT_ID, completed: true, onTime });
+  expect((await readResults(scenario)).mia).toMatchObject({
+    status,
+    completedAt: parseBerlinTime(completedAt),
+  });
+});
+
+test('an occurrence records its last upload after the due time', async () => {
+  const scenario = await createAssignedScenario();
+  await scenario.completeAssignment('task_2026-01-06_ada');
+  expect((await scenario.readState()).occurrences[0].lateUploadAt).toBeUndefined();
+  const uploadedAt = scenario.setTime('2026-01-25T09:00');
+  await scenario.completeAssignment(ASSIGNMENT_ID, { pain: 9 });
+  expect((await scenario.readState()).occurrences[0].lateUploadAt).toBe(uploadedAt);
+});
+
+test('a value reported for a test stays in the results when the test is renamed', async () => {
+  const scenario = await createTaskScenario();
+  const buildTest = (name) => ({ name, test: { unit: 'sec', betterDirection: 'lower' } });
+  const saveTest = (name, expectedRevision) =>
+    scenario.saveTask({ kind: 'athletic', exercises: [buildTest(name)], expectedRevision });
+  await saveTest('30 m sprint', 0);
+  await scenario.completeAssignment(ASSIGNMENT_ID, {
+    exerciseResults: [{ planned: buildTest('30 m sprint'), sets: [{ done: true }], testValue: 4.52 }],
+  });
+  await saveTest('35 m sprint', 1);
+  await saveTest('40 m sprint', 2);
+
+  const [occurrence] = (await scenario.readState()).occurrences;
+  const testMedians = summarizeOccurrence(occurrence, undefined, 0).medians.filter(
+    ({ metric }) => metric.key === 'test',
+  );
+  expect(testMedians.map(({ metric, value }) => [metric.exercise.name, value])).toEqual([
+    ['30 m sprint', 4.52],
+    ['40 m sprint', undefined],
+  ]);
 });
 
 test("the player's completion overrides a staff completion, which overrides an excusal", async () => {

@@ -44,11 +44,13 @@ export async function applyReview(
 
 export const setStaffCompletion: CallableHandler<'setStaffCompletion'> = async (
   context,
-  { teamId, assignmentId, completed },
+  { teamId, assignmentId, completed, onTime },
 ) => {
+  const getCompletedAt = ({ dueAt }: Assignment) =>
+    Math.min(context.currentTimeMs, onTime ? dueAt : Infinity);
   const assignment = await syncAssignment(context, teamId, assignmentId, (stored) => ({
     ...stored,
-    staffCompletion: completed ? (stored.staffCompletion ?? { completedAt: context.currentTimeMs }) : null,
+    staffCompletion: completed ? (stored.staffCompletion ?? { completedAt: getCompletedAt(stored) }) : null,
   }));
   await reconcileIfReopened(context, requireAssignment(assignment, assignmentId));
 };

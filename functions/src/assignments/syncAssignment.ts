@@ -56,7 +56,9 @@ export function writeAssignment(
   // Reading the occurrence would make all completions of one task contend for its lock.
   const occurrenceRef = getTeamCollection(context, teamId, 'occurrences').doc(occurrenceId);
   const entryPath = new FieldPath('resultsByPlayerId', playerId);
-  if (result) transaction.update(occurrenceRef, entryPath, result, 'cancelledAt', null);
+  const isLateUpload = (changedFields.uploadedAt ?? 0) > assignment.dueAt;
+  const lateUploadField = isLateUpload ? ['lateUploadAt', assignment.uploadedAt] : [];
+  if (result) transaction.update(occurrenceRef, entryPath, result, 'cancelledAt', null, ...lateUploadField);
   else transaction.update(occurrenceRef, entryPath, FieldValue.delete());
 }
 

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,6 +7,7 @@ import { AppText } from '../ui/AppText';
 import { ListCardSegment } from '../ui/Card';
 import { Column } from '../ui/Flex';
 import { SectionLabel } from '../ui/Section';
+import { VirtualList } from '../ui/VirtualList';
 
 interface SheetListProps<Item> {
   /** Empty sections are left out. */
@@ -17,9 +17,6 @@ interface SheetListProps<Item> {
   emptyText: string;
   header?: ReactElement | null;
 }
-
-// Anchoring to a row would scroll the list whenever a search changes its rows.
-const SCROLL_ANCHORING = { disabled: true };
 
 /** A virtualized list with one card per section. It fills a `Sheet` that has `hasOwnScrolling`. */
 export function SheetList<Item>({
@@ -33,7 +30,7 @@ export function SheetList<Item>({
     items.map((item, index) => ({ item, title, isFirst: index === 0, isLast: index === items.length - 1 })),
   );
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={(row) => getItemKey(row.item)}
       renderItem={({ item: { item, title, isFirst, isLast } }) => (
@@ -51,8 +48,6 @@ export function SheetList<Item>({
           {emptyText}
         </AppText>
       }
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

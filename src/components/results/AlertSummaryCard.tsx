@@ -9,7 +9,7 @@ import { Card } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
-export const REASON_LINE_COUNT = 2;
+const REASON_LINE_COUNT = 2;
 
 interface AlertSummaryCardProps {
   title: string;

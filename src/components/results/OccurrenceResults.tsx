@@ -111,7 +111,7 @@ export function OccurrenceResults({
             viewState={viewState}
           />
           {!rowsResult.data && <QueryFallback result={rowsResult} />}
-          {rowsResult.data?.length === 0 && <NoAssigneesState />}
+          {rowsResult.data?.length === 0 && <NoAssigneesState occurrence={occurrence} />}
           {sortedRows.length > 0 && (
             <>
               <ResultsToolbar views={views} view={view} tableProps={tableProps} />

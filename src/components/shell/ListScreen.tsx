@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { SPACING } from '@/theme';
 
 import { ScreenFrame, type ScreenFrameProps, useScreenLayout } from './Screen';
 import { Column } from '../ui/Flex';
+import { VirtualList } from '../ui/VirtualList';
 
 interface ListScreenProps<Item>
   extends ScreenFrameProps, Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
@@ -18,11 +19,6 @@ interface ListScreenProps<Item>
   listFooter?: ReactNode;
   listRef?: Ref<FlashListRef<Item>>;
 }
-
-// Anchoring to a row would scroll the list whenever its order changes.
-const SCROLL_ANCHORING = { disabled: true };
-/** How far beyond the viewport rows are rendered. FlashList's default on web is twice this. */
-const DRAW_DISTANCE = 250;
 
 /** A screen whose content is one virtualized list. */
 export function ListScreen<Item>({
@@ -39,10 +35,9 @@ export function ListScreen<Item>({
   const { columnStyle, verticalPadding } = useScreenLayout(frameProps);
   return (
     <ScreenFrame {...frameProps}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={items}
-        drawDistance={DRAW_DISTANCE}
         keyExtractor={getItemKey}
         getItemType={getItemType}
         onEndReached={onEndReached}
@@ -56,8 +51,6 @@ export function ListScreen<Item>({
           listFooter ? <Column style={[columnStyle, { paddingTop: SPACING.md }]}>{listFooter}</Column> : null
         }
         contentContainerStyle={verticalPadding}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardShouldPersistTaps="handled"
       />
     </ScreenFrame>
   );

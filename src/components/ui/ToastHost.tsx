@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useId } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { hideToast, type Toast, useOverlayState } from '@/store/overlays';
+import { hideToast, registerToastHost, type Toast, useOverlayState } from '@/store/overlays';
 import { createStyles, LAYOUT, RADIUS, SPACING } from '@/theme';
 
 import { AppText } from './AppText';
@@ -45,11 +45,7 @@ export function ToastHost({ bottomOffset = 0 }: { bottomOffset?: number }) {
   const hostId = useId();
   const toast = useOverlayState((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
 
-  useEffect(() => {
-    useOverlayState.setState((state) => ({ hostIds: [...state.hostIds, hostId] }));
-    return () =>
-      useOverlayState.setState((state) => ({ hostIds: state.hostIds.filter((id) => id !== hostId) }));
-  }, [hostId]);
+  useEffect(() => registerToastHost(hostId), [hostId]);
 
   if (!toast) return null;
   return (

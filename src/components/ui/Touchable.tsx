@@ -1,6 +1,8 @@
 import type { KeyboardEvent } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { markToastStale } from '@/store/overlays';
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
@@ -8,12 +10,17 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 
 /** The base of every control: a button by default, dimmed while pressed or disabled. */
 export function Touchable({ style, role = 'button', disabled, onPress, ...pressableProps }: TouchableProps) {
+  function handlePress(): void {
+    markToastStale();
+    onPress?.();
+  }
+
   // react-native-web activates only buttons on Space, but keyboard users expect it of checkboxes and radios too.
   const keyboardProps = role !== 'button' && {
     onKeyDown(event: KeyboardEvent) {
       if (event.key !== ' ' || disabled || event.target !== event.currentTarget) return;
       event.preventDefault();
-      onPress?.();
+      handlePress();
     },
   };
   return (
@@ -22,7 +29,7 @@ export function Touchable({ style, role = 'button', disabled, onPress, ...pressa
       {...(keyboardProps as object)}
       role={role}
       disabled={disabled}
-      onPress={() => onPress?.()}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

@@ -34,6 +34,10 @@ export function createMembershipsQuery(teamId: string) {
   return createTeamCollectionQuery<Membership>(teamId, 'memberships');
 }
 
+export function createMembershipQuery(teamId: string, userId: string) {
+  return createTeamDocumentQuery<Membership>(teamId, 'memberships', userId);
+}
+
 export function createGroupsQuery(teamId: string) {
   return createTeamCollectionQuery<Group>(teamId, 'groups', { orderBy: ['name', 'asc'] });
 }

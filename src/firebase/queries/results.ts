@@ -37,6 +37,18 @@ export function createNextOccurrenceQuery({ id, teamId, taskId, dueAt }: Occurre
   });
 }
 
+/** The occurrences due before `startMs` that have received a completion since then. */
+export function createLateUploadOccurrencesQuery(teamId: string, startMs: number) {
+  return createTeamCollectionQuery<Occurrence>(teamId, 'occurrences', {
+    filters: [
+      ['lateUploadAt', '>=', startMs],
+      ['dueAt', '<', startMs],
+    ],
+    orderBy: ['lateUploadAt', 'asc'],
+    cacheName: 'lateUploads',
+  });
+}
+
 /** Every date of a task, earliest first. */
 export function createSeriesQuery(teamId: string, taskId: string) {
   return createTeamCollectionQuery<Occurrence>(teamId, 'occurrences', {

@@ -20,6 +20,7 @@ export function useTeamAnalysis(period: Period, { group, kind }: AnalysisFilter)
     occurrences: useLiveQuery(createAnalysisOccurrencesQuery(teamId, period)),
   });
   const { roster, occurrences } = result.data ?? {};
+  // `roster` is undefined until the occurrences have loaded too, so these many queries do not delay them.
   const freeRunsResult = useMergedQueries(createFreeRunQueries(teamId, roster?.players ?? [], period));
   const freeRuns = freeRunsResult.data;
   const data = useMemo(() => {

@@ -11,12 +11,16 @@ import { useActiveTeam } from '../useActiveTeam';
 import { useCurrentDate } from '../useCurrentTime';
 import { combineQueryResults, type QueryResult, useLiveQuery } from '../useLiveQuery';
 
+export function useAlertHistoryStartMs(): number {
+  const { timeZone } = useActiveTeam();
+  return getDayStartMs(addDays(useCurrentDate(timeZone), -ALERT_HISTORY_DAYS), timeZone);
+}
+
 /** The occurrences of the last 14 days, and the upcoming ones, whose listener is the task list's. */
 export function useRecentOccurrences(): QueryResult<Occurrence[]> {
   const { teamId, timeZone } = useActiveTeam();
-  const currentDate = useCurrentDate(timeZone);
-  const startMs = getDayStartMs(addDays(currentDate, -ALERT_HISTORY_DAYS), timeZone);
-  const todayStartMs = getDayStartMs(currentDate, timeZone);
+  const startMs = useAlertHistoryStartMs();
+  const todayStartMs = getDayStartMs(useCurrentDate(timeZone), timeZone);
   const result = combineQueryResults({
     past: useLiveQuery(createOccurrenceRangeQuery(teamId, startMs, todayStartMs, 'alerts')),
     upcoming: useLiveQuery(createUpcomingOccurrencesQuery(teamId, todayStartMs)),

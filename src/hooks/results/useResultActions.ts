@@ -59,11 +59,12 @@ export function useResultActions() {
   }
 
   async function setCompleted(
-    { name, result: { assignmentId } }: ResultRow,
+    { name, result: { assignmentId, status } }: ResultRow,
     isCompleted: boolean,
+    onTime = status === 'done',
   ): Promise<void> {
     const saveCompletion = (completed: boolean) =>
-      callFunction('setStaffCompletion', { teamId, assignmentId, completed });
+      callFunction('setStaffCompletion', { teamId, assignmentId, completed, onTime });
     await saveCompletion(isCompleted);
     showUndoToast(
       t(isCompleted ? 'results.actions.markedDone' : 'results.actions.markedNotDone', { name }),

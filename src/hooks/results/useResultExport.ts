@@ -49,7 +49,11 @@ export function useResultExport(
   async function buildDateTable(format: ExportFormat): Promise<ExportTable> {
     const context = createContext(formatter.formatDate(getLocalDate(dueAt, timeZone), 'withYear'));
     if (format === 'pdf') return buildOccurrencePrintTable(summary, rows, context);
-    return buildResultsDataTable(await loadEntries(rows.map(({ result }) => result)), context);
+    return buildResultsDataTable(
+      [summary.occurrence],
+      await loadEntries(rows.map(({ result }) => result)),
+      context,
+    );
   }
 
   async function buildSeriesTable(format: ExportFormat): Promise<ExportTable> {
@@ -66,7 +70,7 @@ export function useResultExport(
     const results = occurrences.flatMap((occurrence) =>
       sortByValue(flattenOccurrence(occurrence), ({ playerId }) => getPlayerLabel(playerId).name),
     );
-    return buildResultsDataTable(await loadEntries(results), context);
+    return buildResultsDataTable(occurrences, await loadEntries(results), context);
   }
 
   return { buildDateTable, buildSeriesTable };

@@ -1,27 +1,32 @@
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 
-import type { Occurrence } from '@/logic/model/assignment';
+import { createLateUploadOccurrencesQuery } from '@/firebase/queries/results';
+import { indexById } from '@/logic/objects';
 import { type Alert, findTeamAlerts } from '@/logic/results/alerts';
 import { applyReviews } from '@/logic/results/localReviews';
 
-import { useCurrentTime } from '../useCurrentTime';
-import { type QueryResult, useMappedResult } from '../useLiveQuery';
 import { useLocalReviews } from './useLocalReviews';
-import { useRecentOccurrences } from './useRecentOccurrences';
+import { useAlertHistoryStartMs, useRecentOccurrences } from './useRecentOccurrences';
+import { useActiveTeam } from '../useActiveTeam';
+import { useCurrentTime } from '../useCurrentTime';
+import { combineQueryResults, type QueryResult, useLiveQuery } from '../useLiveQuery';
 
-/** Reads only the occurrences that Tasks shows anyway, so its cost does not grow with the team. */
+/** Reads occurrences only, so its cost does not grow with the team. */
 export function useTeamAlerts(): QueryResult<Alert[]> {
   const currentTimeMs = useCurrentTime();
   const localReviews = useLocalReviews();
-  return useMappedResult(
-    useRecentOccurrences(),
-    useCallback(
-      (occurrences: Occurrence[]) =>
-        findTeamAlerts(
-          occurrences.map((occurrence) => applyReviews(occurrence, localReviews)),
-          currentTimeMs,
-        ),
-      [localReviews, currentTimeMs],
-    ),
-  );
+  const result = combineQueryResults({
+    recent: useRecentOccurrences(),
+    older: useLiveQuery(createLateUploadOccurrencesQuery(useActiveTeam().teamId, useAlertHistoryStartMs())),
+  });
+  const { recent, older } = result.data ?? {};
+  const data = useMemo(() => {
+    if (!recent || !older) return undefined;
+    const occurrences = [...indexById([...older, ...recent]).values()];
+    return findTeamAlerts(
+      occurrences.map((occurrence) => applyReviews(occurrence, localReviews)),
+      currentTimeMs,
+    );
+  }, [recent, older, localReviews, currentTimeMs]);
+  return { ...result, data };
 }

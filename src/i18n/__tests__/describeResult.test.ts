@@ -4,6 +4,7 @@ import type { SetResult } from '@/logic/model/completion';
 import { computeMetricChange, createResultMetric, listTaskMetrics } from '@/logic/results/resultMetrics';
 import { buildTaskContent } from '@dev/seed/taskContent';
 
+import { describeAlert } from '../describeAlert';
 import { describeMetricChange, formatMetricValue } from '../describeMetric';
 import { describeExerciseResult } from '../describeResult';
 import { en } from '../en';
@@ -25,8 +26,14 @@ test('case 7: 299.6 s per km shows as 5:00', () => {
   expect(formatMetricValue(createResultMetric('paceSecPerKm'), 299.6, formatter)).toBe('5:00');
 });
 
+test('an alert for 3.98 of 5 km does not round up to its threshold', () => {
+  const result = { metrics: { distanceM: 3980, planRatio: 0.796 }, taskContent: buildTaskContent({}) };
+  expect(describeAlert({ type: 'underPlan', result }, t, formatter)).toBe('Only 79% of the plan');
+});
+
 test.each([
   ['6 s faster', createResultMetric('paceSecPerKm'), 208, 214],
+  ['4:35 slower', createResultMetric('paceSecPerKm'), 605, 330],
   ['+1,040 kg', createResultMetric('volumeKg'), 2000, 960],
   ['−2', createResultMetric('pain'), 3, 5],
   ['no change', createResultMetric('distanceM'), 5001, 4999],

@@ -32,7 +32,7 @@ export const common: typeof en.common = {
   yesterday: 'Gestern',
   timeWithTeamTime: '{{localTime}} ({{teamTime}} Teamzeit)',
   listEnd: '{{start}} und {{last}}',
-  formerPlayer: 'Nicht mehr im Team',
+  formerPlayer: 'Ehemaliger Spieler',
   waitingForUpload: 'Wartet auf Upload',
   playerCount_one: '{{count}} Spieler',
   playerCount_other: '{{count}} Spieler',

@@ -42,8 +42,8 @@ export const settings: typeof en.settings = {
     later: 'Nicht jetzt',
   },
   remind: {
-    label_one: '{{count}} Person erinnern',
-    label_other: '{{count}} Personen erinnern',
+    label_one: '{{count}} Spieler erinnern',
+    label_other: '{{count}} Spieler erinnern',
     allReached_one: 'Erinnerung an {{count}} Person gesendet.',
     allReached_other: 'Erinnerung an {{count}} Personen gesendet.',
     someReached:

@@ -16,9 +16,10 @@ export const assignmentContracts = {
     input: assignmentInputSchema.extend({ excused: z.boolean() }),
     output: z.void(),
   },
+  /** With `onTime`, a completion entered after the due time is dated at the due time. */
   setStaffCompletion: {
     access: 'staff',
-    input: assignmentInputSchema.extend({ completed: z.boolean() }),
+    input: assignmentInputSchema.extend({ completed: z.boolean(), onTime: z.boolean().default(false) }),
     output: z.void(),
   },
   saveGroup: {

@@ -2,7 +2,7 @@ import type { LocalDate } from '../time';
 import type { CompletionReport } from './completion';
 import type { Review } from './review';
 import type { Assignees } from './task';
-import type { TaskContent } from './taskContent';
+import type { Exercise, TaskContent } from './taskContent';
 
 export type AssignmentStatus = 'open' | 'done' | 'late' | 'missed';
 /** An excused assignment is stored as `open` and shown as `excused`. */
@@ -89,4 +89,8 @@ export interface Occurrence {
   cancelledAt: number | null;
   /** One entry per assignment that is not cancelled. */
   resultsByPlayerId: Record<string, PlayerResult>;
+  /** When the server last received a completion after `dueAt`. */
+  lateUploadAt?: number;
+  /** Measured tests that an edit renamed or removed. Results from before that edit still have values for them. */
+  replacedTests?: Exercise[];
 }

@@ -1,8 +1,11 @@
 import isEqual from 'fast-deep-equal';
 
 import { findExcusingAbsence, resolveAssignees } from '../assignees';
+import { getExerciseKey } from '../exercises';
+import type { PlannedOccurrence } from './planOccurrences';
 import type { Assignment, Occurrence } from '../model/assignment';
 import type { Task } from '../model/task';
+import type { Exercise, TaskContent } from '../model/taskContent';
 import { type Absence, type Group, isActivePlayer, type Membership } from '../model/team';
 import { getOccurrenceId } from '../paths';
 import {
@@ -14,7 +17,9 @@ import {
   MISSED_AFTER_MS,
 } from '../status';
 import { getLocalDate } from '../time';
-import type { PlannedOccurrence } from './planOccurrences';
+
+/** Bounds the size of an occurrence that is edited many times. */
+const MAX_REPLACED_TEST_COUNT = 100;
 
 export interface RosterSnapshot {
   timeZone: string;
@@ -52,6 +57,13 @@ export function getExpectedPlayerIds({ task, planned, roster }: OccurrenceState)
     : [];
 }
 
+function listReplacedTests(stored: Occurrence | undefined, { exercises }: TaskContent): Exercise[] {
+  const storedExercises = [...(stored?.replacedTests ?? []), ...(stored?.taskContent.exercises ?? [])];
+  return storedExercises
+    .filter((exercise) => exercise.test && !exercises.map(getExerciseKey).includes(getExerciseKey(exercise)))
+    .slice(0, MAX_REPLACED_TEST_COUNT);
+}
+
 /** The occurrence as planned, or undefined if it is not to be assigned or its due time has passed. */
 function buildUpcomingOccurrence({
   task,
@@ -64,6 +76,7 @@ function buildUpcomingOccurrence({
   const { localDate, dueAt, taskContent, assignees } = planned;
   const { id: taskId, teamId, repeatDays } = task;
   const id = getOccurrenceId(taskId, localDate);
+  const replacedTests = listReplacedTests(stored, taskContent);
   return {
     id,
     teamId,
@@ -76,6 +89,7 @@ function buildUpcomingOccurrence({
     cancelReason: null,
     cancelledAt: null,
     resultsByPlayerId: {},
+    ...(replacedTests.length > 0 && { replacedTests }),
   };
 }
 

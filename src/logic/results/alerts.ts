@@ -9,7 +9,7 @@ import { computeMedian, createResultMetric, getPainLimit } from './resultMetrics
 
 export const ALERT_HISTORY_DAYS = 14;
 const MIN_MISSED_STREAK = 3;
-const MIN_PLAN_RATIO = 0.8;
+export const MIN_PLAN_RATIO = 0.8;
 const HIGH_SORENESS = 7;
 const HIGH_EFFORT_MARGIN = 3;
 const MIN_EFFORT_SAMPLE_SIZE = 4;
@@ -72,13 +72,9 @@ export function findOccurrenceAlerts(occurrence: Occurrence, currentTimeMs: numb
   return results.flatMap((result) => findResultAlerts(result, medianEffort, currentTimeMs));
 }
 
-function selectRecentOccurrences(occurrences: readonly Occurrence[], currentTimeMs: number): Occurrence[] {
-  const startMs = currentTimeMs - ALERT_HISTORY_DAYS * DAY_MS;
-  return sortByValue(
-    occurrences.filter(({ dueAt }) => dueAt >= startMs),
-    ({ dueAt }) => dueAt,
-    'descending',
-  );
+/** True if `result` was due or uploaded in the last 14 days, or is not due yet. */
+function isRecentResult({ dueAt, uploadedAt = dueAt }: DatedResult, currentTimeMs: number): boolean {
+  return Math.max(dueAt, uploadedAt) >= currentTimeMs - ALERT_HISTORY_DAYS * DAY_MS;
 }
 
 /** Per player, the missed and overdue results of the last 14 days that follow their last completed one, latest first. */
@@ -86,11 +82,18 @@ export function findUncompletedStreaks(
   occurrences: readonly Occurrence[],
   currentTimeMs: number,
 ): Map<string, DatedResult[]> {
-  const pastOccurrences = selectRecentOccurrences(occurrences, currentTimeMs).filter(
-    ({ dueAt }) => dueAt < currentTimeMs,
+  // A result that is not due yet counts from its completion, if it has one.
+  const getResultTimeMs = ({ dueAt, completedAt }: DatedResult) =>
+    dueAt < currentTimeMs ? dueAt : completedAt;
+  const pastResults = sortByValue(
+    flattenOccurrences(occurrences).filter(
+      (result) => getResultTimeMs(result) !== undefined && isRecentResult(result, currentTimeMs),
+    ),
+    getResultTimeMs,
+    'descending',
   );
   const streaksByPlayerId = new Map<string, DatedResult[]>();
-  for (const [playerId, results] of group(flattenOccurrences(pastOccurrences), (result) => result.playerId)) {
+  for (const [playerId, results] of group(pastResults, (result) => result.playerId)) {
     const completedIndex = results.findIndex(({ status }) => isCompletedStatus(status));
     const laterResults = completedIndex === -1 ? results : results.slice(0, completedIndex);
     streaksByPlayerId.set(
@@ -112,19 +115,19 @@ export function applyMissedStreak(alert: Alert, streak: readonly DatedResult[] =
 }
 
 /**
- * The team's unsettled alerts of the last 14 days and of early completions, most urgent first. Of a
- * player's missed and overdue results only the latest counts, and only until they complete a later task.
+ * The team's unsettled alerts of recent results, most urgent first. Of a player's
+ * missed and overdue results only the latest counts, and only until they complete a later task.
  */
 export function findTeamAlerts(occurrences: readonly Occurrence[], currentTimeMs: number): Alert[] {
   const streaksByPlayerId = findUncompletedStreaks(occurrences, currentTimeMs);
 
   function isCurrent({ type, result }: Alert): boolean {
-    if (type !== 'missed' && type !== 'overdue') return true;
+    if (type !== 'missed' && type !== 'overdue') return isRecentResult(result, currentTimeMs);
     return streaksByPlayerId.get(result.playerId)?.find(({ status }) => status === result.status) === result;
   }
 
   return sortAlerts(
-    selectRecentOccurrences(occurrences, currentTimeMs)
+    sortByValue(occurrences, ({ dueAt }) => dueAt, 'descending')
       .flatMap((occurrence) => findOccurrenceAlerts(occurrence, currentTimeMs))
       .filter((alert) => !alert.result.reviewed && isCurrent(alert))
       .map((alert) => applyMissedStreak(alert, streaksByPlayerId.get(alert.result.playerId))),

@@ -3,10 +3,11 @@ import { median, sum } from 'd3-array';
 import { getExerciseKey, getPlannedExercises, getSetCount, getSideCount } from '../exercises';
 import { KIND_DEFINITIONS } from '../kinds';
 import { BETTER_DIRECTION_BY_METRIC, type MetricKey } from '../metrics';
-import type { PlayerResult } from '../model/assignment';
+import type { Occurrence, PlayerResult } from '../model/assignment';
 import { DEFAULT_PAIN_LIMIT, type Exercise, type TaskContent, type TestUnit } from '../model/taskContent';
 import { indexById } from '../objects';
 import { getRunPlanTotals } from '../runPlan';
+import { sortByValue } from '../sorting';
 
 /** Something that results are compared by: a computed metric, the effort, or one measured test. */
 export type ResultMetric = { id: string; betterDirection: 'higher' | 'lower' | null } & (
@@ -39,6 +40,23 @@ export function listTaskMetrics({ kind, exercises, runPlan }: TaskContent): Resu
   return [...listTestMetrics(exercises), ...[...metricKeys, 'effort' as const].map(createResultMetric)];
 }
 
+/** The task's metrics, with the replaced tests that any result has a value for after its own tests. */
+export function listOccurrenceMetrics({
+  taskContent,
+  replacedTests = [],
+  resultsByPlayerId,
+}: Occurrence): ResultMetric[] {
+  const results = Object.values(resultsByPlayerId);
+  const replacedMetrics = listTestMetrics(replacedTests).filter((metric) => hasMetricValue(results, metric));
+  return sortByValue([...listTaskMetrics(taskContent), ...replacedMetrics], ({ key }) =>
+    key === 'test' ? 0 : 1,
+  );
+}
+
+function hasMetricValue(results: readonly MeasuredResult[], metric: ResultMetric): boolean {
+  return results.some((result) => getMetricValue(result, metric) !== undefined);
+}
+
 export function getMetricValue(result: MeasuredResult, metric: ResultMetric): number | undefined {
   if (metric.key === 'test') return result.metrics?.testValues?.[metric.exerciseKey];
   return metric.key === 'effort' ? (result.effort ?? undefined) : result.metrics?.[metric.key];
@@ -56,9 +74,7 @@ export function selectKeyMetric(
   results: readonly MeasuredResult[],
 ): ResultMetric {
   return (
-    metrics.find((metric) => results.some((result) => getMetricValue(result, metric) !== undefined)) ??
-    metrics[0] ??
-    createResultMetric('effort')
+    metrics.find((metric) => hasMetricValue(results, metric)) ?? metrics[0] ?? createResultMetric('effort')
   );
 }
 

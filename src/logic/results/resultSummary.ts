@@ -5,7 +5,7 @@ import { expandIntervals } from '../runPlan';
 import {
   computeMedian,
   computeMetricChange,
-  listTaskMetrics,
+  listOccurrenceMetrics,
   type MetricChange,
   type ResultMetric,
   selectKeyMetric,
@@ -24,7 +24,7 @@ export interface ResultSummary {
   ratio: CompletionRatio;
   /** Undefined unless the previous occurrence is past due. */
   previousRatio: CompletionRatio | undefined;
-  /** The key metric first, then the others in the order of `listTaskMetrics`. */
+  /** The key metric first, then the others in the order of `listOccurrenceMetrics`. */
   metrics: ResultMetric[];
   keyMetric: ResultMetric;
   /** In the order of `metrics`. */
@@ -41,7 +41,7 @@ export function summarizeOccurrence(
   const { runPlan } = occurrence.taskContent;
   const results = Object.values(occurrence.resultsByPlayerId);
   const previousResults = Object.values(previousOccurrence?.resultsByPlayerId ?? {});
-  const taskMetrics = listTaskMetrics(occurrence.taskContent);
+  const taskMetrics = listOccurrenceMetrics(occurrence);
   const keyMetric = selectKeyMetric(taskMetrics, results);
   const metrics = [keyMetric, ...taskMetrics.filter((metric) => metric !== keyMetric)];
   const counts = countStatuses(results);

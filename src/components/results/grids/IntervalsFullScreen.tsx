@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,10 +9,8 @@ import { SPACING } from '@/theme';
 import { useIntervalsTable } from './useIntervalsTable';
 import { Button } from '../../ui/Button';
 import { FullScreenModal } from '../../ui/FullScreenModal';
+import { VirtualList } from '../../ui/VirtualList';
 import type { TableProps } from '../tableView';
-
-// Anchoring to a row would scroll the list whenever its order changes.
-const SCROLL_ANCHORING = { disabled: true };
 
 function IntervalsFullScreen({ onClose, ...tableProps }: TableProps & { onClose(): void }) {
   const insets = useSafeAreaInsets();
@@ -22,12 +19,11 @@ function IntervalsFullScreen({ onClose, ...tableProps }: TableProps & { onClose(
   return (
     <FullScreenModal title={tableProps.summary.occurrence.taskContent.title} onClose={onClose}>
       <View style={styles.header}>{table.header}</View>
-      <FlashList
+      <VirtualList
         data={table.playerIds}
         keyExtractor={(_playerId, index) => String(index)}
         renderItem={({ index }) => <View style={styles.row}>{table.renderRow(index)}</View>}
         ListFooterComponent={<View style={styles.footer}>{table.footer}</View>}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
       />
     </FullScreenModal>
   );

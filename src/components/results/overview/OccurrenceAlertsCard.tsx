@@ -1,12 +1,11 @@
-import { group, groups } from 'd3-array';
+import { group } from 'd3-array';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
-import { describeAlert, summarizeAlerts } from '@/i18n/describeAlert';
-import { joinParts } from '@/i18n/describeTask';
+import { summarizeAlerts } from '@/i18n/describeAlert';
 import { sortAlerts } from '@/logic/results/alerts';
 import { needsAttention, type ResultRow } from '@/logic/results/resultRows';
 import { getFirstName } from '@/logic/text';
@@ -14,7 +13,7 @@ import { getFirstName } from '@/logic/text';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
-import { AlertSummaryCard, REASON_LINE_COUNT } from '../AlertSummaryCard';
+import { AlertSummaryCard } from '../AlertSummaryCard';
 
 /** A longer list of names would truncate the title, so the players are counted instead. */
 const MAX_NAMES_LENGTH = 26;
@@ -36,20 +35,13 @@ export function OccurrenceAlertsCard({ rows, ...cardProps }: OccurrenceAlertsCar
       rowsByFirstName.get(getFirstName(name))?.length === 1 ? getFirstName(name) : name;
     const namesByPlayerId = new Map(flaggedRows.map(({ playerId, name }) => [playerId, shortenName(name)]));
     const sortedAlerts = sortAlerts(flaggedRows.flatMap((row) => row.alerts));
-    const players = groups(sortedAlerts, ({ result }) => result.playerId).map(([playerId, playerAlerts]) => ({
-      name: namesByPlayerId.get(playerId) ?? '',
-      alerts: playerAlerts,
-    }));
+    const playerIds = [...new Set(sortedAlerts.map(({ result }) => result.playerId))];
+    // The title already names a single player.
+    const getName = (playerId: string) => (playerIds.length > 1 ? namesByPlayerId.get(playerId) : undefined);
     return {
       alerts: sortedAlerts,
-      names: players.map(({ name }) => name),
-      reasons:
-        players.length > REASON_LINE_COUNT
-          ? [summarizeAlerts(sortedAlerts, t, formatter)]
-          : players.map((player) => {
-              const text = joinParts(player.alerts.map((alert) => describeAlert(alert, t, formatter)));
-              return players.length > 1 ? `${player.name}: ${text}` : text;
-            }),
+      names: playerIds.flatMap((playerId) => namesByPlayerId.get(playerId) ?? []),
+      reasons: summarizeAlerts(sortedAlerts, getName, t, formatter),
     };
   }, [rows, t, formatter]);
 
@@ -70,7 +62,7 @@ export function OccurrenceAlertsCard({ rows, ...cardProps }: OccurrenceAlertsCar
     <AlertSummaryCard
       {...cardProps}
       title={
-        namesText.length > MAX_NAMES_LENGTH
+        names.length > 1 && namesText.length > MAX_NAMES_LENGTH
           ? t('results.alerts.playerCount', { count: names.length })
           : t('results.alerts.playerNames', { count: names.length, names: namesText })
       }

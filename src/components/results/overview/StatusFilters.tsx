@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { StatusCounts } from '@/logic/completionRate';
 import { type RowFilter, STATUS_ORDER } from '@/logic/results/resultRows';
@@ -11,8 +10,8 @@ import { Row } from '../../ui/Flex';
 import { Pill } from '../../ui/Pill';
 import { Touchable } from '../../ui/Touchable';
 
-/** With more pills than this, a phone shows the excused one as its symbol and count. */
-const MAX_LABELLED_PILL_COUNT = 3;
+/** With less window width per pill, the excused pill shows only its symbol and count; on a small phone, all do. */
+const LABELLED_PILL_WIDTH = 124;
 
 interface StatusFiltersProps {
   counts: StatusCounts;
@@ -24,14 +23,14 @@ interface StatusFiltersProps {
 export function StatusFilters({ counts, filter, onFilter }: StatusFiltersProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const isWide = useIsWideLayout();
+  const labelledCount = Math.floor(useWindowDimensions().width / LABELLED_PILL_WIDTH);
   const statuses = STATUS_ORDER.filter((status) => counts[status] > 0);
   return (
     <Row role="group" aria-label={t('results.filterByStatus')} gap="none" wrap style={styles.filters}>
       {statuses.map((status) => {
         const isSelected = filter === status;
         const label = t(`results.statusCounts.${status}`, { total: counts[status] });
-        const isAbbreviated = status === 'excused' && !isWide && statuses.length > MAX_LABELLED_PILL_COUNT;
+        const isAbbreviated = statuses.length > labelledCount && (labelledCount < 3 || status === 'excused');
         return (
           <Touchable
             key={status}

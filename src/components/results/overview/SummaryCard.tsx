@@ -20,7 +20,7 @@ import { Row } from '../../ui/Flex';
 import { ChangeText } from '../ChangeText';
 
 /** With less room beside the ratio, the medians move under it. */
-const MIN_MEDIANS_WIDTH = 172;
+const MIN_MEDIANS_WIDTH = 140;
 
 interface SummaryCardProps {
   summary: ResultSummary;

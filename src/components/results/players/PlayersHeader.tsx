@@ -37,6 +37,7 @@ export function PlayersHeader({ columns, summary, ...sortProps }: PlayersHeaderP
       initialDirection={getInitialDirection(metric)}
       align="right"
       style={{
+        paddingLeft: metric.key === 'test' ? SPACING.sm : 0,
         width: metric.key === 'effort' && metric !== keyColumn.metric && !isWide ? width + SPACING.lg : width,
       }}
     />

@@ -1,19 +1,23 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import Clock from 'lucide-react-native/icons/clock';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Minus from 'lucide-react-native/icons/minus';
 import Route from 'lucide-react-native/icons/route';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import User from 'lucide-react-native/icons/user';
+import { useState } from 'react';
 
 import { useResultActions } from '@/hooks/results/useResultActions';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { canAcknowledge, getViewableRunId, type ResultRow } from '@/logic/results/resultRows';
 
 import { Button, type ButtonProps } from '../../ui/Button';
 import { Row } from '../../ui/Flex';
+import { MenuSheet } from '../../ui/MenuSheet';
 
 interface ResultActionsProps {
   row: ResultRow;
@@ -27,7 +31,9 @@ export function ResultActions({ row, isAbsent, hasOwnReply, onReply }: ResultAct
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const { sendReview, setExcused, setCompleted } = useResultActions();
-  const { status, completedBy } = row.result;
+  const [isTimingSheetOpen, setIsTimingSheetOpen] = useState(false);
+  const { status, completedBy, dueAt } = row.result;
+  const isPastDue = dueAt < useCurrentTime();
   const runId = getViewableRunId(row);
   const isOutstanding = status === 'open' || status === 'missed';
   const canReply = !row.isFormer && (completedBy !== undefined || row.alerts.length > 0);
@@ -46,7 +52,7 @@ export function ResultActions({ row, isAbsent, hasOwnReply, onReply }: ResultAct
     isOutstanding && {
       icon: Check,
       label: t('results.actions.markDone'),
-      onPress: () => setCompleted(row, true),
+      onPress: () => (isPastDue ? setIsTimingSheetOpen(true) : setCompleted(row, true, true)),
     },
     completedBy === 'staff' && {
       icon: Undo2,
@@ -76,6 +82,20 @@ export function ResultActions({ row, isAbsent, hasOwnReply, onReply }: ResultAct
       {actions.map(
         (action) =>
           action && <Button key={action.label} variant="secondary" isCompact fill={!isWide} {...action} />,
+      )}
+      {isTimingSheetOpen && (
+        <MenuSheet
+          title={t('results.actions.timingQuestion', { name: row.name })}
+          onClose={() => setIsTimingSheetOpen(false)}
+          items={[
+            { icon: Check, label: t('results.actions.onTime'), onPress: () => setCompleted(row, true, true) },
+            {
+              icon: Clock,
+              label: t('results.actions.afterDueTime'),
+              onPress: () => setCompleted(row, true, false),
+            },
+          ]}
+        />
       )}
     </Row>
   );

@@ -20,7 +20,7 @@ const MIN_NAME_WIDTH = { narrow: 112, wide: 124 };
 const NARROW_WIDTH_BY_METRIC: Partial<Record<ResultMetric['key'], number>> = {
   effort: 40,
   distanceM: 48,
-  test: 84,
+  test: 92,
 };
 
 export interface MetricColumn {
@@ -41,7 +41,7 @@ export interface PlayerColumns {
 }
 
 function getMetricWidth({ key }: ResultMetric, isWide: boolean): number {
-  if (isWide) return key === 'test' ? 104 : 58;
+  if (isWide) return key === 'test' ? 112 : 58;
   return NARROW_WIDTH_BY_METRIC[key] ?? 52;
 }
 

@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { showToast } from '@/store/overlays';
 import { updatePreferences } from '@/store/preferences';
 import { renderApp } from '@test/support/renderApp';
 
@@ -13,6 +15,17 @@ test('the tab bar switches between the four tabs', async () => {
   expect(screen.getAllByRole('tab')).toHaveLength(4);
   fireEvent.press(screen.getByRole('tab', { name: 'Team' }));
   expect(screen).toHavePathname('/team');
+});
+
+test('a toast follows its own navigation, but not one that the user starts afterwards', async () => {
+  await renderApp('coach', '/');
+  await act(async () => {
+    showToast({ message: 'Saved' });
+    router.navigate('/feed');
+  });
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+  await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Team' })));
+  expect(screen.queryByText('Saved')).toBeNull();
 });
 
 test('a language change applies without a restart', async () => {

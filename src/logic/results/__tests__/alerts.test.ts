@@ -1,4 +1,5 @@
 import type { DisplayStatus, PlayerResult } from '@/logic/model/assignment';
+import { DAY_MS } from '@/logic/time';
 
 import { findOccurrenceAlerts, findTeamAlerts } from '../alerts';
 import { buildOccurrence, CURRENT_TIME_MS } from './buildOccurrence';
@@ -58,10 +59,26 @@ describe('findTeamAlerts', () => {
     expect(findTeamAlerts(occurrences, CURRENT_TIME_MS)).toMatchObject(expectedAlerts);
   });
 
-  test('includes early completions, and omits reviewed results and those older than 14 days', () => {
+  test.each([
+    [-0.1, []],
+    [-5, [{ type: 'missedStreak', missedCount: 3 }]],
+  ])('three misses and a task that is not due yet, completed on day %d', (dayOffset, expectedAlerts) => {
+    const occurrences = [
+      ...[-4, -3, -2].map((missedDayOffset) =>
+        buildOccurrence(missedDayOffset, { mia: { status: 'missed' } }),
+      ),
+      buildOccurrence(0.3, { mia: { status: 'done', completedAt: CURRENT_TIME_MS + dayOffset * DAY_MS } }),
+    ];
+    expect(findTeamAlerts(occurrences, CURRENT_TIME_MS)).toMatchObject(expectedAlerts);
+  });
+
+  test('includes early completions and recent uploads, and omits reviewed results and those older than 14 days', () => {
     const painfulResult = { status: 'done', metrics: { pain: 8 } } as const;
     const occurrences = [
-      buildOccurrence(-15, { old: painfulResult }),
+      buildOccurrence(-15, {
+        old: painfulResult,
+        late: { ...painfulResult, uploadedAt: CURRENT_TIME_MS - DAY_MS },
+      }),
       buildOccurrence(-13, {
         noted: { status: 'done', notePreview: 'Tired' },
         reviewed: { ...painfulResult, reviewed: true },
@@ -70,6 +87,7 @@ describe('findTeamAlerts', () => {
     ];
     expect(findTeamAlerts(occurrences, CURRENT_TIME_MS).map(({ result }) => result.playerId)).toEqual([
       'early',
+      'late',
       'noted',
     ]);
   });
