@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { getRunPath } from '@/logic/paths';
 import { createRunDocuments, getRunDetailPath } from '@/logic/run/documents';
@@ -37,16 +37,42 @@ const PARAMS = {
   code: 'ABCD2345',
 };
 
-test.each(APP_ROUTES)('$pattern renders for $role', async ({ pattern, role }) => {
-  const path = buildRoutePath(pattern, PARAMS);
-  const { crashReporter } = await renderApp(role === 'signedOut' ? null : role, path, { documents });
-  await act(() => jest.advanceTimersByTimeAsync(100));
-  expect(crashReporter.reportError).not.toHaveBeenCalled();
-  expect(screen).toHavePathname(path);
-  expect(screen.getAllByRole('heading')[0]).toBeVisible();
-  expect(screen.queryByText('Off the track')).toBeNull();
-  expect(findBareStrings(screen.toJSON())).toEqual([]);
-});
+const RESULTS_BY_CALLABLE = {
+  getInvite: { code: PARAMS.code, role: 'player', expiresAt: Date.now() + DAY_MS },
+  previewInvite: {
+    teamId: 'u19',
+    teamName: 'U19',
+    sport: 'Hockey',
+    memberCount: 4,
+    role: 'player',
+    isMember: false,
+  },
+};
+
+test.each(APP_ROUTES)(
+  '$pattern renders for $role, also after its queries have failed',
+  async ({ pattern, role }) => {
+    const path = buildRoutePath(pattern, PARAMS);
+    let isFailing = true;
+    const { backend, crashReporter } = await renderApp(role === 'signedOut' ? null : role, path, {
+      documents,
+      isFailingSource: (source) => isFailing && /^(runs|teams\/.+\/)/.test(source.path),
+    });
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    expect(screen.queryByLabelText('Loading')).toBeNull();
+
+    isFailing = false;
+    backend.callFunction.mockImplementation(async (name) => RESULTS_BY_CALLABLE[name]);
+    await act(async () => screen.queryAllByText('Try again').forEach((button) => fireEvent.press(button)));
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    expect(screen.queryAllByText('This didn’t load')).toEqual([]);
+    expect(crashReporter.reportError).not.toHaveBeenCalled();
+    expect(screen).toHavePathname(path);
+    expect(screen.getAllByRole('heading')[0]).toBeVisible();
+    expect(screen.queryByText('Off the track')).toBeNull();
+    expect(findBareStrings(screen.toJSON())).toEqual([]);
+  },
+);
 
 /** A browser tolerates a string outside `Text`; a phone throws. */
 function findBareStrings(node) {

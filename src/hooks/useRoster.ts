@@ -4,7 +4,7 @@ import {
   createMembershipQuery,
   createMembershipsQuery,
 } from '@/firebase/queries/core';
-import { isActivePlayer, isStaffRole, type Membership } from '@/logic/model/team';
+import { type Group, isActivePlayer, isStaffRole, type Membership } from '@/logic/model/team';
 import { indexById } from '@/logic/objects';
 import { sortByValue } from '@/logic/sorting';
 
@@ -44,9 +44,13 @@ export function useMembership(userId: string | undefined) {
   return useLiveQuery(userId ? createMembershipQuery(teamId, userId) : null);
 }
 
+function sortGroups(groups: Group[]): Group[] {
+  return sortByValue(groups, ({ name }) => name);
+}
+
 /** Staff only. */
 export function useGroups() {
-  return useLiveQuery(createGroupsQuery(useActiveTeam().teamId));
+  return useMappedResult(useLiveQuery(createGroupsQuery(useActiveTeam().teamId)), sortGroups);
 }
 
 /** Staff only. */

@@ -19,8 +19,11 @@ function isInSource(path, source) {
   );
 }
 
-/** A `Backend` in memory, without rules or triggers. `callFunction` is a Jest mock that rejects by default. */
-export function createFakeBackend({ userId = null, documents = {} } = {}) {
+/**
+ * A `Backend` in memory, without rules or triggers. `callFunction` is a Jest mock that rejects by default.
+ * A listener whose source satisfies `isFailingSource` gets an error.
+ */
+export function createFakeBackend({ userId = null, documents = {}, isFailingSource = () => false } = {}) {
   const documentsByPath = new Map(Object.entries(documents));
   const queryListeners = new Set();
   const userListeners = new Set();
@@ -79,7 +82,11 @@ export function createFakeBackend({ userId = null, documents = {} } = {}) {
     signInWithProvider: ({ idToken }) => setUser(idToken),
     signOut: () => setUser(null),
     subscribeToQuery: (source, observer) =>
-      addListener(queryListeners, () => observer.onSnapshot(runQuery(source), false)),
+      addListener(queryListeners, () =>
+        isFailingSource(source)
+          ? observer.onError(new AppError('unavailable', `The listener of ${source.path} failed`))
+          : observer.onSnapshot(runQuery(source), false),
+      ),
     commitWrites: jest.fn(async (_userId, writes) => applyWrites(writes)),
     callFunction: jest.fn(async (name) => {
       throw new AppError('unavailable', `callFunction has no mock result for name ${name}`);

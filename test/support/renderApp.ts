@@ -22,9 +22,13 @@ afterEach(() => {
  * Renders the app's real routes at `path` on fake services, with the team of `buildTeamDocuments`
  * and `documents`. A null `userId` is signed out. Resolves to the services. Timers are Jest's fake ones.
  */
-export async function renderApp(userId, path, { documents = {}, ...serviceOverrides } = {}) {
+export async function renderApp(userId, path, { documents = {}, isFailingSource, ...serviceOverrides } = {}) {
   const database = await createMemoryDatabase();
-  const backend = createFakeBackend({ userId, documents: { ...buildTeamDocuments(), ...documents } });
+  const backend = createFakeBackend({
+    userId,
+    isFailingSource,
+    documents: { ...buildTeamDocuments(), ...documents },
+  });
   const services = createFakeServices({ backend, openDatabase: async () => database, ...serviceOverrides });
   stopApp = startApp(services);
   renderRouter('./app', { initialUrl: path });

@@ -51,7 +51,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
       <AppText role="heading" aria-level={2} variant="titleSmall" align="center">
         {title}
       </AppText>
-      <AppText color="textSecondary" align="center">
+      <AppText color="textSecondary" align="center" style={styles.message}>
         {message}
       </AppText>
       {children}
@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxl,
     paddingHorizontal: SPACING.lg,
   },
+  message: { marginBottom: SPACING.sm },
   drawing: { ...TRACK_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

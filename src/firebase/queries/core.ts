@@ -39,7 +39,7 @@ export function createMembershipQuery(teamId: string, userId: string) {
 }
 
 export function createGroupsQuery(teamId: string) {
-  return createTeamCollectionQuery<Group>(teamId, 'groups', { orderBy: ['name', 'asc'] });
+  return createTeamCollectionQuery<Group>(teamId, 'groups');
 }
 
 export function createAbsencesQuery(teamId: string) {
