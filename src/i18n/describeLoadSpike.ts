@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { LoadSpike } from '@/logic/statistics/volume';
+import type { LoadSpike } from '@/logic/statistics/loadSpike';
 
 import type { Formatter } from './formatter';
 

@@ -167,11 +167,16 @@ test('a team of 25 has the free runs of all players and a load flag, until that 
 }) => {
   const context = createDevContext();
   const names = Array.from({ length: 25 }, (_, index) => `Player ${index + 1}`);
-  const { teamId, coach, players } = await createTestTeam(context, { players: names });
+  const { teamId, coach, players } = await createTestTeam(
+    { ...context, currentTimeMs: context.currentTimeMs - 40 * DAY_MS },
+    { players: names },
+  );
   const { userId } = players[24]!;
   await Promise.all([
     ...players.map((player) => saveRun({ teamId, userId: player.userId, effort: 8 })),
-    saveRun({ teamId, userId, effort: 4, endedAt: context.currentTimeMs - 14 * DAY_MS }),
+    ...[7, 14, 21, 28, 35].map((ageDays) =>
+      saveRun({ teamId, userId, effort: 4, endedAt: context.currentTimeMs - ageDays * DAY_MS }),
+    ),
   ]);
   const page = await openApp(coach, '/progress');
 

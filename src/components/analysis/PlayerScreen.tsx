@@ -11,8 +11,9 @@ import { useRoster } from '@/hooks/useRoster';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeLoadSpike } from '@/i18n/describeLoadSpike';
 import { isActivePlayer, type Membership } from '@/logic/model/team';
+import { findLoadSpike } from '@/logic/statistics/loadSpike';
 import type { PeriodDayCount } from '@/logic/statistics/periods';
-import { computeWeeklyVolumes, findLoadSpike, listSessions } from '@/logic/statistics/volume';
+import { computeWeeklyVolumes, listSessions } from '@/logic/statistics/volume';
 
 import { AbsencesSection } from './AbsencesSection';
 import { KindRatesSection } from './KindRatesSection';
@@ -57,8 +58,9 @@ function PlayerSections({
 
   const { assignments, runs, bests } = result.data;
   const freeRuns = runs.filter((run) => run.free);
-  const volumes = computeWeeklyVolumes(listSessions(assignments, freeRuns), period.weeks);
-  const loadSpike = isActive && findLoadSpike(volumes, joinedAt);
+  const sessions = listSessions(assignments, freeRuns);
+  const volumes = computeWeeklyVolumes(sessions, period.weeks);
+  const loadSpike = isActive && findLoadSpike({ joinedAt, assignments, sessions }, period.weeks);
   return (
     <>
       {!isActive && <Notice title={t('common.formerPlayer')} message={t('analysis.player.formerPlayer')} />}

@@ -25,7 +25,7 @@ export function useTeamAnalysis(period: Period, { group, kind }: AnalysisFilter)
   const freeRuns = freeRunsResult.data;
   const data = useMemo(() => {
     if (!roster || !occurrences) return undefined;
-    const records = { results: flattenOccurrences(occurrences), freeRuns: freeRuns ?? [] };
+    const records = { results: flattenOccurrences(occurrences), freeRuns };
     return analyzeTeam(roster.memberships, records, { period, filter: { group, kind }, currentTimeMs });
   }, [roster, occurrences, freeRuns, period, group, kind, currentTimeMs]);
   return { result: { ...result, data }, freeRunsResult };

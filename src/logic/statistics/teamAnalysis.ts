@@ -1,13 +1,12 @@
 import { group } from 'd3-array';
 
+import { findLoadSpike, type LoadSpike } from './loadSpike';
 import { isInRange, type Period } from './periods';
 import { computeRateTrend, type RateSummary, summarizeRate } from './rates';
 import {
   computeVolume,
   computeWeeklyVolumes,
-  findLoadSpike,
   listSessions,
-  type LoadSpike,
   type TrainingSession,
   type Volume,
 } from './volume';
@@ -31,7 +30,8 @@ interface AnalysisOptions {
 
 interface TrainingRecords {
   results: readonly DatedResult[];
-  freeRuns: readonly Run[];
+  /** undefined while they load. */
+  freeRuns: readonly Run[] | undefined;
 }
 
 export interface PlayerAnalysis {
@@ -45,7 +45,7 @@ export interface PlayerAnalysis {
   ratio: RateSummary;
   volume: Volume;
   freeRuns: Run[];
-  /** Considers all kinds, whatever the filter. */
+  /** Considers all kinds, whatever the filter. null until the free runs have loaded. */
   loadSpike: LoadSpike | null;
 }
 
@@ -65,8 +65,9 @@ function analyzePlayer(
 ): PlayerAnalysis {
   const isActive = membership !== undefined && isActivePlayer(membership);
   const results = kind ? records.results.filter((result) => result.kind === kind) : records.results;
-  const freeRuns = includesFreeRuns(kind) ? records.freeRuns : [];
-  const allSessions = listSessions(records.results, records.freeRuns);
+  const allFreeRuns = records.freeRuns ?? [];
+  const freeRuns = includesFreeRuns(kind) ? allFreeRuns : [];
+  const allSessions = listSessions(records.results, allFreeRuns);
   const sessions = kind ? listSessions(results, freeRuns) : allSessions;
   return {
     playerId,
@@ -77,9 +78,13 @@ function analyzePlayer(
     ratio: summarizeRate(results, period, currentTimeMs),
     volume: computePeriodVolume(sessions, period),
     freeRuns: freeRuns.filter(({ endedAt }) => isInRange(endedAt, period)),
-    loadSpike: isActive
-      ? findLoadSpike(computeWeeklyVolumes(allSessions, period.weeks), membership.joinedAt)
-      : null,
+    loadSpike:
+      isActive && records.freeRuns
+        ? findLoadSpike(
+            { joinedAt: membership.joinedAt, assignments: records.results, sessions: allSessions },
+            period.weeks,
+          )
+        : null,
   };
 }
 
@@ -94,7 +99,7 @@ export function analyzeTeam(
   const { period, filter, currentTimeMs } = options;
   const membershipsById = indexById(memberships);
   const resultsByPlayerId = group(records.results, ({ playerId }) => playerId);
-  const runsByPlayerId = group(records.freeRuns, ({ userId }) => userId);
+  const runsByPlayerId = group(records.freeRuns ?? [], ({ userId }) => userId);
   const playerIds = new Set([
     ...memberships.filter(isActivePlayer).map(({ userId }) => userId),
     ...resultsByPlayerId.keys(),
@@ -105,7 +110,10 @@ export function analyzeTeam(
       analyzePlayer(
         playerId,
         membershipsById.get(playerId),
-        { results: resultsByPlayerId.get(playerId) ?? [], freeRuns: runsByPlayerId.get(playerId) ?? [] },
+        {
+          results: resultsByPlayerId.get(playerId) ?? [],
+          freeRuns: records.freeRuns && (runsByPlayerId.get(playerId) ?? []),
+        },
         options,
       ),
     );

@@ -1,12 +1,10 @@
-import { count, mean, sum } from 'd3-array';
+import { count, sum } from 'd3-array';
 
 import type { DisplayStatus, Metrics } from '../model/assignment';
 import type { Run } from '../model/run';
 import { isCompletedStatus } from '../status';
 import { type DateRange, groupByRange } from './periods';
 
-const LOAD_SPIKE_RATIO = 1.5;
-const BASELINE_WEEK_COUNT = 4;
 const LONG_DISTANCE_M = 100_000;
 
 export const VOLUME_METRICS = ['distanceM', 'sessionCount', 'load'] as const;
@@ -84,29 +82,4 @@ export function computeWeeklyVolumes(
 /** Tenths of a kilometre are shown while all of `volumes` are under 100 km. */
 export function getKilometerFractionDigits(volumes: readonly Volume[]): number {
   return volumes.every(({ distanceM }) => distanceM < LONG_DISTANCE_M) ? 1 : 0;
-}
-
-export interface LoadSpike {
-  week: 'current' | 'previous';
-  load: number;
-  /** The mean of the four weeks before. */
-  baselineLoad: number;
-}
-
-/**
- * A load over 1.5 times the mean of the previous four weeks, in the last of `volumes` or else in the one
- * before it. Weeks of unknown load, and empty weeks before `joinedAt`, are no part of the mean.
- */
-export function findLoadSpike(volumes: readonly WeeklyVolume[], joinedAt: number): LoadSpike | null {
-  function checkWeek(week: LoadSpike['week'], weekIndex: number): LoadSpike | null {
-    const load = volumes[weekIndex]?.load;
-    const baselineWeeks = volumes
-      .slice(Math.max(0, weekIndex - BASELINE_WEEK_COUNT), weekIndex)
-      .filter(({ sessionCount, startMs }) => sessionCount > 0 || startMs >= joinedAt);
-    const baselineLoad = mean(baselineWeeks, (volume) => volume.load);
-    return load && baselineLoad && load > LOAD_SPIKE_RATIO * baselineLoad
-      ? { week, load, baselineLoad }
-      : null;
-  }
-  return checkWeek('current', volumes.length - 1) ?? checkWeek('previous', volumes.length - 2);
 }

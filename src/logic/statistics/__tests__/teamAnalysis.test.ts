@@ -117,3 +117,18 @@ test('a group filter limits the players and the totals', () => {
     volume: { distanceM: 5000 },
   });
 });
+
+test('no load is flagged before the free runs of the baseline have loaded', () => {
+  const results = [0, 1, 7, 14, 21, 28, 35].map((ageDays) =>
+    buildResult('mia', 'done', ageDays, { effort: 5, metrics: { durationSec: 1200 } }),
+  );
+  const options = {
+    period: createPeriod(7, '2027-01-14', 'Europe/Berlin'),
+    filter: { group: null, kind: null },
+    currentTimeMs,
+  };
+  const getLoadSpike = (freeRuns) =>
+    analyzeTeam([buildMembership('mia')], { results, freeRuns }, options).players[0].loadSpike;
+  expect(getLoadSpike(undefined)).toBeNull();
+  expect(getLoadSpike([])).toEqual({ week: 'current', load: 200, baselineLoad: 100 });
+});

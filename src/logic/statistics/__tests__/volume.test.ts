@@ -2,7 +2,7 @@ import { HOUR_MS } from '@/logic/time';
 import { buildRunDocument } from '@test/support/statisticsDocuments';
 
 import { createPeriod } from '../periods';
-import { computeVolume, computeWeeklyVolumes, findLoadSpike, listSessions } from '../volume';
+import { computeVolume, computeWeeklyVolumes, listSessions } from '../volume';
 
 const TIME_ZONE = 'Europe/Berlin';
 const { weeks } = createPeriod(30, '2027-01-07', TIME_ZONE);
@@ -69,37 +69,5 @@ describe('volume', () => {
     const sessions = listSessions([{ status: 'done', completedAt: 1, effort: 5 }], [buildRunDocument()]);
     expect(computeVolume(sessions).load).toBeNull();
     expect(computeVolume([]).load).toBe(0);
-  });
-});
-
-describe('findLoadSpike', () => {
-  const buildVolumes = (loads: (number | null)[]) =>
-    loads.map((load, index) => ({ ...weeks[index]!, load, distanceM: 0, sessionCount: load === 0 ? 0 : 1 }));
-
-  test.each([
-    [
-      'over 1.5 times the mean',
-      [900, 100, 300, 200, 200, 301],
-      { week: 'current', load: 301, baselineLoad: 200 },
-    ],
-    ['exactly 1.5 times the mean', [900, 100, 300, 200, 200, 300], null],
-    [
-      'in the week that just ended',
-      [200, 200, 200, 200, 400, 0],
-      { week: 'previous', load: 400, baselineLoad: 200 },
-    ],
-    [
-      'after weeks without training',
-      [200, 200, 200, 0, 0, 200],
-      { week: 'current', load: 200, baselineLoad: 100 },
-    ],
-    ['after weeks of unknown load', [200, 200, 200, null, null, 200], null],
-    ['without any earlier load', [0, 0, 0, 0, 0, 500], null],
-  ])('a load %s', (_description, loads, expectedSpike) => {
-    expect(findLoadSpike(buildVolumes(loads), 0)).toEqual(expectedSpike);
-  });
-
-  test('the weeks before a player joined do not lower the mean', () => {
-    expect(findLoadSpike(buildVolumes([0, 0, 0, 0, 200, 200]), weeks[4]!.startMs + HOUR_MS)).toBeNull();
   });
 });
