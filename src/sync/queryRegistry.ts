@@ -1,33 +1,27 @@
-import debounce from 'lodash.debounce';
-
 import type { LiveQuery } from '@/firebase/liveQuery';
 import { ignoreError } from '@/logic/async';
-import type { AppError } from '@/logic/errors';
 import { MINUTE_MS } from '@/logic/time';
 import type { Backend, Unsubscribe } from '@/services/backend';
 
-import { deleteCachedData, pruneCache, readCachedData, writeCachedData } from './queryCache';
+import { pruneCache } from './queryCache';
+import {
+  createQueryListener,
+  MIN_RECOVERY_DELAY_MS,
+  type QueryListener,
+  type QueryState,
+} from './queryListener';
 
-export interface QueryState<Data> {
-  /** undefined until the cache or the server has answered. */
-  data: Data | undefined;
-  error: AppError | null;
-  /** True while `data` is confirmed by an open connection to the server. */
-  isLive: boolean;
-}
+export type { QueryState };
 
 export const INITIAL_QUERY_STATE: QueryState<never> = { data: undefined, error: null, isLive: false };
 
 /** A listener outlives its last screen by this long, so that going back costs no reads. */
 const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
-const CACHE_WRITE_DELAY_MS = 200;
-const CACHE_WRITE_MAX_DELAY_MS = 3000;
 
 interface QueryEntry {
   query: LiveQuery<unknown>;
-  state: QueryState<unknown>;
-  listeners: Set<() => void>;
-  stopListener?: Unsubscribe;
+  listener: QueryListener;
+  subscribers: Set<() => void>;
   idleTimer?: ReturnType<typeof setTimeout>;
 }
 
@@ -37,130 +31,102 @@ export function getQueryKey(query: LiveQuery<unknown>): string {
   return JSON.stringify(query.source);
 }
 
-/** Shares one Firestore listener per query among screens, and mirrors server snapshots to SQLite. */
+/** Shares one listener per query among screens. */
 export function createQueryRegistry(backend: Backend, userId: string) {
   const entries = new Map<string, QueryEntry>();
+  let isClosed = false;
+  let connectionResetAt = -Infinity;
 
-  function updateEntry(entry: QueryEntry, changes: Partial<QueryState<unknown>>): void {
-    entry.state = { ...entry.state, ...changes };
-    entry.listeners.forEach((listener) => listener());
-  }
-
-  function startListener(entry: QueryEntry): void {
-    const { query } = entry;
-    // The cache only speeds up the next launch, so a full disk is not an error here.
-    const saveData = debounce(
-      (data: unknown) => writeCachedData(userId, query, data).catch(ignoreError),
-      CACHE_WRITE_DELAY_MS,
-      {
-        maxWait: CACHE_WRITE_MAX_DELAY_MS,
-      },
-    );
-    const unsubscribe = backend.subscribeToQuery(query.source, {
-      onSnapshot(documents, isFromCache) {
-        // A snapshot from the SDK's memory can be partial or empty; it never replaces data.
-        if (isFromCache) return entry.state.isLive ? updateEntry(entry, { isLive: false }) : undefined;
-        const data = query.selectData(documents);
-        saveData(data);
-        updateEntry(entry, { data, error: null, isLive: true });
-      },
-      onError(error) {
-        saveData.cancel();
-        if (error.reason !== 'forbidden') return updateEntry(entry, { error, isLive: false });
-        updateEntry(entry, { error, isLive: false, data: undefined });
-        deleteCachedData(userId, query).catch(ignoreError);
-        if (query.teamId !== null) restartUserListeners();
-      },
-    });
-    entry.stopListener = () => {
-      saveData.cancel();
-      unsubscribe();
-    };
-  }
-
-  function restartListener(entry: QueryEntry): void {
-    entry.stopListener?.();
-    updateEntry(entry, { error: null });
-    startListener(entry);
+  /** A new connection sends every query again, so one serves all listeners that stall together. */
+  function resetConnection(): void {
+    if (Math.abs(Date.now() - connectionResetAt) < MIN_RECOVERY_DELAY_MS) return;
+    connectionResetAt = Date.now();
+    backend.resetConnection().catch(ignoreError);
   }
 
   /** A refusal can arrive without the snapshot of the membership change that caused it. A restart fetches it. */
   function restartUserListeners(): void {
-    for (const entry of entries.values()) {
-      if (entry.query.teamId === null) restartListener(entry);
+    for (const { query, listener } of entries.values()) {
+      if (query.teamId === null) listener.startListening();
     }
   }
 
   /** The state of an earlier page or time window of the same query. */
-  function findPredecessorState(query: LiveQuery<unknown>): QueryState<unknown> | undefined {
+  function findPredecessorState({ cacheKey }: LiveQuery<unknown>): QueryState<unknown> | undefined {
     return [...entries.values()]
       .reverse()
-      .find((entry) => entry.query.cacheKey === query.cacheKey && entry.state.data !== undefined)?.state;
+      .find(({ query, listener }) => query.cacheKey === cacheKey && listener.getState().data !== undefined)
+      ?.listener.getState();
   }
 
   function createEntry(query: LiveQuery<unknown>): QueryEntry {
-    const entry: QueryEntry = {
+    const subscribers = new Set<() => void>();
+    const listener = createQueryListener({
+      backend,
+      userId,
       query,
-      state: { ...INITIAL_QUERY_STATE, data: findPredecessorState(query)?.data },
-      listeners: new Set(),
-    };
+      initialData: findPredecessorState(query)?.data,
+      onStateChanged: () => subscribers.forEach((subscriber) => subscriber()),
+      onRefused: () => query.teamId !== null && restartUserListeners(),
+      onStalled: resetConnection,
+    });
+    const entry = { query, listener, subscribers };
     entries.set(getQueryKey(query), entry);
-    if (entry.state.data === undefined) {
-      readCachedData(userId, query).then((data) => {
-        if (data !== undefined && entry.state.data === undefined && !entry.state.error)
-          updateEntry(entry, { data });
-      }, ignoreError);
-    }
-    startListener(entry);
+    listener.startListening();
     return entry;
   }
 
-  function deleteEntries(shouldDelete: (entry: QueryEntry) => boolean): void {
-    for (const [key, entry] of entries) {
-      if (!shouldDelete(entry)) continue;
-      clearTimeout(entry.idleTimer);
-      entry.stopListener?.();
-      entries.delete(key);
+  function deleteEntry({ query, listener, idleTimer }: QueryEntry): void {
+    clearTimeout(idleTimer);
+    listener.stopListening();
+    entries.delete(getQueryKey(query));
+  }
+
+  /** Deleting an entry would leave its subscribers loading for good, so the server is asked again for those. */
+  function revokeTeams(isRevoked: (teamId: string) => boolean): void {
+    for (const entry of entries.values()) {
+      const { query, listener, subscribers } = entry;
+      if (query.teamId === null || !isRevoked(query.teamId)) continue;
+      if (subscribers.size === 0) deleteEntry(entry);
+      else if (listener.getState().error?.reason !== 'forbidden') listener.startListening();
     }
   }
 
   return {
     getQueryState<Data>(query: LiveQuery<Data>): QueryState<Data> {
-      return (entries.get(getQueryKey(query))?.state ??
+      return (entries.get(getQueryKey(query))?.listener.getState() ??
         findPredecessorState(query) ??
         INITIAL_QUERY_STATE) as QueryState<Data>;
     },
 
-    observeQuery(query: LiveQuery<unknown>, listener: () => void): Unsubscribe {
+    observeQuery(query: LiveQuery<unknown>, subscriber: () => void): Unsubscribe {
+      if (isClosed) return () => {};
       const key = getQueryKey(query);
       const existingEntry = entries.get(key);
-      if (existingEntry?.state.error && existingEntry.listeners.size === 0) restartListener(existingEntry);
+      if (existingEntry?.listener.getState().error && existingEntry.subscribers.size === 0)
+        existingEntry.listener.startListening();
       const entry = existingEntry ?? createEntry(query);
       clearTimeout(entry.idleTimer);
-      entry.listeners.add(listener);
+      entry.subscribers.add(subscriber);
       return () => {
-        entry.listeners.delete(listener);
-        if (entry.listeners.size > 0 || entries.get(key) !== entry) return;
-        entry.idleTimer = setTimeout(
-          () => deleteEntries((candidate) => candidate === entry),
-          IDLE_TIMEOUT_MS,
-        );
+        if (entry.subscribers.delete(subscriber) && entry.subscribers.size === 0 && !isClosed)
+          entry.idleTimer = setTimeout(() => deleteEntry(entry), IDLE_TIMEOUT_MS);
       };
     },
 
     retryQuery(query: LiveQuery<unknown>): void {
-      const entry = entries.get(getQueryKey(query));
-      if (entry) restartListener(entry);
+      entries.get(getQueryKey(query))?.listener.startListening();
     },
 
     /** Drops the listeners and cached copies of every team outside `teamIds`. */
     async retainTeams(teamIds: readonly string[]): Promise<void> {
-      deleteEntries(({ query }) => query.teamId !== null && !teamIds.includes(query.teamId));
+      revokeTeams((teamId) => !teamIds.includes(teamId));
       await pruneCache(userId, teamIds);
     },
 
     closeRegistry(): void {
-      deleteEntries(() => true);
+      isClosed = true;
+      entries.forEach(deleteEntry);
     },
   };
 }

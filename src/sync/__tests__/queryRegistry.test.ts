@@ -20,12 +20,14 @@ beforeEach(async () => {
 
 async function observeQuery(query = QUERY, userId = 'mia') {
   const subscribeToQuery = jest.fn(() => () => {});
-  const registry = createQueryRegistry({ subscribeToQuery }, userId);
+  const resetConnection = jest.fn(async () => {});
+  const registry = createQueryRegistry({ subscribeToQuery, resetConnection }, userId);
   registry.observeQuery(query, () => {});
   await jest.advanceTimersByTimeAsync(1);
   return {
     registry,
     subscribeToQuery,
+    resetConnection,
     observer: subscribeToQuery.mock.calls[0][1],
     getState: () => registry.getQueryState(query),
   };
@@ -96,4 +98,44 @@ test('migrating again keeps the rows, and sign-out knows every table', async () 
     "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
   );
   expect(tables.map(({ name }) => name)).toEqual(USER_TABLES);
+});
+
+test('queries without an answer share one connection reset, with backoff, until the server answers', async () => {
+  const { registry, subscribeToQuery, resetConnection } = await observeQuery();
+  registry.observeQuery(createUserQuery('mia'), () => {});
+  await jest.advanceTimersByTimeAsync(44_000);
+  expect(resetConnection).toHaveBeenCalledTimes(1);
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(resetConnection).toHaveBeenCalledTimes(2);
+  subscribeToQuery.mock.calls.forEach(([, observer]) => observer.onSnapshot([], false));
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect(resetConnection).toHaveBeenCalledTimes(2);
+});
+
+/** Resolves before the cache read of `QUERY` does. */
+async function failBeforeCacheRead(reason) {
+  await fillCache();
+  const { registry, subscribeToQuery } = await observeQuery(createUserQuery('mia'));
+  const database = await getDatabase();
+  const { selectRows } = database;
+  jest.spyOn(database, 'selectRows').mockImplementation((sql, params) => {
+    const rows = selectRows(sql, params);
+    return new Promise((resolve) => setTimeout(resolve, 100, rows));
+  });
+  registry.observeQuery(QUERY, () => {});
+  subscribeToQuery.mock.calls[1][1].onError(new AppError(reason, 'failed'));
+  return registry;
+}
+
+test('a cached copy that loads after a failure is shown', async () => {
+  const registry = await failBeforeCacheRead('unavailable');
+  await jest.advanceTimersByTimeAsync(100);
+  expect(registry.getQueryState(QUERY).data).toEqual(DOCUMENTS);
+});
+
+test('a cached copy that loads after a refusal and a retry is not shown', async () => {
+  const registry = await failBeforeCacheRead('forbidden');
+  registry.retryQuery(QUERY);
+  await jest.advanceTimersByTimeAsync(100);
+  expect(registry.getQueryState(QUERY).data).toBeUndefined();
 });
