@@ -12,31 +12,42 @@ export function createDraftStore(userId: string) {
   const listeners = new Set<() => void>();
   let isDeleted = false;
 
+  function writeDraft(draftKey: string, value: unknown): void {
+    // A form can save its draft while it unmounts after sign-out.
+    if (isDeleted) return;
+    valuesByKey.set(draftKey, value);
+    writeStoredValue(keyPrefix + draftKey, value);
+    listeners.forEach((listener) => listener());
+  }
+
+  function listStoredDraftKeys(): string[] {
+    const storageKeys = getServices().keyValueStorage.listKeys();
+    return storageKeys.filter((key) => key.startsWith(keyPrefix)).map((key) => key.slice(keyPrefix.length));
+  }
+
   return {
     readDraft(draftKey: string): unknown {
       if (!valuesByKey.has(draftKey)) valuesByKey.set(draftKey, readStoredValue(keyPrefix + draftKey));
       return valuesByKey.get(draftKey);
     },
 
-    writeDraft(draftKey: string, value: unknown): void {
-      // A form can save its draft while it unmounts after sign-out.
-      if (isDeleted) return;
-      valuesByKey.set(draftKey, value);
-      writeStoredValue(keyPrefix + draftKey, value);
-      listeners.forEach((listener) => listener());
-    },
+    writeDraft,
 
     observeDrafts(listener: () => void): Unsubscribe {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
 
+    deleteMatchingDrafts(isMatch: (draftKey: string) => boolean): void {
+      for (const draftKey of new Set([...listStoredDraftKeys(), ...valuesByKey.keys()])) {
+        if (isMatch(draftKey)) writeDraft(draftKey, undefined);
+      }
+    },
+
     deleteDrafts(): void {
       isDeleted = true;
-      const { keyValueStorage } = getServices();
-      for (const key of keyValueStorage.listKeys()) {
-        if (key.startsWith(keyPrefix)) keyValueStorage.removeItem(key);
-      }
+      for (const draftKey of listStoredDraftKeys())
+        getServices().keyValueStorage.removeItem(keyPrefix + draftKey);
     },
   };
 }

@@ -28,9 +28,23 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       event_json TEXT NOT NULL,
       UNIQUE (run_id, type, t))`,
   ],
+  [
+    `CREATE TABLE staff_teams (
+      user_id TEXT NOT NULL,
+      team_id TEXT NOT NULL,
+      PRIMARY KEY (user_id, team_id))`,
+    // The role under which the existing copies were read is unknown.
+    'INSERT INTO staff_teams SELECT DISTINCT user_id, team_id FROM query_cache WHERE team_id IS NOT NULL',
+  ],
 ];
 
-export const USER_TABLES = ['query_cache', 'upload_queue', 'run_sessions', 'run_events'] as const;
+export const USER_TABLES = [
+  'query_cache',
+  'upload_queue',
+  'run_sessions',
+  'run_events',
+  'staff_teams',
+] as const;
 
 export async function migrateDatabase(database: SqlDatabase): Promise<void> {
   const [row] = await database.selectRows<{ user_version: number }>('PRAGMA user_version');

@@ -37,17 +37,48 @@ export async function deleteCachedData(userId: string, query: LiveQuery<unknown>
   ]);
 }
 
+function createPlaceholders(values: readonly unknown[]): string {
+  return values.map(() => '?').join();
+}
+
 /** Removes the copies of teams outside `teamIds`, and all but the most recently written rows. */
 export async function pruneCache(userId: string, teamIds: readonly string[]): Promise<void> {
   const database = await getDatabase();
   await database?.runStatements([
     {
-      sql: `DELETE FROM query_cache WHERE user_id = ? AND team_id IS NOT NULL AND team_id NOT IN (${teamIds.map(() => '?').join()})`,
+      sql: `DELETE FROM query_cache WHERE user_id = ? AND team_id IS NOT NULL AND team_id NOT IN (${createPlaceholders(teamIds)})`,
       params: [userId, ...teamIds],
     },
     {
       sql: 'DELETE FROM query_cache WHERE rowid NOT IN (SELECT rowid FROM query_cache ORDER BY rowid DESC LIMIT ?)',
       params: [MAX_ROW_COUNT],
     },
+  ]);
+}
+
+/** The teams whose copies can hold documents that only staff may read. */
+export async function readStaffTeamIds(userId: string): Promise<string[]> {
+  const database = await getDatabase();
+  const rows = await database?.selectRows<{ team_id: string }>(
+    'SELECT team_id FROM staff_teams WHERE user_id = ?',
+    [userId],
+  );
+  return (rows ?? []).map((row) => row.team_id);
+}
+
+/** Stores `teamIds` as the staff teams and, in the same transaction, removes the copies of all former ones. */
+export async function replaceStaffTeams(userId: string, teamIds: readonly string[]): Promise<void> {
+  const database = await getDatabase();
+  await database?.runStatements([
+    {
+      sql: `DELETE FROM query_cache WHERE user_id = ? AND team_id IN (
+        SELECT team_id FROM staff_teams WHERE user_id = ? AND team_id NOT IN (${createPlaceholders(teamIds)}))`,
+      params: [userId, userId, ...teamIds],
+    },
+    { sql: 'DELETE FROM staff_teams WHERE user_id = ?', params: [userId] },
+    ...teamIds.map((teamId) => ({
+      sql: 'INSERT INTO staff_teams (user_id, team_id) VALUES (?, ?)',
+      params: [userId, teamId],
+    })),
   ]);
 }

@@ -1,9 +1,9 @@
 import type { LiveQuery } from '@/firebase/liveQuery';
-import { ignoreError } from '@/logic/async';
+import { createSerialRunner, ignoreError } from '@/logic/async';
 import { MINUTE_MS } from '@/logic/time';
 import type { Backend, Unsubscribe } from '@/services/backend';
 
-import { pruneCache } from './queryCache';
+import { pruneCache, readStaffTeamIds, replaceStaffTeams } from './queryCache';
 import {
   createQueryListener,
   MIN_RECOVERY_DELAY_MS,
@@ -34,6 +34,9 @@ export function getQueryKey(query: LiveQuery<unknown>): string {
 /** Shares one listener per query among screens. */
 export function createQueryRegistry(backend: Backend, userId: string) {
   const entries = new Map<string, QueryEntry>();
+  const runSerially = createSerialRunner();
+  /** Also kept here, because a second browser tab has no SQLite. */
+  let staffTeamIds: readonly string[] = [];
   let isClosed = false;
   let connectionResetAt = -Infinity;
 
@@ -123,6 +126,17 @@ export function createQueryRegistry(backend: Backend, userId: string) {
       revokeTeams((teamId) => !teamIds.includes(teamId));
       await pruneCache(userId, teamIds);
     },
+
+    /** Drops the listeners and cached copies of each team outside `teamIds` where the user was staff, also at an earlier launch. */
+    retainStaffTeams: (teamIds: readonly string[]): Promise<void> =>
+      runSerially(async () => {
+        const storedTeamIds = await readStaffTeamIds(userId).catch(() => []);
+        if (isClosed) return;
+        const previousTeamIds = [...storedTeamIds, ...staffTeamIds];
+        staffTeamIds = teamIds;
+        revokeTeams((teamId) => previousTeamIds.includes(teamId) && !teamIds.includes(teamId));
+        await replaceStaffTeams(userId, teamIds);
+      }),
 
     closeRegistry(): void {
       isClosed = true;

@@ -33,8 +33,8 @@ async function observeQuery(query = QUERY, userId = 'mia') {
   };
 }
 
-async function fillCache() {
-  const session = await observeQuery();
+async function fillCache(query = QUERY) {
+  const session = await observeQuery(query);
   session.observer.onSnapshot(DOCUMENTS, false);
   await jest.advanceTimersByTimeAsync(5000);
   return session;
@@ -138,4 +138,41 @@ test('a cached copy that loads after a refusal and a retry is not shown', async 
   registry.retryQuery(QUERY);
   await jest.advanceTimersByTimeAsync(100);
   expect(registry.getQueryState(QUERY).data).toBeUndefined();
+});
+
+describe('loss of the staff role', () => {
+  const readCachedCopy = async (query) => (await observeQuery(query)).getState().data;
+
+  test("while the app was closed removes that team's copies only, and only once", async () => {
+    const otherTeamQuery = createOccurrenceRangeQuery('u19', 0, 100, 'list');
+    await fillCache(otherTeamQuery);
+    await (await fillCache()).registry.retainStaffTeams(['u17', 'u19']);
+
+    const { registry } = await observeQuery(createUserQuery('mia'));
+    await registry.retainStaffTeams(['u19']);
+    expect(await readCachedCopy(QUERY)).toBeUndefined();
+    expect(await readCachedCopy(otherTeamQuery)).toEqual(DOCUMENTS);
+
+    await (await fillCache()).registry.retainStaffTeams(['u19']);
+    expect(await readCachedCopy(QUERY)).toEqual(DOCUMENTS);
+  });
+
+  test('cancels the cache write of a snapshot from just before', async () => {
+    const { registry, observer } = await observeQuery();
+    await registry.retainStaffTeams(['u17']);
+    observer.onSnapshot(DOCUMENTS, false);
+    await registry.retainStaffTeams([]);
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(await readCachedCopy(QUERY)).toBeUndefined();
+  });
+
+  test('removes the copies in a database of version 1, which has no roles', async () => {
+    const { registry } = await fillCache();
+    const database = await getDatabase();
+    await database.runStatements([{ sql: 'DROP TABLE staff_teams' }, { sql: 'PRAGMA user_version = 1' }]);
+    await migrateDatabase(database);
+    expect(await readCachedCopy(QUERY)).toEqual(DOCUMENTS);
+    await registry.retainStaffTeams([]);
+    expect(await readCachedCopy(QUERY)).toBeUndefined();
+  });
 });

@@ -1,8 +1,8 @@
 import Send from 'lucide-react-native/icons/send';
 
 import { useAssignment } from '@/hooks/results/useAssignment';
+import { useReplyDraft } from '@/hooks/results/useReplyDraft';
 import { useResultActions } from '@/hooks/results/useResultActions';
-import { useDraft } from '@/hooks/useDraft';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeIssue } from '@/i18n/validation';
 import { reviewSchema } from '@/logic/model/review';
@@ -25,7 +25,7 @@ export function ReplySheet({ row, sentText, onClose }: ReplyTarget & { onClose()
   const { sendReview } = useResultActions();
   const { assignmentId, notePreview } = row.result;
   const { data: assignment } = useAssignment(assignmentId);
-  const [draftText = sentText, setDraftText] = useDraft<string>(`reply:${assignmentId}`);
+  const [draftText = sentText, setDraftText] = useReplyDraft(assignmentId);
   const { data: validText, error } = reviewSchema.shape.text.safeParse(draftText, { error: describeIssue });
   const name = getFirstName(row.name);
 
