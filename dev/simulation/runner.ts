@@ -5,8 +5,7 @@ import { getCurrentPhase } from '@/logic/run/intervals';
 
 /** Tempelhofer Feld, a park in Berlin. */
 const ORIGIN = { lat: 52.4736, lon: 13.4017 };
-/** GPS error drifts: each second keeps this share of the previous error. */
-const ERROR_CORRELATION = 0.98;
+const DEFAULT_ERROR_CORRELATION = 0.98;
 
 interface RunnerOptions {
   /** Selects the shape of the course and the noise. */
@@ -14,6 +13,8 @@ interface RunnerOptions {
   lapLengthM: number;
   /** The standard deviation of the GPS error on each axis. */
   noiseM: number;
+  /** The share of the previous error that each second keeps: 0 is white noise, and near 1 slow drift. */
+  errorCorrelation?: number;
 }
 
 /** A simulated runner with a GPS receiver and a pedometer, as plain data. */
@@ -66,13 +67,20 @@ function getHeading({ seed, distanceM, lapLengthM }: Runner): number {
 
 /** The runner one second later. A `targetSpeedMps` of 0 stands still. */
 export function advanceRunner(runner: Runner, targetSpeedMps: number): Runner {
-  const { seed, elapsedSec, noiseM, position, positionError } = runner;
+  const {
+    seed,
+    elapsedSec,
+    noiseM,
+    errorCorrelation = DEFAULT_ERROR_CORRELATION,
+    position,
+    positionError,
+  } = runner;
   const speedMps =
     targetSpeedMps * (1 + 0.03 * Math.sin(elapsedSec / 9 + seed) + 0.03 * Math.sin(elapsedSec / 83 + seed));
   const heading = getHeading(runner);
   const driftError = (errorM: number, channel: number) =>
-    ERROR_CORRELATION * errorM +
-    noiseM * Math.sqrt(1 - ERROR_CORRELATION ** 2) * getNormalNoise(runner, channel);
+    errorCorrelation * errorM +
+    noiseM * Math.sqrt(1 - errorCorrelation ** 2) * getNormalNoise(runner, channel);
   return {
     ...runner,
     elapsedSec: elapsedSec + 1,

@@ -1,3 +1,6 @@
+import { offsetPosition } from '@/logic/run/geodesy';
+import { advanceRunner, createRunner, measureFix } from '@dev/simulation/runner';
+
 export const STARTED_AT = Date.UTC(2027, 0, 14, 17);
 export const FOUR_BY_400_PLAN = { intervals: [{ workMeters: 400, restSec: 60 }], repeats: 4 };
 
@@ -27,4 +30,22 @@ export function buildFixes(...legs) {
     }
   }
   return fixes;
+}
+
+export function removeSpeeds(fixes) {
+  return fixes.map((fix) => ({ ...fix, speed: null }));
+}
+
+/** The simulator's error starts at 0, and has its full size after this time. */
+const ERROR_SETTLING_SEC = 150;
+
+/** Adds the simulator's position and speed errors to exact `fixes` that are one second apart. */
+export function addNoise(fixes, { seed, noiseM, errorCorrelation }) {
+  let runner = createRunner({ seed, noiseM, errorCorrelation, lapLengthM: 400 });
+  while (runner.elapsedSec < ERROR_SETTLING_SEC) runner = advanceRunner(runner, 0);
+  return fixes.map((fix) => {
+    runner = advanceRunner(runner, 0);
+    const { speed } = measureFix({ ...runner, speedMps: fix.speed }, fix.t);
+    return { ...fix, ...offsetPosition(fix, runner.positionError), speed };
+  });
 }

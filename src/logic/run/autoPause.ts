@@ -7,14 +7,14 @@ import type { TimeRange } from './series';
 import { isSignalGap } from './smoothing';
 import type { TrackPoint } from './track';
 
-const AUTO_PAUSE_WINDOW_MS = 10_000;
+export const AUTO_PAUSE_WINDOW_MS = 10_000;
 export const AUTO_PAUSE_SPEED_MPS = 0.5;
 const AUTO_PAUSE_RADIUS_M = 5;
 /** One point outside the radius interrupts a pause until it has left the window; these bound such an interruption. */
 const MAX_DRIFT_M = 2 * AUTO_PAUSE_RADIUS_M;
 const MAX_DRIFT_MS = 3 * AUTO_PAUSE_WINDOW_MS;
 /** A pause neither starts nor ends with a step this fast, although the mean over 10 s would allow one. */
-const MOVING_SPEED_MPS = 1.5;
+export const MOVING_SPEED_MPS = 1.5;
 
 type Step = [start: GpsFix, end: GpsFix];
 

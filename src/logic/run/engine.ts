@@ -10,7 +10,15 @@ import {
 import { listValues } from './linkedList';
 import { convertToSec, getUnpausedMs, type TimeRange } from './series';
 import { addStepReadings, EMPTY_STEP_LOG, type StepLog } from './steps';
-import { addAcceptedFix, EMPTY_TRACK, endSegment, findCrossingTime, flushTrack, type Track } from './track';
+import {
+  addAcceptedFix,
+  EMPTY_TRACK,
+  endSegment,
+  findCrossingTime,
+  flushTrack,
+  getCurrentPause,
+  type Track,
+} from './track';
 import type { RunPlan } from '../model/taskContent';
 
 export interface RunState {
@@ -87,9 +95,8 @@ function finishRun(state: RunState): RunState {
   return { ...state, status: 'finished', currentTimeMs, track: endSegment(state.track) };
 }
 
-function findStopTime({ status, currentTimeMs }: RunState, { autoPauses, points }: Track): number | null {
-  if (autoPauses && autoPauses.value.endMs === points?.value.t) return autoPauses.value.startMs;
-  return status === 'finished' ? currentTimeMs : null;
+function findStopTime({ status, currentTimeMs }: RunState, track: Track): number | null {
+  return getCurrentPause(track)?.startMs ?? (status === 'finished' ? currentTimeMs : null);
 }
 
 function advanceSplits(state: RunState, liveTrack: Track): RunState['splits'] {

@@ -49,8 +49,10 @@ export function getPhaseTarget({ kind, block }: Phase): { unit: 'm' | 'sec'; amo
     : { unit: 'sec', amount: block.workSec ?? 0 };
 }
 
+/** Auto-pause can take back drift that was counted when the phase started. */
 export function getPhaseStartDistanceM(progress: IntervalProgress, track: Track): number {
-  return progress.startDistanceM ?? getDistanceAtTime(track, progress.phaseStartMs);
+  const startDistanceM = progress.startDistanceM ?? getDistanceAtTime(track, progress.phaseStartMs);
+  return Math.min(startDistanceM, getDistanceM(track));
 }
 
 export function countWorkIntervals({ phases }: IntervalProgress): number {

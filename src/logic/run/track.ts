@@ -1,4 +1,5 @@
-import { detectPause, slideAutoPauseWindow } from './autoPause';
+import { AUTO_PAUSE_WINDOW_MS, detectPause, slideAutoPauseWindow } from './autoPause';
+import { detectDrift, type Drift, DRIFT_RADIUS_M, isNearCenter, slideDriftWindow } from './drift';
 import type { GpsFix } from './events';
 import { computeDistanceM, type Position } from './geodesy';
 import { appendValue, dropLastWhile, type LinkedList, listValues } from './linkedList';
@@ -25,6 +26,8 @@ export interface Track {
   smoothingWindow: readonly GpsFix[];
   /** Smoothed fixes of the current segment; empty between segments. */
   autoPauseWindow: readonly GpsFix[];
+  /** Raw fixes of the current segment. */
+  driftWindow: readonly GpsFix[];
 }
 
 export const EMPTY_TRACK: Track = {
@@ -32,7 +35,17 @@ export const EMPTY_TRACK: Track = {
   autoPauses: null,
   smoothingWindow: [],
   autoPauseWindow: [],
+  driftWindow: [],
 };
+
+/** The auto-pause that lasts until the last point, if any. */
+export function getCurrentPause({ autoPauses, points }: Track): TimeRange | null {
+  return autoPauses && autoPauses.value.endMs === points?.value.t ? autoPauses.value : null;
+}
+
+function isPausedSince(track: Track, timeMs: number): boolean {
+  return (getCurrentPause(track)?.startMs ?? Infinity) <= timeMs;
+}
 
 /** Replaces the pause that `pause` extends, if any, and drops the points after its start. */
 function addAutoPause(track: Track, pause: TimeRange): Track {
@@ -44,20 +57,48 @@ function addAutoPause(track: Track, pause: TimeRange): Track {
   };
 }
 
+function appendPoint(track: Track, { t, lat, lon }: RoutePoint, startsSegment: boolean): Track {
+  const stepM = track.points && !startsSegment ? computeDistanceM(track.points.value, { lat, lon }) : 0;
+  const point = { t, lat, lon, distanceM: getDistanceM(track) + stepM, startsSegment };
+  return { ...track, points: appendValue(track.points, point) };
+}
+
 function addSmoothedFix(previousTrack: Track, fix: GpsFix): Track {
   const autoPauseWindow = slideAutoPauseWindow(previousTrack.autoPauseWindow, fix);
   const pause = detectPause(autoPauseWindow, previousTrack.autoPauses?.value, previousTrack.points);
   const track = pause ? addAutoPause(previousTrack, pause) : previousTrack;
-  const startsSegment = autoPauseWindow.length === 1;
-  const stepM = track.points && !startsSegment ? computeDistanceM(track.points.value, fix) : 0;
-  const point = {
-    t: fix.t,
-    lat: fix.lat,
-    lon: fix.lon,
-    distanceM: getDistanceM(track) + stepM,
-    startsSegment,
-  };
-  return { ...track, autoPauseWindow, points: appendValue(track.points, point) };
+  return appendPoint({ ...track, autoPauseWindow }, fix, autoPauseWindow.length === 1);
+}
+
+/** The start of the segment if `drift` includes it, or else of the pause or point where it first nears its center. */
+function findDriftStartTime({ points, autoPauses }: Track, drift: Drift): number | undefined {
+  const firstFixMs = drift.fixes[0]?.t ?? 0;
+  const driftPoints = listValues(points, ({ t }) => t <= firstFixMs);
+  if (driftPoints[0]?.startsSegment && driftPoints[0].t === firstFixMs) return firstFixMs;
+  const arrivalMs = drift.fixes.find((fix) => isNearCenter(drift, fix))?.t ?? Infinity;
+  const pause = dropLastWhile(autoPauses, ({ startMs }) => startMs > arrivalMs)?.value;
+  return pause && pause.endMs >= arrivalMs ? pause.startMs : driftPoints.find(({ t }) => t >= arrivalMs)?.t;
+}
+
+/** Turns drift up to the last point into one pause. Away from the center the runner may be leaving, unless `endsSegment`. */
+function collapseDrift(track: Track, endsSegment: boolean): Track {
+  const lastPoint = track.points?.value;
+  if (!lastPoint || isPausedSince(track, track.driftWindow[0]?.t ?? 0)) return track;
+  const drift = detectDrift(track.driftWindow);
+  if (!drift || !(endsSegment || isNearCenter(drift, lastPoint))) return track;
+  const startMs = findDriftStartTime(track, drift);
+  if (startMs === undefined || lastPoint.t - startMs < AUTO_PAUSE_WINDOW_MS) return track;
+  return appendPoint(addAutoPause(track, { startMs, endMs: lastPoint.t }), lastPoint, false);
+}
+
+/** The line across a pause stands for the way into it and out of it. A segment that is one pause has neither. */
+function clearStationarySegment(track: Track): Track {
+  const startPoint = track.points?.previous?.value;
+  if (!track.points || !startPoint?.startsSegment || !isPausedSince(track, startPoint.t)) return track;
+  const { value: endPoint, previous } = track.points;
+  return computeDistanceM(startPoint, endPoint) <= 2 * DRIFT_RADIUS_M
+    ? appendPoint({ ...track, points: previous }, { ...startPoint, t: endPoint.t }, false)
+    : track;
 }
 
 /** The track with its two provisional points, as it would be if no further fix arrived. */
@@ -67,14 +108,17 @@ export function flushTrack(track: Track): Track {
 
 /** No window and no distance connects the next fix to the previous one. */
 export function endSegment(track: Track): Track {
-  return { ...flushTrack(track), autoPauseWindow: [] };
+  const finalTrack = clearStationarySegment(collapseDrift(flushTrack(track), true));
+  return { ...finalTrack, autoPauseWindow: [], driftWindow: [] };
 }
 
 export function addAcceptedFix(previousTrack: Track, fix: GpsFix): Track {
   const previousFix = previousTrack.smoothingWindow.at(-1);
   const track = previousFix && isSignalGap(previousFix, fix) ? flushTrack(previousTrack) : previousTrack;
   const { window, finalFix } = slideWindow(track.smoothingWindow, fix);
-  return { ...(finalFix ? addSmoothedFix(track, finalFix) : track), smoothingWindow: window };
+  const smoothedTrack = finalFix ? addSmoothedFix(track, finalFix) : track;
+  const driftWindow = slideDriftWindow(track.driftWindow, fix);
+  return collapseDrift({ ...smoothedTrack, smoothingWindow: window, driftWindow }, false);
 }
 
 export function getDistanceM(track: Track): number {

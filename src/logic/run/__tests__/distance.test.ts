@@ -1,20 +1,19 @@
 import fc from 'fast-check';
 
-import { advanceRunner, createRunner, measureFix } from '@dev/simulation/runner';
 import {
   buildFix,
   buildFixes,
   FOUR_BY_400_PLAN,
   METERS_PER_DEGREE,
+  removeSpeeds,
   STARTED_AT,
 } from '@test/support/runFixes';
 
 import { buildEvent, recordRun } from './recordRun';
 import { runChartSchema, runRouteSchema, runSchema } from '../../model/run';
-import { createRunDocuments, meetsTaskMinimum } from '../documents';
+import { createRunDocuments } from '../documents';
 import { decodeRoute } from '../route';
 
-const removeSpeeds = (fixes) => fixes.map((fix) => ({ ...fix, speed: null }));
 const shiftNorth = (fix, meters) => ({ ...fix, lat: fix.lat + meters / METERS_PER_DEGREE });
 
 describe('filter and smoothing', () => {
@@ -140,21 +139,6 @@ describe.each([
       pausedSec: 120 + edgeSec,
     });
   });
-
-  test.each([1, 2, 3, 4, 5])(
-    'case 18: standing 10 minutes with 3 m of drift gives at most 15 m (seed %d)',
-    (seed) => {
-      // 3 m in the plane are 3 / √2 on each axis.
-      let runner = createRunner({ seed, noiseM: 3 / Math.SQRT2, lapLengthM: 400 });
-      const fixes = Array.from({ length: 601 }, (_, second) => {
-        runner = advanceRunner(runner, 0);
-        return measureFix(runner, STARTED_AT + second * 1000);
-      });
-      const { metrics } = recordRun(prepareFixes(fixes));
-      expect(metrics.distanceM).toBeLessThanOrEqual(15);
-      expect(meetsTaskMinimum(metrics)).toBe(false);
-    },
-  );
 });
 
 describe('auto-pause interrupted without device speeds', () => {
