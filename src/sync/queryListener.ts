@@ -18,8 +18,9 @@ export interface QueryState<Data> {
 
 const CACHE_WRITE_DELAY_MS = 200;
 const CACHE_WRITE_MAX_DELAY_MS = 3000;
-export const MIN_RECOVERY_DELAY_MS = 15 * SECOND_MS;
-const MAX_RECOVERY_DELAY_MS = 4 * MINUTE_MS;
+/** A connection reset restarts every transfer, so a large one on a slow connection gets time to finish. */
+export const MIN_RECOVERY_DELAY_MS = 45 * SECOND_MS;
+const MAX_RECOVERY_DELAY_MS = 6 * MINUTE_MS;
 
 interface QueryListenerOptions {
   backend: Backend;

@@ -104,6 +104,8 @@ test('queries without an answer share one connection reset, with backoff, until 
   const { registry, subscribeToQuery, resetConnection } = await observeQuery();
   registry.observeQuery(createUserQuery('mia'), () => {});
   await jest.advanceTimersByTimeAsync(44_000);
+  expect(resetConnection).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(90_000);
   expect(resetConnection).toHaveBeenCalledTimes(1);
   await jest.advanceTimersByTimeAsync(2000);
   expect(resetConnection).toHaveBeenCalledTimes(2);
