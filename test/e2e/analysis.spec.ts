@@ -146,11 +146,11 @@ test('My Progress shows streak, rate, bests, weights and history, and a best ope
 
   await expect(getGroup(page, 'tasks in a row: 4')).toBeVisible();
   await expect(getGroup(page, '4 of 4 in 30 days: 100%')).toBeVisible();
-  await expect(getGroup(page, 'Weights and tests')).toContainText(/Squat\+2.5 kg since .+42.5 kg/);
+  await expect(getGroup(page, 'Weights and tests')).toContainText(/Squat\+2.5\skg since .+42.5\skg/);
   await expect(getGroup(page, 'Runs').getByRole('button')).toHaveText([
-    /1 km · 4:00\/km/,
-    /9 km · 6:00\/km/,
-    /Easy run.*5 km · 5:00\/km/,
+    /1\skm · 4:00\/km/,
+    /9\skm · 6:00\/km/,
+    /Easy run.*5\skm · 5:00\/km/,
   ]);
   await expect(getGroup(page, 'Task history').getByRole('button').last()).toHaveText(/Season openerMissed/);
   // The 5 km and the 10 km fall into one week or two, depending on the weekday.

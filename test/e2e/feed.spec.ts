@@ -92,7 +92,7 @@ test('an offered personal best is posted offline, uploads once, saves as a pictu
 
   await page.getByRole('tab', { name: 'Feed' }).click();
   const card = page.getByRole('article');
-  await expect(card).toHaveText(/Waiting to upload.*New 5 km best.*Finally under 24!.*23:41.*−38 s/);
+  await expect(card).toHaveText(/Waiting to upload.*New 5\skm best.*Finally under 24!.*23:41.*−38\ss/);
   expect(await readPosts()).toEqual([]);
   await page.context().setOffline(false);
   await expect(getReaction(page)).toBeEnabled();

@@ -68,7 +68,7 @@ test('the first screen shows the due time, the ratio, the medians and who needs 
   await expect(row).toContainText('Stopped after 2 of 4 · Effort 10, team median 7');
   await expect(row).toContainText(LONG_NOTE);
   await expect(getGroup(row, 'Run')).toHaveText(
-    /4 × 400 m · rest 60 s\s*800 m in 3:20\s*2 intervals · Recorded/,
+    /4 × 400\sm · rest 60\ss\s*800\sm in 3:20\s*2 intervals · Recorded/,
   );
 
   await getButton(page, 'Previous date').click();
@@ -96,7 +96,7 @@ test('every column sorts both ways, with unknown values last', async ({ openApp 
   await expect(
     getButton(page, /^Mia Kern, Done, \w+ 16:00, Effort 7, Distance 1.6 km, Pace 3:28.km, 7 s faster$/),
   ).toBeVisible();
-  await expect(getGroup(page, 'Ada Obi')).toHaveText(/Late\s*\w+ 21:00\s*6\s*1\.60\s*3:40\s*5 s faster/);
+  await expect(getGroup(page, 'Ada Obi')).toHaveText(/Late\s*\w+ 21:00\s*6\s*1\.60\s*3:40\s*5\ss faster/);
   await expect(getGroup(page, 'Zoe Hart')).toHaveText(/10:05\s*Self-reported/);
   await expectRowOrder(page, expectedOrders.Pace[0]);
   await getButton(page, 'Sort by Pace, ascending').click();

@@ -7,6 +7,7 @@ import { buildTaskContent } from '@dev/seed/taskContent';
 import { describeAlert } from '../describeAlert';
 import { describeMetricChange, formatMetricValue } from '../describeMetric';
 import { describeExerciseResult } from '../describeResult';
+import { describeExerciseList } from '../describeWorkload';
 import { en } from '../en';
 import { createFormatter } from '../formatter';
 
@@ -32,12 +33,12 @@ test('an alert for 3.98 of 5 km does not round up to its threshold', () => {
 });
 
 test.each([
-  ['6 s faster', createResultMetric('paceSecPerKm'), 208, 214],
   ['4:35 slower', createResultMetric('paceSecPerKm'), 605, 330],
-  ['+1,040 kg', createResultMetric('volumeKg'), 2000, 960],
+  ['6\u00A0s faster', createResultMetric('paceSecPerKm'), 208, 214],
+  ['+1,040\u00A0kg', createResultMetric('volumeKg'), 2000, 960],
   ['−2', createResultMetric('pain'), 3, 5],
   ['no change', createResultMetric('distanceM'), 5001, 4999],
-  ['0.12 s slower', SPRINT!, 4.52, 4.4],
+  ['0.12\u00A0s slower', SPRINT!, 4.52, 4.4],
 ])('a change reads "%s"', (expectedText, metric, value, previousValue) => {
   expect(describeMetricChange(metric, computeMetricChange(metric, value, previousValue)!, t, formatter)).toBe(
     expectedText,
@@ -46,7 +47,7 @@ test.each([
 
 test.each<[string, SetResult[]]>([
   [
-    '2 × 10 at 42.5 kg · 1 × 8 at 40 kg',
+    '2 × 10 at 42.5\u00A0kg · 1 × 8 at 40\u00A0kg',
     [
       { done: true, reps: 10, weightKg: 42.5 },
       { done: true, reps: 10, weightKg: 42.5 },
@@ -54,16 +55,21 @@ test.each<[string, SetResult[]]>([
     ],
   ],
   [
-    '1 × 30 s',
+    '1 × 30\u00A0s',
     [
       { done: true, durationSec: 30 },
       { done: false, durationSec: 30 },
     ],
   ],
-  ['2 sets', [{ done: true }, { done: true }]],
+  ['2\u00A0sets', [{ done: true }, { done: true }]],
   ['Not done', [{ done: false, reps: 10 }]],
 ])('the sets of an exercise read "%s"', (expectedText, sets) => {
   expect(describeExerciseResult({ planned: { name: 'Squat', sets: 3 }, sets }, t, formatter)).toBe(
     expectedText,
   );
+});
+
+test('a caption cannot wrap between a number and its unit', () => {
+  const content = buildTaskContent({ exercises: [{ name: 'Calves', durationSec: 100 }] });
+  expect(describeExerciseList(content, t)).toBe('1\u00A0exercise · 2\u00A0min');
 });

@@ -67,8 +67,8 @@ export const task: typeof en.task = {
   },
   measuredIn: 'Test ({{unit}})',
   rest: '{{duration}} Pause',
-  exerciseCount_one: '{{count}} Übung',
-  exerciseCount_other: '{{count}} Übungen',
+  exerciseCount_one: '{{count}}\u00A0Übung',
+  exerciseCount_other: '{{count}}\u00A0Übungen',
   effort: 'Anstrengung',
   effortQuestion: 'Wie anstrengend war es?',
   effortLevels: {
@@ -94,19 +94,19 @@ export const task: typeof en.task = {
 
 export const units: typeof en.units = {
   percent: '{{value}}\u00A0%',
-  m: '{{value}} m',
-  cm: '{{value}} cm',
-  km: '{{value}} km',
-  kg: '{{value}} kg',
-  sec: '{{value}} s',
-  min: '{{value}} min',
-  reps: '{{value}} Wdh.',
-  level: 'Stufe {{value}}',
+  m: '{{value}}\u00A0m',
+  cm: '{{value}}\u00A0cm',
+  km: '{{value}}\u00A0km',
+  kg: '{{value}}\u00A0kg',
+  sec: '{{value}}\u00A0s',
+  min: '{{value}}\u00A0min',
+  reps: '{{value}}\u00A0Wdh.',
+  level: 'Stufe\u00A0{{value}}',
   pace: '{{value}}/km',
-  repCount_one: '{{count}} Wdh.',
-  repCount_other: '{{count}} Wdh.',
-  sets_one: '{{count}} Satz',
-  sets_other: '{{count}} Sätze',
+  repCount_one: '{{count}}\u00A0Wdh.',
+  repCount_other: '{{count}}\u00A0Wdh.',
+  sets_one: '{{count}}\u00A0Satz',
+  sets_other: '{{count}}\u00A0Sätze',
 };
 
 export const validation: typeof en.validation = {

@@ -14,8 +14,8 @@ export const player: typeof en.player = {
   enteredByStaff: 'Vom Trainerteam eingetragen',
   task: 'Aufgabe',
   replyFrom: 'Antwort von {{name}}',
-  itemCount_one: '{{count}} Punkt',
-  itemCount_other: '{{count}} Punkte',
+  itemCount_one: '{{count}}\u00A0Punkt',
+  itemCount_other: '{{count}}\u00A0Punkte',
   due: 'Fällig: {{dueAt}}',
   wasDue: 'War fällig: {{dueAt}}',
   statusHints: {

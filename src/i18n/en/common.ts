@@ -60,8 +60,8 @@ export const task = {
   },
   measuredIn: 'test ({{unit}})',
   rest: 'rest {{duration}}',
-  exerciseCount_one: '{{count}} exercise',
-  exerciseCount_other: '{{count}} exercises',
+  exerciseCount_one: '{{count}}\u00A0exercise',
+  exerciseCount_other: '{{count}}\u00A0exercises',
   effort: 'Effort',
   effortQuestion: 'How hard was it?',
   effortLevels: {
@@ -85,21 +85,22 @@ export const task = {
   },
 };
 
+/** A no-break space keeps each number on the line of its unit. */
 export const units = {
   percent: '{{value}}%',
-  m: '{{value}} m',
-  cm: '{{value}} cm',
-  km: '{{value}} km',
-  kg: '{{value}} kg',
-  sec: '{{value}} s',
-  min: '{{value}} min',
-  reps: '{{value}} reps',
-  level: 'level {{value}}',
+  m: '{{value}}\u00A0m',
+  cm: '{{value}}\u00A0cm',
+  km: '{{value}}\u00A0km',
+  kg: '{{value}}\u00A0kg',
+  sec: '{{value}}\u00A0s',
+  min: '{{value}}\u00A0min',
+  reps: '{{value}}\u00A0reps',
+  level: 'level\u00A0{{value}}',
   pace: '{{value}}/km',
-  repCount_one: '{{count}} rep',
-  repCount_other: '{{count}} reps',
-  sets_one: '{{count}} set',
-  sets_other: '{{count}} sets',
+  repCount_one: '{{count}}\u00A0rep',
+  repCount_other: '{{count}}\u00A0reps',
+  sets_one: '{{count}}\u00A0set',
+  sets_other: '{{count}}\u00A0sets',
 };
 
 export const validation = {

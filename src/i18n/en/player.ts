@@ -11,8 +11,8 @@ export const player = {
   enteredByStaff: 'Entered by staff',
   task: 'Task',
   replyFrom: 'Reply from {{name}}',
-  itemCount_one: '{{count}} item',
-  itemCount_other: '{{count}} items',
+  itemCount_one: '{{count}}\u00A0item',
+  itemCount_other: '{{count}}\u00A0items',
   due: 'Due: {{dueAt}}',
   wasDue: 'Was due: {{dueAt}}',
   statusHints: {

@@ -45,8 +45,8 @@ describe('run plan', () => {
   test.each([
     ['', 'Fill this in.'],
     ['far', 'Enter a number, such as 7.5.'],
-    ['0,01', 'Enter at least 50 m.'],
-    ['5000', 'Enter up to 300 km.'],
+    ['0,01', 'Enter at least 50\u00A0m.'],
+    ['5000', 'Enter up to 300\u00A0km.'],
   ])('the distance "%s" gets the message "%s"', (targetMeters, expectedMessage) => {
     expect(parseContent(buildRunValues({ targetMeters })).errors).toEqual({
       'runPlan.targetMeters': expectedMessage,
@@ -126,7 +126,7 @@ describe('fields by kind', () => {
   test('an invalid value blocks saving only while its field is shown', () => {
     const exercises = [buildExercise({ weightKg: '900' })];
     expect(parseContent({ kind: 'strength', exercises }).errors).toEqual({
-      'exercises.0.weightKg': 'Enter up to 500 kg.',
+      'exercises.0.weightKg': 'Enter up to 500\u00A0kg.',
     });
     expect(parseContent({ kind: 'stretching', exercises }).errors).toEqual({});
   });
