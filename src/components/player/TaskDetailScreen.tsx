@@ -3,6 +3,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
 
 import { useCompletionActions } from '@/hooks/player/useCompletionActions';
+import { useUndoneCompletion } from '@/hooks/player/useUndoneCompletion';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
 
@@ -16,12 +17,16 @@ import { Screen } from '../shell/Screen';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
-function CancelledTask({ title }: { title: string }) {
+function CancelledTask({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation();
+  const { restoreCompletion } = useUndoneCompletion(assignment);
   return (
-    <Screen title={title}>
+    <Screen title={assignment.taskContent.title}>
       <EmptyState icon={CalendarX} title={t('player.cancelledTitle')} message={t('player.cancelledMessage')}>
         <Button label={t('shell.goHome')} onPress={() => router.dismissTo('/')} />
+        {restoreCompletion && (
+          <Button variant="secondary" label={t('player.undo.restore')} onPress={restoreCompletion} />
+        )}
       </EmptyState>
     </Screen>
   );
@@ -57,7 +62,7 @@ function CompletedTask({ assignment }: { assignment: Assignment }) {
 }
 
 export function TaskDetail({ assignment }: { assignment: Assignment }) {
-  if (assignment.cancelledAt !== null) return <CancelledTask title={assignment.taskContent.title} />;
+  if (assignment.cancelledAt !== null) return <CancelledTask assignment={assignment} />;
   if (assignment.completedAt !== null) return <CompletedTask assignment={assignment} />;
   return (
     <ReportView assignment={assignment}>

@@ -7,6 +7,7 @@ import { enqueueUpload } from '@/store/session';
 import { useTranslation } from '../useTranslation';
 import { getAssignmentDraftKey } from './draftKeys';
 import { createReportValues } from './reportSchema';
+import { useUndoneCompletion } from './useUndoneCompletion';
 import { useDraftAccess } from '../useDraft';
 import { useFormatter } from '../useFormatter';
 import { createCompletionUpload, useOwnAssignments } from '../useOwnAssignments';
@@ -18,9 +19,11 @@ export function useCompletionActions(assignment: Assignment) {
   const reportDraft = useDraftAccess(getAssignmentDraftKey(assignment.id, 'report'));
   const correctionDraft = useDraftAccess(getAssignmentDraftKey(assignment.id, 'correction'));
   const sessionDraft = useDraftAccess(getAssignmentDraftKey(assignment.id, 'session'));
+  const { storeCompletion } = useUndoneCompletion(assignment);
 
   /** The report returns to the draft, so that undoing loses nothing that was typed. */
   async function reopenAssignment(completedAssignment: Assignment): Promise<void> {
+    storeCompletion(completedAssignment);
     reportDraft.writeDraft(createReportValues(completedAssignment));
     await enqueueUpload(createCompletionUpload(completedAssignment, null));
     correctionDraft.writeDraft(undefined);

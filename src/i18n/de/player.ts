@@ -109,6 +109,9 @@ export const player: typeof en.player = {
     messageWithRun:
       'Die Aufgabe ist wieder offen. Dein Lauf bleibt in deinem Verlauf, erledigt sie aber nicht mehr.',
     confirm: 'Aufgabe wieder öffnen',
+    unavailable:
+      'Dein Trainerteam hat die Aufgabe von deiner Liste genommen. Sie lässt sich nicht wieder öffnen, dein Ergebnis zählt weiter.',
+    restore: 'Ergebnis wiederherstellen',
   },
   session: {
     start: 'Anleiten',

@@ -103,6 +103,9 @@ export const player = {
     messageWithRun:
       'The task opens again. Your recorded run stays in your history but no longer completes it.',
     confirm: 'Reopen task',
+    unavailable:
+      'Your coach has taken this task off your list, so it can’t be reopened. Your result still counts.',
+    restore: 'Restore my result',
   },
   session: {
     start: 'Guide me',

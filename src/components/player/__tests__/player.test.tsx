@@ -18,18 +18,22 @@ async function renderTask(
 ) {
   const { documents, assignments } = buildTaskDocuments(taskSpec);
   const assignment = { ...assignments[0]!, ...overrides };
+  const assignmentPath = getTeamDocumentPath(TEAM_ID, 'assignments', assignment.id);
   const services = await renderApp('player', `/assignments/${assignment.id}`, {
-    documents: {
-      ...otherDocuments,
-      ...documents,
-      [getTeamDocumentPath(TEAM_ID, 'assignments', assignment.id)]: assignment,
-    },
+    documents: { ...otherDocuments, ...documents, [assignmentPath]: assignment },
   });
   const getCompletion = () =>
     services.backend.documentsByPath.get(getTeamDocumentPath(TEAM_ID, 'completions', assignment.id));
   return {
     assignment,
     getCompletion,
+    /** Stores the assignment as it was rendered, with `changes`, as the server would. */
+    updateAssignment: (changes: Partial<Assignment>) =>
+      act(() =>
+        services.backend.commitWrites([
+          { type: 'set', path: assignmentPath, data: { ...assignment, ...changes } },
+        ]),
+      ),
     expectCompletion: (expected: Partial<Completion>) =>
       waitFor(() => expect(getCompletion()).toMatchObject(expected)),
     getSpokenTexts: () => jest.mocked(services.speechOutput.speakText).mock.calls.map(([text]) => text),
@@ -202,4 +206,24 @@ test('a cancelled assignment says so and cannot be completed', async () => {
   await renderTask(STRENGTH_TASK, { cancelledAt: Date.now() });
   expect(await screen.findByText('This task was cancelled')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Mark done' })).toBeNull();
+});
+
+test('a completed assignment that staff cancelled can be corrected but not undone', async () => {
+  await renderTask({ reportsByPlayerId: { player: { effort: 6 } } }, { cancelReason: 'archived' });
+  expect(screen.getByText(/Your result still counts/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Correct' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Mark as not done' })).toBeNull();
+});
+
+test('a completion that is undone while staff cancel its assignment can be restored', async () => {
+  const { assignment, updateAssignment, expectCompletion } = await renderTask({
+    reportsByPlayerId: { player: { effort: 6 } },
+  });
+  await pressControl('Mark as not done');
+  await updateAssignment({ cancelReason: 'unassigned' });
+  await pressControl('Reopen task');
+  await expectCompletion({ undone: true });
+  await pressControl('Restore my result');
+  await expectCompletion({ undone: false, effort: 6, completedAt: assignment.completedAt! });
+  expect(screen.getByLabelText('Effort: 6')).toBeOnTheScreen();
 });

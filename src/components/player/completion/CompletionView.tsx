@@ -14,6 +14,7 @@ import type { ExerciseResult } from '@/logic/model/completion';
 import { getPainLimit } from '@/logic/results/resultMetrics';
 
 import { CompletionCard } from './CompletionCard';
+import { UndoCompletionButton } from './UndoCompletionButton';
 import { SharePostSheet } from '../../feed/SharePostSheet';
 import { Screen } from '../../shell/Screen';
 import { AppText } from '../../ui/AppText';
@@ -115,9 +116,7 @@ export function CompletionView({ assignment, onCorrect, onUndo }: CompletionView
         <RecordedRunLink assignment={assignment} />
       </Section>
       <ExerciseSummary assignment={assignment} />
-      {completedBy === 'player' && !assignment.staffCompletion && (
-        <Button variant="dangerText" label={t('player.undo.action')} onPress={onUndo} />
-      )}
+      <UndoCompletionButton assignment={assignment} onPress={onUndo} />
       {isSharing && postSubject && <SharePostSheet {...postSubject} onClose={() => setIsSharing(false)} />}
     </Screen>
   );

@@ -1,0 +1,23 @@
+import { useTranslation } from '@/hooks/useTranslation';
+import type { Assignment } from '@/logic/model/assignment';
+
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+
+interface UndoCompletionButtonProps {
+  assignment: Assignment;
+  onPress(): Promise<void>;
+}
+
+/** Offered only where undoing the player's completion reopens the assignment. */
+export function UndoCompletionButton({ assignment, onPress }: UndoCompletionButtonProps) {
+  const { t } = useTranslation();
+  if (assignment.staffCompletion) return null;
+  return assignment.cancelReason ? (
+    <AppText variant="caption" color="textSecondary" align="center">
+      {t('player.undo.unavailable')}
+    </AppText>
+  ) : (
+    <Button variant="dangerText" label={t('player.undo.action')} onPress={onPress} />
+  );
+}
