@@ -7,6 +7,7 @@ import { enqueueUpload } from '@/store/session';
 import { useTranslation } from '../useTranslation';
 import { getAssignmentDraftKey } from './draftKeys';
 import { createReportValues } from './reportSchema';
+import { useReportDraft } from './useReportDraft';
 import { useUndoneCompletion } from './useUndoneCompletion';
 import { useDraftAccess } from '../useDraft';
 import { useFormatter } from '../useFormatter';
@@ -18,12 +19,13 @@ export function useCompletionActions(assignment: Assignment) {
   const { data: assignments = [] } = useOwnAssignments();
   const reportDraft = useDraftAccess(getAssignmentDraftKey(assignment.id, 'report'));
   const correctionDraft = useDraftAccess(getAssignmentDraftKey(assignment.id, 'correction'));
+  const formDraft = useReportDraft(assignment);
   const sessionDraft = useDraftAccess(getAssignmentDraftKey(assignment.id, 'session'));
-  const { storeCompletion } = useUndoneCompletion(assignment);
+  const undoneCompletion = useUndoneCompletion(assignment);
 
   /** The report returns to the draft, so that undoing loses nothing that was typed. */
   async function reopenAssignment(completedAssignment: Assignment): Promise<void> {
-    storeCompletion(completedAssignment);
+    undoneCompletion.storeCompletion(completedAssignment);
     reportDraft.writeDraft(createReportValues(completedAssignment));
     await enqueueUpload(createCompletionUpload(completedAssignment, null));
     correctionDraft.writeDraft(undefined);
@@ -50,8 +52,9 @@ export function useCompletionActions(assignment: Assignment) {
     async completeAssignment(report: CompletionReport): Promise<boolean> {
       if (!(await confirmDueDate())) return false;
       await enqueueUpload(createCompletionUpload(assignment, report));
-      reportDraft.writeDraft(undefined);
+      formDraft.writeDraft(undefined);
       sessionDraft.writeDraft(undefined);
+      undoneCompletion.discardCompletion();
       showUndoToast(t('player.markedDone'), () =>
         reopenAssignment({ ...assignment, ...report, completionRevision: assignment.completionRevision + 1 }),
       );
@@ -61,7 +64,7 @@ export function useCompletionActions(assignment: Assignment) {
     /** Keeps `completedAt`, also that of a completion by staff. */
     async correctCompletion(report: CompletionReport): Promise<void> {
       await enqueueUpload(createCompletionUpload(assignment, report, assignment.completedAt ?? undefined));
-      correctionDraft.writeDraft(undefined);
+      formDraft.writeDraft(undefined);
       showToast({ message: t('player.correction.saved') });
     },
 
@@ -70,7 +73,7 @@ export function useCompletionActions(assignment: Assignment) {
     /** Resolves to false if the player chooses to keep editing. */
     async discardCorrection(): Promise<boolean> {
       const isConfirmed =
-        correctionDraft.readDraft() === undefined ||
+        formDraft.readDraft() === undefined ||
         (await requestConfirmation({
           title: t('player.correction.discardTitle'),
           message: t('player.correction.discardMessage'),
@@ -78,7 +81,7 @@ export function useCompletionActions(assignment: Assignment) {
           cancelLabel: t('player.correction.keepEditing'),
           isDestructive: true,
         }));
-      if (isConfirmed) correctionDraft.writeDraft(undefined);
+      if (isConfirmed) formDraft.writeDraft(undefined);
       return isConfirmed;
     },
 

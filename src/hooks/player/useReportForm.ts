@@ -11,6 +11,7 @@ import { applyDraft, type ReportValues } from '@/logic/player/reportValues';
 
 import { getAssignmentDraftKey } from './draftKeys';
 import { createReportSchema, createReportValues } from './reportSchema';
+import { useReportDraft } from './useReportDraft';
 import { useDraftAccess } from '../useDraft';
 
 export type ReportForm = UseFormReturn<ReportValues, unknown, CompletionReport>;
@@ -20,9 +21,7 @@ export type ReportForm = UseFormReturn<ReportValues, unknown, CompletionReport>;
  * their values through a draft. Remount the caller when the task content changes.
  */
 export function useReportForm(assignment: Assignment): ReportForm {
-  const { readDraft, writeDraft } = useDraftAccess<ReportValues>(
-    getAssignmentDraftKey(assignment.id, assignment.completedAt === null ? 'report' : 'correction'),
-  );
+  const { readDraft, writeDraft } = useReportDraft(assignment);
   const { kind } = assignment.taskContent;
   const [initialValues] = useState(() => createReportValues(assignment));
   const [defaultValues] = useState(() => applyDraft(initialValues, readDraft(), kind));

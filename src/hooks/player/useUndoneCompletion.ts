@@ -25,6 +25,7 @@ export function useUndoneCompletion(assignment: Assignment) {
   return {
     storeCompletion: (completedAssignment: Assignment) =>
       writeDraft({ report: pickReport(completedAssignment), completedAt: completedAssignment.completedAt }),
+    discardCompletion: () => writeDraft(undefined),
     /** undefined if no completion is stored. */
     restoreCompletion: completion && (() => restoreCompletion(completion)),
   };

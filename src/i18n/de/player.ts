@@ -95,6 +95,8 @@ export const player: typeof en.player = {
   correction: {
     start: 'Korrigieren',
     addDetails: 'Ergänzen',
+    unsentTitle: 'Vom Trainerteam als erledigt markiert',
+    unsentMessage: 'Deine Eingaben sind noch da. Mit „Ergänzen“ kannst du sie speichern.',
     saved: 'Dein Ergebnis ist aktualisiert.',
     discardTitle: 'Änderungen verwerfen?',
     discardMessage: 'Dein Ergebnis bleibt so, wie du es zuletzt gespeichert hast.',

@@ -89,6 +89,8 @@ export const player = {
   correction: {
     start: 'Correct',
     addDetails: 'Add details',
+    unsentTitle: 'Your coach marked this done',
+    unsentMessage: 'What you entered is still here. Choose “Add details” to save it.',
     saved: 'Your result is updated.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'Your result stays as you last saved it.',

@@ -11,6 +11,11 @@ const SQUAT = { name: 'Squat', sets: 2, reps: 10, weightKg: 40, restSec: 60 };
 const STRENGTH_TASK = { kind: 'strength' as const, title: 'Legs', exercises: [SQUAT] };
 const RUN_TASK = { kind: 'run' as const, runPlan: { targetMeters: 10_000, intervals: [], repeats: 1 } };
 
+function buildStaffCompletion(): Partial<Assignment> {
+  const completedAt = Date.now();
+  return { status: 'done', completedAt, completedBy: 'staff', staffCompletion: { completedAt } };
+}
+
 async function renderTask(
   taskSpec: Parameters<typeof buildTaskDocuments>[0],
   overrides: Partial<Assignment> = {},
@@ -30,7 +35,7 @@ async function renderTask(
     /** Stores the assignment as it was rendered, with `changes`, as the server would. */
     updateAssignment: (changes: Partial<Assignment>) =>
       act(() =>
-        services.backend.commitWrites([
+        services.backend.commitWrites('coach', [
           { type: 'set', path: assignmentPath, data: { ...assignment, ...changes } },
         ]),
       ),
@@ -189,17 +194,27 @@ test('a later date of a repeat is completed only after confirmation', async () =
 });
 
 test('a completion by staff is labelled, shows its acknowledgement and cannot be undone', async () => {
-  const completedAt = Date.now();
   await renderTask(STRENGTH_TASK, {
-    status: 'done',
-    completedAt,
-    completedBy: 'staff',
-    staffCompletion: { completedAt },
-    latestReview: { authorId: 'coach', text: '', createdAt: completedAt, isCurrent: true },
+    ...buildStaffCompletion(),
+    latestReview: { authorId: 'coach', text: '', createdAt: Date.now(), isCurrent: true },
   });
   expect(screen.getByText('Entered by staff')).toBeOnTheScreen();
   expect(screen.getByText('Seen by Jana Weber')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Mark as not done' })).toBeNull();
+});
+
+test('entries outlast staff completing and reopening the assignment', async () => {
+  const { updateAssignment, expectCompletion } = await renderTask({ kind: 'cooldown' });
+  await pressControl('Soreness 8', 'radio');
+  await updateAssignment(buildStaffCompletion());
+  expect(await screen.findByText(/^What you entered is still here/)).toBeOnTheScreen();
+  await pressControl('Add details');
+  expect(screen.getByRole('radio', { name: 'Soreness 8' })).toBeChecked();
+
+  await fillField('Note for your coach', 'Tight calves');
+  await updateAssignment({ staffCompletion: null });
+  await pressControl('Mark done');
+  await expectCompletion({ soreness: 8, note: 'Tight calves' });
 });
 
 test('a cancelled assignment says so and cannot be completed', async () => {

@@ -15,6 +15,7 @@ import { getPainLimit } from '@/logic/results/resultMetrics';
 
 import { CompletionCard } from './CompletionCard';
 import { UndoCompletionButton } from './UndoCompletionButton';
+import { UnsentReportNotice } from './UnsentReportNotice';
 import { SharePostSheet } from '../../feed/SharePostSheet';
 import { Screen } from '../../shell/Screen';
 import { AppText } from '../../ui/AppText';
@@ -104,6 +105,7 @@ export function CompletionView({ assignment, onCorrect, onUndo }: CompletionView
       }
     >
       <TaskOverview assignment={assignment} />
+      <UnsentReportNotice assignment={assignment} />
       {pain !== null && pain > getPainLimit(taskContent) && (
         <Notice
           severity="warning"
