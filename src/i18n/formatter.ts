@@ -71,10 +71,24 @@ export function createFormatter(language: Language, t: TFunction, uses24HourCloc
     return localTime === teamTime ? localTime : t('common.timeWithTeamTime', { localTime, teamTime });
   }
 
+  /** "1 h 30 min" or "1 min 5.3 s": unlike "1:30", it has only one reading. */
+  function formatDurationWithUnits(durationSec: number): string {
+    const parts = [
+      ['h', Math.floor(durationSec / 3600)],
+      ['min', Math.floor(durationSec / 60) % 60],
+      ['sec', durationSec % 60],
+    ] as const;
+    return parts
+      .filter(([unit, value]) => value > 0 || (unit === 'sec' && durationSec === 0))
+      .map(([unit, value]) => t(`units.${unit}`, { value: formatNumber(value, 2) }))
+      .join(' ');
+  }
+
   return {
     language,
     formatNumber,
     formatDuration,
+    formatDurationWithUnits,
     formatDate,
     formatTime,
     formatDay,

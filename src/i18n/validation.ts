@@ -1,6 +1,16 @@
 import type { z } from 'zod';
 
-import { parseDecimal, parseDurationSec, parseInteger } from '@/logic/parseInput';
+import {
+  parseDecimal,
+  parseDistanceM,
+  parseDurationSec,
+  parseExactDurationSec,
+  parseInteger,
+  parseLength,
+  parseRunTimeSec,
+  parseWeightKg,
+  stripCountLabel,
+} from '@/logic/parseInput';
 
 import { getFormatter, i18n } from '.';
 
@@ -30,53 +40,75 @@ interface NumberFormat {
   parseText(text: string): number | null;
   /** The text that `parseText` reads back as `value`. */
   formatText(value: number): string;
-  formatLimit?(limit: number): string;
+  /** `value` with its unit, for messages. */
+  describeValue?(value: number): string;
   errorKey: 'notInteger' | 'notDecimal' | 'notDuration';
 }
 
 const formatPlainNumber = (value: number) => getFormatter().formatInputNumber(value);
-const formatDistanceLimit = (meters: number) => getFormatter().formatDistance(meters);
-const formatDurationLimit = (seconds: number) => getFormatter().formatSeconds(seconds);
+const describeDistance = (meters: number) => getFormatter().formatDistance(meters);
+const describeDuration = (seconds: number) => getFormatter().formatDurationWithUnits(seconds);
 
-/** How a number field is typed. Distances are stored in metres and durations in seconds. */
-const NUMBER_FORMATS = {
-  integer: { parseText: parseInteger, formatText: formatPlainNumber, errorKey: 'notInteger' },
-  decimal: { parseText: parseDecimal, formatText: formatPlainNumber, errorKey: 'notDecimal' },
-  kilograms: {
-    parseText: (text) => parseDecimal(text.replace(/kg\s*$/i, '')),
+function createDecimalFormat(unit: 'kg' | 'm' | 'cm', parseText: NumberFormat['parseText']): NumberFormat {
+  return {
+    parseText,
     formatText: formatPlainNumber,
-    formatLimit: (value) => i18n.t('units.kg', { value }),
+    describeValue: (value) => i18n.t(`units.${unit}`, { value: getFormatter().formatNumber(value, 2) }),
+    errorKey: 'notDecimal',
+  };
+}
+
+const MINUTES_FORMAT: NumberFormat = {
+  parseText: (text) => parseDurationSec(text, 'min'),
+  formatText: (seconds) => getFormatter().formatDuration(seconds),
+  describeValue: describeDuration,
+  errorKey: 'notDuration',
+};
+
+/**
+ * How a number field is typed. Each takes a bare number in the unit of its name and converts related units.
+ * Running distances are stored in metres and durations in seconds.
+ */
+const NUMBER_FORMATS = {
+  integer: {
+    parseText: (text) => parseInteger(stripCountLabel(text)),
+    formatText: formatPlainNumber,
+    errorKey: 'notInteger',
+  },
+  decimal: {
+    parseText: (text) => parseDecimal(stripCountLabel(text)),
+    formatText: formatPlainNumber,
     errorKey: 'notDecimal',
   },
+  kilograms: createDecimalFormat('kg', parseWeightKg),
+  centimeters: createDecimalFormat('cm', (text) => parseLength(text, 'cm')),
+  decimalMeters: createDecimalFormat('m', (text) => parseLength(text, 'm')),
   meters: {
-    parseText: (text) => parseInteger(text.replace(/m\s*$/i, '')),
+    parseText: (text) => parseDistanceM(text, 'm'),
     formatText: formatPlainNumber,
-    formatLimit: formatDistanceLimit,
+    describeValue: describeDistance,
     errorKey: 'notInteger',
   },
   kilometers: {
-    parseText(text) {
-      const kilometers = parseDecimal(text.replace(/km\s*$/i, ''));
-      return kilometers === null ? null : Math.round(kilometers * 1000);
-    },
+    parseText: (text) => parseDistanceM(text, 'km'),
     formatText: (meters) => formatPlainNumber(meters / 1000),
-    formatLimit: formatDistanceLimit,
+    describeValue: describeDistance,
     errorKey: 'notDecimal',
   },
-  /** A bare number is seconds. */
+  decimalSeconds: {
+    parseText: parseExactDurationSec,
+    formatText: formatPlainNumber,
+    describeValue: describeDuration,
+    errorKey: 'notDecimal',
+  },
   seconds: {
     parseText: (text) => (/^\s*\d+[.,]\d+\s*$/.test(text) ? null : parseDurationSec(text, 'sec')),
     formatText: (seconds) => (seconds <= 90 ? String(seconds) : getFormatter().formatDuration(seconds)),
-    formatLimit: formatDurationLimit,
+    describeValue: (seconds) => getFormatter().formatSeconds(seconds),
     errorKey: 'notDuration',
   },
-  /** A bare number is minutes. */
-  minutes: {
-    parseText: (text) => parseDurationSec(text, 'min'),
-    formatText: (seconds) => getFormatter().formatDuration(seconds),
-    formatLimit: formatDurationLimit,
-    errorKey: 'notDuration',
-  },
+  minutes: MINUTES_FORMAT,
+  runMinutes: { ...MINUTES_FORMAT, parseText: parseRunTimeSec },
 } satisfies Record<string, NumberFormat>;
 
 export type NumberFormatName = keyof typeof NUMBER_FORMATS;
@@ -91,11 +123,21 @@ export function parseNumberField(
   const format: NumberFormat = NUMBER_FORMATS[formatName];
   const value = format.parseText(text);
   if (value === null) return { error: i18n.t(`validation.${format.errorKey}`) };
-  const error = schema.safeParse(value, { error: (issue) => describeIssue(issue, format.formatLimit) }).error
-    ?.issues[0]?.message;
+  const error = schema.safeParse(value, { error: (issue) => describeIssue(issue, format.describeValue) })
+    .error?.issues[0]?.message;
   return error ? { error } : { value };
 }
 
 export function formatNumberField(value: number | null | undefined, formatName: NumberFormatName): string {
   return value === null || value === undefined ? '' : NUMBER_FORMATS[formatName].formatText(value);
+}
+
+/** "Read as 1 min 30 s". undefined for unreadable text and for a plain number, which has only one reading. */
+export function describeNumberReading(text: string, formatName: NumberFormatName): string | undefined {
+  const { parseText, describeValue, errorKey }: NumberFormat = NUMBER_FORMATS[formatName];
+  // Three digits after a separator could be meant as thousands.
+  const plainPattern = errorKey === 'notDecimal' ? /^\d*([.,]\d{0,2})?$/ : /^\d*$/;
+  if (!describeValue || plainPattern.test(text.trim())) return undefined;
+  const value = parseText(text);
+  return value === null ? undefined : i18n.t('validation.readAs', { value: describeValue(value) });
 }

@@ -27,13 +27,12 @@ export function FormNumberField({ name, format, ...fieldProps }: FormNumberField
   const { t } = useTranslation();
   const textFieldProps = useTextFieldProps(name);
   const unit = format === 'seconds' && textFieldProps.value.includes(':') ? 'minutes' : format;
-  const hasTypedUnit = /[a-z]/i.test(textFieldProps.value);
   return (
     <NumberField
       {...fieldProps}
       {...textFieldProps}
       format={format}
-      suffix={unit === 'integer' || hasTypedUnit ? null : t(`editor.units.${unit}`)}
+      suffix={unit === 'integer' ? null : t(`editor.units.${unit}`)}
     />
   );
 }

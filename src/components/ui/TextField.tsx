@@ -86,12 +86,21 @@ const KEYBOARD_BY_FORMAT: Record<NumberFormatName, TextInputProps> = {
   decimal: { inputMode: 'decimal' },
   kilograms: { inputMode: 'decimal' },
   kilometers: { inputMode: 'decimal' },
+  centimeters: { inputMode: 'decimal' },
+  decimalMeters: { inputMode: 'decimal' },
+  decimalSeconds: DURATION_KEYBOARD,
   seconds: DURATION_KEYBOARD,
   minutes: DURATION_KEYBOARD,
+  runMinutes: DURATION_KEYBOARD,
 };
 
 /** A text field with the keypad for `format`. Its value stays text; read it with `parseNumberField`. */
-export function NumberField({ format, ...fieldProps }: TextFieldProps & { format: NumberFormatName }) {
+export function NumberField({
+  format,
+  suffix,
+  ...fieldProps
+}: TextFieldProps & { format: NumberFormatName }) {
+  const hasTypedUnit = /[a-z]/i.test(fieldProps.value ?? '');
   return (
     <TextField
       autoCorrect={false}
@@ -100,6 +109,7 @@ export function NumberField({ format, ...fieldProps }: TextFieldProps & { format
       selectTextOnFocus
       {...KEYBOARD_BY_FORMAT[format]}
       {...fieldProps}
+      suffix={hasTypedUnit ? null : suffix}
     />
   );
 }

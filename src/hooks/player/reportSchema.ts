@@ -12,6 +12,7 @@ import {
   runResultSchema,
   setResultSchema,
 } from '@/logic/model/completion';
+import type { Exercise, TestUnit } from '@/logic/model/taskContent';
 import { omitNullish } from '@/logic/objects';
 import { createPlannedResult, type SetFieldName } from '@/logic/player/exerciseResults';
 import type { ReportValues } from '@/logic/player/reportValues';
@@ -24,17 +25,23 @@ export const FORMAT_BY_SET_FIELD = {
   weightKg: 'kilograms',
 } as const satisfies Record<SetFieldName, NumberFormatName>;
 
+const FORMAT_BY_TEST_UNIT = {
+  sec: 'decimalSeconds',
+  m: 'decimalMeters',
+  cm: 'centimeters',
+  kg: 'kilograms',
+  reps: 'decimal',
+  level: 'decimal',
+} as const satisfies Record<TestUnit, NumberFormatName>;
+
+export function getTestFormat({ test }: Exercise): NumberFormatName {
+  return test ? FORMAT_BY_TEST_UNIT[test.unit] : 'decimal';
+}
+
 /** Reads text as a number that satisfies `schema`; empty text gives undefined. */
-function createNumberTextSchema(
-  format: NumberFormatName | ((text: string) => NumberFormatName),
-  schema: z.ZodType,
-) {
+function createNumberTextSchema(format: NumberFormatName, schema: z.ZodType) {
   return z.string().transform((text, context) => {
-    const { value, error } = parseNumberField(
-      text,
-      typeof format === 'string' ? format : format(text),
-      schema,
-    );
+    const { value, error } = parseNumberField(text, format, schema);
     if (error) context.addIssue({ code: 'custom', message: error });
     return value;
   });
@@ -53,33 +60,30 @@ const exerciseValuesSchema = exerciseResultSchema
         weightKg: createSetFieldSchema('weightKg'),
       }),
     ),
-    testValue: createNumberTextSchema(
-      (text) => (text.includes(':') ? 'seconds' : 'decimal'),
-      exerciseResultSchema.shape.testValue,
-    ),
+    testValue: z.string(),
   })
-  .transform(({ planned, sets, testValue }): ExerciseResult => ({
-    planned,
-    sets: sets.map((set) => ({
-      ...omitNullish(set),
-      done: planned.test ? testValue !== undefined : set.done,
-    })),
-    ...omitNullish({ testValue }),
-  }));
-
-/** Reads "45.30" and "1,05,30" as minutes and seconds. One digit after the separator stays a fraction. */
-function normalizeRunTime(text: string): string {
-  return text.replace(/[.,](?=[0-5]\d([.,]|\s*$))/g, ':');
-}
+  .transform(({ planned, sets, testValue: testText }, context): ExerciseResult => {
+    const { value: testValue, error } = parseNumberField(
+      testText,
+      getTestFormat(planned),
+      exerciseResultSchema.shape.testValue,
+    );
+    if (error) context.addIssue({ code: 'custom', path: ['testValue'], message: error });
+    return {
+      planned,
+      sets: sets.map((set) => ({
+        ...omitNullish(set),
+        done: planned.test ? testValue !== undefined : set.done,
+      })),
+      ...omitNullish({ testValue }),
+    };
+  });
 
 /** A self-reported run: both totals or neither, at a speed that a person can run. */
 export const runTotalsSchema = z
   .object({
     distanceM: createNumberTextSchema('kilometers', runResultSchema.shape.distanceM.min(MIN_TASK_RUN_METERS)),
-    movingSec: z
-      .string()
-      .transform(normalizeRunTime)
-      .pipe(createNumberTextSchema('minutes', runResultSchema.shape.movingSec.min(MIN_TASK_RUN_SEC))),
+    movingSec: createNumberTextSchema('runMinutes', runResultSchema.shape.movingSec.min(MIN_TASK_RUN_SEC)),
   })
   .transform(({ distanceM, movingSec }, context) => {
     if (distanceM === undefined && movingSec === undefined) return null;
@@ -138,11 +142,11 @@ export function createReportValues(assignment: Assignment): ReportValues {
         durationSec: formatNumberField(set.durationSec, FORMAT_BY_SET_FIELD.durationSec),
         weightKg: formatNumberField(set.weightKg, FORMAT_BY_SET_FIELD.weightKg),
       })),
-      testValue: formatNumberField(testValue, 'decimal'),
+      testValue: formatNumberField(testValue, getTestFormat(planned)),
     })),
     runResult: {
       distanceM: formatNumberField(selfReportedRun?.distanceM, 'kilometers'),
-      movingSec: formatNumberField(selfReportedRun?.movingSec, 'minutes'),
+      movingSec: formatNumberField(selfReportedRun?.movingSec, 'runMinutes'),
     },
   };
 }

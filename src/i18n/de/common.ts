@@ -100,6 +100,7 @@ export const units: typeof en.units = {
   kg: '{{value}}\u00A0kg',
   sec: '{{value}}\u00A0s',
   min: '{{value}}\u00A0min',
+  h: '{{value}}\u00A0h',
   reps: '{{value}}\u00A0Wdh.',
   level: 'Stufe\u00A0{{value}}',
   pace: '{{value}}/km',
@@ -121,6 +122,7 @@ export const validation: typeof en.validation = {
   notDecimal: 'Gib eine Zahl ein, zum Beispiel 7,5.',
   notInteger: 'Gib eine ganze Zahl ein.',
   notDuration: 'Gib eine Zeit ein, zum Beispiel 1:30.',
+  readAs: 'Gelesen als {{value}}.',
 };
 
 export const errors: typeof en.errors = {

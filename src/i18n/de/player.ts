@@ -40,6 +40,7 @@ export const player: typeof en.player = {
   testResult: 'Dein Ergebnis',
   bestTestResult: 'Dein bester Versuch',
   durationLabel: 'Dauer (optional)',
+  durationHint: 'Gib Minuten ein, Stunden als 1\u00A0h\u00A030.',
   minutesUnit: 'min',
   run: {
     anyDistance: 'Strecke nach Wahl',

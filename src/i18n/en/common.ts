@@ -94,6 +94,7 @@ export const units = {
   kg: '{{value}}\u00A0kg',
   sec: '{{value}}\u00A0s',
   min: '{{value}}\u00A0min',
+  h: '{{value}}\u00A0h',
   reps: '{{value}}\u00A0reps',
   level: 'level\u00A0{{value}}',
   pace: '{{value}}/km',
@@ -115,6 +116,7 @@ export const validation = {
   notDecimal: 'Enter a number, such as 7.5.',
   notInteger: 'Enter a whole number.',
   notDuration: 'Enter a time, such as 1:30.',
+  readAs: 'Read as {{value}}.',
 };
 
 export const errors = {

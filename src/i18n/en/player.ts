@@ -37,6 +37,7 @@ export const player = {
   testResult: 'Your result',
   bestTestResult: 'Your best attempt',
   durationLabel: 'Time taken (optional)',
+  durationHint: 'Type minutes, or hours as 1\u00A0h\u00A030.',
   minutesUnit: 'min',
   run: {
     anyDistance: 'Any distance',

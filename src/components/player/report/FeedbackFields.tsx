@@ -60,6 +60,7 @@ export const FeedbackFields = memo(function FeedbackFields({ taskContent }: { ta
           name="durationSec"
           format="minutes"
           label={t('player.durationLabel')}
+          hint={t('player.durationHint')}
           suffix={t('player.minutesUnit')}
         />
       )}

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { type FieldPathByValue, useController } from 'react-hook-form';
 
-import type { NumberFormatName } from '@/i18n/validation';
+import { describeNumberReading, type NumberFormatName } from '@/i18n/validation';
 import type { ReportValues } from '@/logic/player/reportValues';
 
 import { useFieldStyles } from '../../ui/Field';
@@ -12,13 +12,14 @@ type TextPath = FieldPathByValue<ReportValues, string>;
 interface ReportNumberFieldProps extends TextFieldProps {
   name: TextPath;
   format: NumberFormatName;
-  /** For a field too narrow for a message. It is marked invalid, and the caller shows the message. */
-  isErrorHidden?: boolean;
+  /** For a field too narrow for messages. It is marked invalid, and the caller shows the error. */
+  isNarrow?: boolean;
 }
 
 export const ReportNumberField = memo(function ReportNumberField({
   name,
-  isErrorHidden,
+  isNarrow,
+  hint,
   boxStyle,
   ...fieldProps
 }: ReportNumberFieldProps) {
@@ -33,7 +34,10 @@ export const ReportNumberField = memo(function ReportNumberField({
       {...{ ref, value, onBlur }}
       onChangeText={onChange}
       aria-invalid={error !== undefined}
-      error={isErrorHidden ? undefined : error?.message}
+      {...(!isNarrow && {
+        error: error?.message,
+        hint: [describeNumberReading(value, fieldProps.format), hint].filter(Boolean).join(' '),
+      })}
       boxStyle={[boxStyle, error && fieldStyles.invalid]}
     />
   );

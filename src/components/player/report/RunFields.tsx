@@ -36,7 +36,7 @@ function RunTotalsFields() {
         <ReportNumberField
           fill
           name="runResult.movingSec"
-          format="minutes"
+          format="runMinutes"
           label={t('player.run.time')}
           placeholder={t('player.run.timePlaceholder')}
           suffix={t('player.minutesUnit')}

@@ -51,7 +51,7 @@ export function SetFields({
             suffix={t(`player.sets.units.${fieldName}`)}
             placeholder={UNKNOWN_VALUE_TEXT}
             isLabelHidden
-            isErrorHidden
+            isNarrow
             containerStyle={styles.field}
             boxStyle={styles.box}
             style={styles.input}

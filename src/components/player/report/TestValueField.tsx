@@ -1,3 +1,4 @@
+import { getTestFormat } from '@/hooks/player/reportSchema';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getSetCount } from '@/logic/exercises';
 import type { Exercise, TestUnit } from '@/logic/model/taskContent';
@@ -16,7 +17,7 @@ export function TestValueField({ exercise, exerciseIndex, unit }: TestValueField
   return (
     <ReportNumberField
       name={`exerciseResults.${exerciseIndex}.testValue`}
-      format={unit === 'sec' ? 'seconds' : 'decimal'}
+      format={getTestFormat(exercise)}
       label={label}
       aria-label={`${exercise.name}: ${label}`}
       suffix={t(`task.testUnits.${unit}`)}
