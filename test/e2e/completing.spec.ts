@@ -111,7 +111,9 @@ test('case 6: 425 kg corrected to 42.5 kg recomputes the result and keeps comple
   await page.getByRole('checkbox', { name: 'Squat, set 1' }).click();
   await page.reload();
   await expect(weightField).toHaveValue('425');
-  await markDone(page, TITLE);
+  await pressButton(page, 'Mark done');
+  await expect(getVisibleText(page, 'Squat: 425 kg (plan: 40 kg)')).toBeVisible();
+  await pressButton(page, 'Yes, save');
   await expect.poll(readAssignment).toMatchObject({ metrics: { volumeKg: 4250, planRatio: 0.5 } });
   const completedAt = (await readAssignment())?.completedAt;
 

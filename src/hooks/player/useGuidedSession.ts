@@ -61,8 +61,11 @@ export function useGuidedSession({ assignment, form, steps, exerciseIndex, onCue
     for (const position of update.completedSets) {
       form.setValue(`exerciseResults.${position.exerciseIndex}.sets.${position.setIndex}.done`, true);
     }
-    if (exerciseIndex === undefined && !hasRunResult(assignment.taskContent.kind))
-      form.setValue('durationSec', formatNumberField(getActiveSec(update.state), 'minutes'));
+    if (exerciseIndex === undefined && !hasRunResult(assignment.taskContent.kind)) {
+      const activeSec = getActiveSec(update.state);
+      form.setValue('durationSec', formatNumberField(activeSec, 'minutes'));
+      form.setValue('measuredDurationSec', activeSec);
+    }
   }
 
   function dispatchEvent(event: SessionEvent): void {

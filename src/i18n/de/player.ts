@@ -39,6 +39,7 @@ export const player: typeof en.player = {
   skipRest: 'Pause überspringen',
   testResult: 'Dein Ergebnis',
   bestTestResult: 'Dein bester Versuch',
+  timeTaken: 'Dauer',
   durationLabel: 'Dauer (optional)',
   durationHint: 'Gib Minuten ein, Stunden als 1\u00A0h\u00A030.',
   minutesUnit: 'min',
@@ -80,6 +81,13 @@ export const player: typeof en.player = {
     includeHint: 'Speichert die Werte, die du eingetragen hast.',
     exclude: 'Weglassen',
     excludeHint: 'Nur abgehakte Sätze zählen.',
+  },
+  implausible: {
+    title_one: 'Stimmt dieser Wert?',
+    title_other: 'Stimmen diese Werte?',
+    plan: '{{text}} (Plan:\u00A0{{amount}})',
+    previous: '{{text}} (letztes Mal:\u00A0{{amount}})',
+    confirm: 'Ja, speichern',
   },
   laterDate: {
     title: 'Ist das der richtige Termin?',

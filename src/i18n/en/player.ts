@@ -36,6 +36,7 @@ export const player = {
   skipRest: 'Skip rest',
   testResult: 'Your result',
   bestTestResult: 'Your best attempt',
+  timeTaken: 'Time taken',
   durationLabel: 'Time taken (optional)',
   durationHint: 'Type minutes, or hours as 1\u00A0h\u00A030.',
   minutesUnit: 'min',
@@ -74,6 +75,13 @@ export const player = {
     includeHint: 'Saves the values you typed.',
     exclude: 'Leave out',
     excludeHint: 'Only ticked sets count.',
+  },
+  implausible: {
+    title_one: 'Is this value right?',
+    title_other: 'Are these values right?',
+    plan: '{{text}} (plan:\u00A0{{amount}})',
+    previous: '{{text}} (last time:\u00A0{{amount}})',
+    confirm: 'Yes, save',
   },
   laterDate: {
     title: 'Is this the right date?',

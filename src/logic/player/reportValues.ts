@@ -6,6 +6,7 @@ import { getExerciseKey } from '../exercises';
 import { KIND_DEFINITIONS } from '../kinds';
 import type { CompletionReport } from '../model/completion';
 import type { Exercise, TaskKind } from '../model/taskContent';
+import { omitNullish } from '../objects';
 
 interface SetValues extends Record<SetFieldName, string> {
   done: boolean;
@@ -20,6 +21,8 @@ export interface ExerciseValues {
 /** A `CompletionReport` as a form holds it: typed numbers stay text. */
 export interface ReportValues extends Pick<CompletionReport, 'effort' | 'note' | 'pain' | 'soreness'> {
   durationSec: string;
+  /** What the guided session last wrote to `durationSec`. A duration that differs from it was typed. */
+  measuredDurationSec?: number;
   exerciseResults: ExerciseValues[];
   runResult: { distanceM: string; movingSec: string };
 }
@@ -76,7 +79,8 @@ export function applyDraft(
     ...Object.fromEntries(
       KIND_DEFINITIONS[kind].reportFields.map((fieldName) => [fieldName, draft[fieldName]]),
     ),
-    ...(!hasRunResult(kind) && { durationSec: draft.durationSec }),
+    ...(!hasRunResult(kind) &&
+      omitNullish({ durationSec: draft.durationSec, measuredDurationSec: draft.measuredDurationSec })),
     effort: draft.effort,
     note: draft.note,
     exerciseResults: mergeDraftExercises(initialValues.exerciseResults, draft.exerciseResults),

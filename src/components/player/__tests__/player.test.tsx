@@ -115,6 +115,34 @@ test.each([
   });
 });
 
+test('ambiguous entries show their reading, and implausible ones are asked about together', async () => {
+  const sprint = { name: '30 m sprint', test: { unit: 'sec', betterDirection: 'lower' } } as const;
+  const jump = { name: 'Long jump', test: { unit: 'cm', betterDirection: 'higher' } } as const;
+  const { getCompletion } = await renderTask({ kind: 'athletic', exercises: [sprint, jump] });
+  await fillField('30 m sprint: Your result', '4:52');
+  await fillField('Long jump: Your result', '1,85');
+  await fillField('Time taken (optional)', '1:30');
+  expect(screen.getByText(/^Read as 1 min 30 s\./)).toBeOnTheScreen();
+  await pressControl('Mark done');
+  expect(
+    await screen.findByText('30 m sprint: 4 min 52 s Long jump: 1.85 cm Time taken: 1 min 30 s'),
+  ).toBeOnTheScreen();
+  await pressControl('Keep editing');
+  expect(getCompletion()).toBeUndefined();
+
+  await fillField('30 m sprint: Your result', '4,52 s');
+  await fillField('Long jump: Your result', '1,85 m');
+  await fillField('Time taken (optional)', '1 h 30');
+  expect(screen.getByText('Read as 185 cm.')).toBeOnTheScreen();
+  await pressControl('Mark done');
+  await waitFor(() =>
+    expect(getCompletion()).toMatchObject({
+      durationSec: 5400,
+      exerciseResults: [{ testValue: 4.52 }, { testValue: 185 }],
+    }),
+  );
+});
+
 test('a correction keeps completedAt and the recorded run', async () => {
   const run = {
     runId: 'run',

@@ -1,12 +1,10 @@
-import { useMemo } from 'react';
 import { useFormContext } from 'react-hook-form';
 
-import { useOwnAssignments } from '@/hooks/useOwnAssignments';
+import { usePreviousResults } from '@/hooks/player/usePreviousResults';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeExerciseList } from '@/i18n/describeWorkload';
 import { getExerciseKey } from '@/logic/exercises';
 import type { Assignment } from '@/logic/model/assignment';
-import { indexPreviousResults } from '@/logic/player/exerciseResults';
 import type { ReportValues } from '@/logic/player/reportValues';
 
 import { ExerciseCard } from './ExerciseCard';
@@ -24,11 +22,7 @@ interface ExerciseListProps {
 export function ExerciseList({ assignment, firstDeferredIndex, onRestStart }: ExerciseListProps) {
   const { t } = useTranslation();
   const exercises = useFormContext<ReportValues>().getValues('exerciseResults');
-  const { data: assignments } = useOwnAssignments();
-  const previousResults = useMemo(
-    () => indexPreviousResults(assignment, assignments ?? []),
-    [assignment, assignments],
-  );
+  const previousResults = usePreviousResults(assignment);
   const { taskContent } = assignment;
   if (exercises.length === 0) return null;
   return (

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { type FieldErrors, useFormContext } from 'react-hook-form';
 
 import { createReportValues } from '@/hooks/player/reportSchema';
+import { useValueConfirmation } from '@/hooks/player/useValueConfirmation';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
 import type { CompletionReport } from '@/logic/model/completion';
@@ -20,7 +21,7 @@ export interface SubmitReportButtonProps extends Pick<ButtonProps, 'label' | 'va
   onInvalid?(errors: FieldErrors<ReportValues>): void;
 }
 
-/** Validates and submits the report form. It first asks about sets that were edited but not checked. */
+/** Validates and submits the report form. It first asks about edited but unchecked sets, and about implausible values. */
 export function SubmitReportButton({
   assignment,
   onSubmit,
@@ -30,23 +31,30 @@ export function SubmitReportButton({
   const { t } = useTranslation();
   const { getValues, setValue, handleSubmit } = useFormContext<ReportValues, unknown, CompletionReport>();
   const [uncheckedSets, setUncheckedSets] = useState<SetPosition[]>([]);
+  const confirmValues = useValueConfirmation(assignment);
 
   function reportErrors(errors: FieldErrors<ReportValues>): void {
     showToast({ message: t('player.checkEntries'), isError: true });
     onInvalid?.(errors);
   }
 
+  async function confirmAndSubmit(report: CompletionReport): Promise<void> {
+    const isDurationMeasured = report.durationSec === getValues('measuredDurationSec');
+    if (await confirmValues(isDurationMeasured ? { ...report, durationSec: null } : report))
+      await onSubmit(report);
+  }
+
   async function submitUnlessUnchecked(report: CompletionReport): Promise<void> {
     const positions = findEditedUncheckedSets(getValues(), createReportValues(assignment));
     if (positions.length > 0) setUncheckedSets(positions);
-    else await onSubmit(report);
+    else await confirmAndSubmit(report);
   }
 
   function submitWithSets(areDone: boolean): Promise<unknown> {
     for (const { exerciseIndex, setIndex } of uncheckedSets) {
       setValue(`exerciseResults.${exerciseIndex}.sets.${setIndex}.done`, areDone);
     }
-    return handleSubmit(onSubmit)();
+    return handleSubmit(confirmAndSubmit)();
   }
 
   return (
