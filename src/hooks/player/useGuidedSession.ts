@@ -18,6 +18,7 @@ import type { SessionStep } from '@/logic/player/sessionSteps';
 import { SECOND_MS } from '@/logic/time';
 
 import { durationTextSchema } from './reportSchema';
+import { updateSetDone } from './setUpdates';
 import type { ReportForm } from './useReportForm';
 import { useSessionDraft } from './useSessionDraft';
 
@@ -58,9 +59,7 @@ export function useGuidedSession({ assignment, form, steps, exerciseIndex, onCue
   const stateRef = useRef(state);
 
   function updateReport(update: SessionUpdate): void {
-    for (const position of update.completedSets) {
-      form.setValue(`exerciseResults.${position.exerciseIndex}.sets.${position.setIndex}.done`, true);
-    }
+    for (const position of update.completedSets) updateSetDone(form, position, true);
     if (exerciseIndex === undefined && !hasRunResult(assignment.taskContent.kind)) {
       const activeSec = getActiveSec(update.state);
       form.setValue('durationSec', formatNumberField(activeSec, 'minutes'));

@@ -8,7 +8,7 @@ import type { CompletionReport } from '../model/completion';
 import type { Exercise, TaskKind } from '../model/taskContent';
 import { omitNullish } from '../objects';
 
-interface SetValues extends Record<SetFieldName, string> {
+export interface SetValues extends Record<SetFieldName, string> {
   done: boolean;
 }
 
@@ -87,12 +87,43 @@ export function applyDraft(
   };
 }
 
-/** The sets whose values differ from `initialValues` but that are not marked done. */
+/** The weight of the last set that is done before `setIndex`. */
+function getCarriedWeight(sets: readonly SetValues[], setIndex: number): string | undefined {
+  return sets
+    .slice(0, setIndex)
+    .filter((set) => set.done)
+    .at(-1)?.weightKg;
+}
+
+/**
+ * The weights that later sets take when `changes` are applied to the set at `changedIndex`. A set that is not
+ * done follows the last done set before it, unless the player gave it a weight of its own.
+ */
+export function listCarriedWeights(
+  sets: readonly SetValues[],
+  changedIndex: number,
+  changes: Partial<SetValues>,
+  plannedWeight: string,
+): { setIndex: number; weightKg: string }[] {
+  const changedSets = sets.map((set, setIndex) => (setIndex === changedIndex ? { ...set, ...changes } : set));
+  return sets.flatMap((set, setIndex) => {
+    const previousWeight = getCarriedWeight(sets, setIndex) ?? plannedWeight;
+    const weightKg = getCarriedWeight(changedSets, setIndex) ?? plannedWeight;
+    const isUntouched = !set.done && (set.weightKg === previousWeight || set.weightKg === plannedWeight);
+    return isUntouched && weightKg !== previousWeight ? [{ setIndex, weightKg }] : [];
+  });
+}
+
+/** The sets that are not marked done and whose values differ from `initialValues`, other than by a carried weight. */
 export function findEditedUncheckedSets(values: ReportValues, initialValues: ReportValues): SetPosition[] {
   return values.exerciseResults.flatMap(({ sets }, exerciseIndex) =>
     sets.flatMap((set, setIndex) => {
       const initialSet = initialValues.exerciseResults[exerciseIndex]?.sets[setIndex];
-      const isEdited = SET_FIELD_NAMES.some((fieldName) => set[fieldName] !== initialSet?.[fieldName]);
+      const isWeightCarried = set.weightKg === getCarriedWeight(sets, setIndex);
+      const isEdited = SET_FIELD_NAMES.some(
+        (fieldName) =>
+          set[fieldName] !== initialSet?.[fieldName] && !(fieldName === 'weightKg' && isWeightCarried),
+      );
       return isEdited && !set.done ? [{ exerciseIndex, setIndex }] : [];
     }),
   );

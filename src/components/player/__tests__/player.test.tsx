@@ -34,8 +34,8 @@ async function renderTask(
     getCompletion,
     /** Stores the assignment as it was rendered, with `changes`, as the server would. */
     updateAssignment: (changes: Partial<Assignment>) =>
-      act(() =>
-        services.backend.commitWrites('coach', [
+      act(async () =>
+        services.backend.applyWrites([
           { type: 'set', path: assignmentPath, data: { ...assignment, ...changes } },
         ]),
       ),
@@ -94,6 +94,27 @@ test('a checked set starts the rest timer, and an edited unchecked set is asked 
     { done: true, reps: 10, weightKg: 42.5 },
   ];
   await expectCompletion({ exerciseResults: [{ planned: SQUAT, sets }] });
+});
+
+test('a changed weight carries to later sets in the session and the form, without a question', async () => {
+  const planned = { ...SQUAT, sets: 3 };
+  const { expectCompletion } = await renderTask({ ...STRENGTH_TASK, exercises: [planned] });
+  await pressControl('Guide me');
+  await fillField('Squat, set 1: weight', '45');
+  await advanceTime(1000);
+  await pressControl('Done');
+  expect(screen.getAllByText(/10 reps · 45 kg$/)).toHaveLength(2);
+
+  await pressControl('Back');
+  await pressControl('Squat, set 2', 'checkbox');
+  await fillField('Squat, set 2: weight', '50');
+  await pressControl('Mark done');
+  const sets = [
+    { done: true, reps: 10, weightKg: 45 },
+    { done: true, reps: 10, weightKg: 50 },
+    { done: false, reps: 10, weightKg: 50 },
+  ];
+  await expectCompletion({ exerciseResults: [{ planned, sets }] });
 });
 
 test.each([

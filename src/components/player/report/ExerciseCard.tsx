@@ -2,6 +2,7 @@ import { bisect, cumsum } from 'd3-array';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { updateSetDone } from '@/hooks/player/setUpdates';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeExerciseResult } from '@/i18n/describeResult';
@@ -62,7 +63,7 @@ export function ExerciseCard({ assignment, exerciseIndex, previousResult, onRest
   ]);
 
   function updateSet(setIndex: number, isDone: boolean): void {
-    setValue(`exerciseResults.${exerciseIndex}.sets.${setIndex}.done`, isDone);
+    updateSetDone({ getValues, setValue }, { exerciseIndex, setIndex }, isDone);
   }
 
   function updateSetAndRest(setIndex: number, isDone: boolean): void {

@@ -14,6 +14,8 @@ interface ReportNumberFieldProps extends TextFieldProps {
   format: NumberFormatName;
   /** For a field too narrow for messages. It is marked invalid, and the caller shows the error. */
   isNarrow?: boolean;
+  /** Runs while the form still has the previous text. */
+  onChangeText?(text: string): void;
 }
 
 export const ReportNumberField = memo(function ReportNumberField({
@@ -21,6 +23,7 @@ export const ReportNumberField = memo(function ReportNumberField({
   isNarrow,
   hint,
   boxStyle,
+  onChangeText,
   ...fieldProps
 }: ReportNumberFieldProps) {
   const fieldStyles = useFieldStyles();
@@ -32,7 +35,10 @@ export const ReportNumberField = memo(function ReportNumberField({
     <NumberField
       {...fieldProps}
       {...{ ref, value, onBlur }}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChangeText?.(text);
+        onChange(text);
+      }}
       aria-invalid={error !== undefined}
       {...(!isNarrow && {
         error: error?.message,

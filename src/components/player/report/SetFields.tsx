@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { type ReactNode, useCallback } from 'react';
+import { useFormContext, useFormState } from 'react-hook-form';
 
 import { FORMAT_BY_SET_FIELD } from '@/hooks/player/reportSchema';
+import { carryWeight } from '@/hooks/player/setUpdates';
 import { useTranslation } from '@/hooks/useTranslation';
 import { UNKNOWN_VALUE_TEXT } from '@/logic/formatDuration';
 import type { Exercise } from '@/logic/model/taskContent';
@@ -38,6 +39,11 @@ export function SetFields({
   const errors = useFormState<ReportValues>({ name: setPath }).errors.exerciseResults?.[exerciseIndex]
     ?.sets?.[setIndex];
   const setName = t('player.sets.name', { name: exercise.name, number: setIndex + 1 });
+  const { getValues, setValue } = useFormContext<ReportValues>();
+  const handleWeightChange = useCallback(
+    (weightKg: string) => carryWeight({ getValues, setValue }, { exerciseIndex, setIndex }, { weightKg }),
+    [getValues, setValue, exerciseIndex, setIndex],
+  );
   return (
     <Column gap="xs">
       <Row justify="center">
@@ -50,6 +56,7 @@ export function SetFields({
             label={`${setName}: ${t(`player.sets.fields.${fieldName}`)}`}
             suffix={t(`player.sets.units.${fieldName}`)}
             placeholder={UNKNOWN_VALUE_TEXT}
+            onChangeText={fieldName === 'weightKg' ? handleWeightChange : undefined}
             isLabelHidden
             isNarrow
             containerStyle={styles.field}

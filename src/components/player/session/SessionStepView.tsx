@@ -1,4 +1,5 @@
 import Flag from 'lucide-react-native/icons/flag';
+import { useWatch } from 'react-hook-form';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -6,14 +7,16 @@ import { describeSetNumber } from '@/i18n/describeSession';
 import { describeExercise, joinParts } from '@/i18n/describeTask';
 import { KIND_DEFINITIONS } from '@/logic/kinds';
 import type { TaskContent } from '@/logic/model/taskContent';
+import { parseWeightKg } from '@/logic/parseInput';
 import { getSetFieldNames } from '@/logic/player/exerciseResults';
+import type { ReportValues } from '@/logic/player/reportValues';
 import type { SessionState } from '@/logic/player/sessionState';
 import type { SessionStep } from '@/logic/player/sessionSteps';
 
 import { SessionProgressBar } from './SessionProgressBar';
 import { SessionRing } from './SessionRing';
 import { KindTile } from '../../task/KindLabel';
-import { AppText } from '../../ui/AppText';
+import { AppText, type AppTextProps } from '../../ui/AppText';
 import { ListCard } from '../../ui/Card';
 import { Column } from '../../ui/Flex';
 import { IconTile } from '../../ui/Icon';
@@ -29,19 +32,31 @@ interface SessionStepViewProps {
   state: SessionState;
 }
 
-function NextStepCard({ taskContent, nextStep }: Pick<SessionStepViewProps, 'taskContent' | 'nextStep'>) {
+/** "Set 2 of 3 · 10 reps · 16 kg", with the weight that the set would be logged with. */
+function SetCaption({ step, ...textProps }: { step: SessionStep } & AppTextProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const name = `exerciseResults.${step.exerciseIndex}.sets.${step.setIndex}.weightKg` as const;
+  const weightKg = parseWeightKg(useWatch<ReportValues, typeof name>({ name })) ?? undefined;
+  return (
+    <AppText color="textSecondary" {...textProps}>
+      {joinParts([
+        describeSetNumber(step, t),
+        describeExercise({ ...step.exercise, weightKg, sets: 1, restSec: 0 }, t, formatter),
+      ])}
+    </AppText>
+  );
+}
+
+function NextStepCard({ taskContent, nextStep }: Pick<SessionStepViewProps, 'taskContent' | 'nextStep'>) {
+  const { t } = useTranslation();
   return (
     <ListCard>
       {nextStep ? (
         <ListRow
           leading={<KindTile kind={taskContent.kind} />}
           title={t('player.session.next', { name: nextStep.exercise.name })}
-          subtitle={joinParts([
-            describeSetNumber(nextStep, t),
-            describeExercise({ ...nextStep.exercise, sets: 1, restSec: 0 }, t, formatter),
-          ])}
+          subtitle={<SetCaption step={nextStep} variant="caption" />}
         />
       ) : (
         <ListRow leading={<IconTile icon={Flag} />} title={t('player.session.lastSet')} />
@@ -52,7 +67,6 @@ function NextStepCard({ taskContent, nextStep }: Pick<SessionStepViewProps, 'tas
 
 export function SessionStepView({ taskContent, step, nextStep, state }: SessionStepViewProps) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const { kind, painLimit } = taskContent;
   const { exercise, exerciseIndex, setIndex } = step;
   const isEditable = step.durationSec === null && KIND_DEFINITIONS[kind].trackingUnit === 'set';
@@ -64,12 +78,7 @@ export function SessionStepView({ taskContent, step, nextStep, state }: SessionS
           <AppText role="heading" aria-level={2} variant="title" align="center">
             {exercise.name}
           </AppText>
-          <AppText color="textSecondary" align="center">
-            {joinParts([
-              describeSetNumber(step, t),
-              describeExercise({ ...exercise, sets: 1, restSec: 0 }, t, formatter),
-            ])}
-          </AppText>
+          <SetCaption step={step} align="center" />
         </Column>
         <SessionRing step={step} state={state} kind={kind} />
         {isEditable &&
