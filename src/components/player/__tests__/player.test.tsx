@@ -136,6 +136,18 @@ test.each([
   });
 });
 
+test('clearing both fields of a refused typed run removes its errors', async () => {
+  await renderTask(RUN_TASK);
+  await fillField('Distance', '10');
+  await fillField('Time', '1:30');
+  await pressControl('Mark done');
+  await fillField('Distance', '');
+  expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Too fast/)).toBeNull();
+  await fillField('Time', '');
+  expect(screen.queryByText('Fill this in.')).toBeNull();
+});
+
 test('ambiguous entries show their reading, and implausible ones are asked about together', async () => {
   const sprint = { name: '30 m sprint', test: { unit: 'sec', betterDirection: 'lower' } } as const;
   const jump = { name: 'Long jump', test: { unit: 'cm', betterDirection: 'higher' } } as const;

@@ -9,14 +9,12 @@ const PLANNED_WEIGHT = '12';
 
 /** Builds sets from weights such as "16* 12", where an asterisk marks a set that is done. */
 function buildSets(weights: string): SetValues[] {
-  return weights
-    .split(' ')
-    .map((weight) => ({
-      done: weight.endsWith('*'),
-      weightKg: weight.replace('*', ''),
-      reps: '10',
-      durationSec: '',
-    }));
+  return weights.split(' ').map((weight) => ({
+    done: weight.endsWith('*'),
+    weightKg: weight.replace('*', ''),
+    reps: '10',
+    durationSec: '',
+  }));
 }
 
 function buildValues(weights: string): ReportValues {
