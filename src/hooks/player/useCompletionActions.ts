@@ -1,3 +1,4 @@
+import { describeCompletion } from '@/i18n/describeCompletion';
 import type { Assignment } from '@/logic/model/assignment';
 import type { CompletionReport } from '@/logic/model/completion';
 import { findEarlierUpcomingAssignment } from '@/logic/player/assignmentGroups';
@@ -55,7 +56,7 @@ export function useCompletionActions(assignment: Assignment) {
       formDraft.writeDraft(undefined);
       sessionDraft.writeDraft(undefined);
       undoneCompletion.discardCompletion();
-      showUndoToast(t('player.markedDone'), () =>
+      showUndoToast(describeCompletion(assignment.taskContent, report, t), () =>
         reopenAssignment({ ...assignment, ...report, completionRevision: assignment.completionRevision + 1 }),
       );
       return true;

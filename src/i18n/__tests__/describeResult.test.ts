@@ -1,10 +1,11 @@
 import { createInstance } from 'i18next';
 
-import type { SetResult } from '@/logic/model/completion';
+import { EMPTY_REPORT, type SetResult } from '@/logic/model/completion';
 import { computeMetricChange, createResultMetric, listTaskMetrics } from '@/logic/results/resultMetrics';
 import { buildTaskContent } from '@dev/seed/taskContent';
 
 import { describeAlert } from '../describeAlert';
+import { describeCompletion } from '../describeCompletion';
 import { describeMetricChange, formatMetricValue } from '../describeMetric';
 import { describeExerciseResult } from '../describeResult';
 import { describeExerciseList } from '../describeWorkload';
@@ -72,4 +73,13 @@ test.each<[string, SetResult[]]>([
 test('a caption cannot wrap between a number and its unit', () => {
   const content = buildTaskContent({ exercises: [{ name: 'Calves', durationSec: 100 }] });
   expect(describeExerciseList(content, t)).toBe('1\u00A0exercise · 2\u00A0min');
+});
+
+test.each([
+  [{ pain: 4, soreness: 6 }, '“Knee” is done. Good work!'],
+  [{ pain: 7 }, '“Knee” is done. Your coaches will see that the pain was above your limit.'],
+  [{ soreness: 7 }, '“Knee” is done. Your coaches will see how sore you are.'],
+])('with a pain limit of 4, the report %j is answered with "%s"', (report, expectedText) => {
+  const content = buildTaskContent({ title: 'Knee', kind: 'rehab', painLimit: 4 });
+  expect(describeCompletion(content, { ...EMPTY_REPORT, ...report }, t)).toBe(expectedText);
 });

@@ -72,7 +72,9 @@ export const player: typeof en.player = {
     scale: '0 ist frisch, bei 10 geht fast nichts mehr.',
   },
   markDone: 'Abhaken',
-  markedDone: 'Abgehakt. Stark!',
+  markedDone: '„{{title}}“ ist erledigt. Stark!',
+  markedDoneWithPain: '„{{title}}“ ist erledigt. Dein Trainerteam sieht, dass der Schmerz zu stark war.',
+  markedDoneWithSoreness: '„{{title}}“ ist erledigt. Dein Trainerteam sieht deinen Muskelkater.',
   checkEntries: 'Prüfe zuerst die markierten Eingaben.',
   unchecked: {
     title_one: 'Ein Satz ist geändert, aber nicht abgehakt',

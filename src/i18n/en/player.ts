@@ -66,7 +66,9 @@ export const player = {
   },
   soreness: { question: 'How sore are you?', scale: '0 is fresh, 10 is too sore to move.' },
   markDone: 'Mark done',
-  markedDone: 'Marked done. Good work!',
+  markedDone: '“{{title}}” is done. Good work!',
+  markedDoneWithPain: '“{{title}}” is done. Your coaches will see that the pain was above your limit.',
+  markedDoneWithSoreness: '“{{title}}” is done. Your coaches will see how sore you are.',
   checkEntries: 'Check the marked entries first.',
   unchecked: {
     title_one: 'You changed a set without ticking it',

@@ -10,7 +10,7 @@ import { computeMedian, createResultMetric, getPainLimit } from './resultMetrics
 export const ALERT_HISTORY_DAYS = 14;
 const MIN_MISSED_STREAK = 3;
 export const MIN_PLAN_RATIO = 0.8;
-const HIGH_SORENESS = 7;
+export const HIGH_SORENESS = 7;
 const HIGH_EFFORT_MARGIN = 3;
 const MIN_EFFORT_SAMPLE_SIZE = 4;
 
