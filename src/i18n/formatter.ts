@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 
 import { formatDuration, UNKNOWN_VALUE_TEXT } from '@/logic/formatDuration';
 import type { Language } from '@/logic/model/common';
-import { type LocalDate, moment } from '@/logic/time';
+import { DAY_MS, type LocalDate, moment } from '@/logic/time';
 
 type OptionalNumber = number | null | undefined;
 
@@ -56,12 +56,26 @@ export function createFormatter(language: Language, t: TFunction, uses24HourCloc
     return (timeZone ? createMoment(timeMs).tz(timeZone) : createMoment(timeMs)).format(timePattern);
   }
 
+  function getDayOffset(value: number | LocalDate, currentTimeMs: number): number {
+    return createMoment(value).startOf('day').diff(moment(currentTimeMs).startOf('day'), 'days');
+  }
+
   /** "Today", "Tomorrow", "Yesterday", or the short date. */
   function formatDay(value: number | LocalDate, currentTimeMs: number): string {
-    const dayOffset = createMoment(value).startOf('day').diff(moment(currentTimeMs).startOf('day'), 'days');
+    const dayOffset = getDayOffset(value, currentTimeMs);
     if (dayOffset === 0) return t('common.today');
     if (Math.abs(dayOffset) === 1) return t(dayOffset > 0 ? 'common.tomorrow' : 'common.yesterday');
     return formatDate(value, Math.abs(dayOffset) > 300 ? 'withYear' : 'short');
+  }
+
+  /** "5 minutes ago", "in 2 hours" or "in 3 days". Days are calendar days, so that it agrees with `formatDay`. */
+  function formatRelativeTime(timeMs: number, currentTimeMs: number): string {
+    const dayOffset = getDayOffset(timeMs, currentTimeMs);
+    const offsetMs = timeMs - currentTimeMs;
+    // By default moment rounds 22 hours to a day and 26 days to a month.
+    return dayOffset === 0 || Math.abs(offsetMs) < DAY_MS
+      ? moment.duration(offsetMs).locale(language).humanize(true, { h: Infinity })
+      : moment.duration(dayOffset, 'days').locale(language).humanize(true, { d: Infinity });
   }
 
   /** "18:00", or "12:00 (18:00 team time)" on a device whose clock differs from the team's. */
@@ -99,8 +113,7 @@ export function createFormatter(language: Language, t: TFunction, uses24HourCloc
     /** "Yesterday, 17:30". */
     formatDayAndTime: (timeMs: number, currentTimeMs: number) =>
       `${formatDay(timeMs, currentTimeMs)}, ${formatTime(timeMs)}`,
-    /** "in 2 hours" or "5 minutes ago". */
-    formatRelativeTime: (timeMs: number, currentTimeMs: number) => createMoment(timeMs).from(currentTimeMs),
+    formatRelativeTime,
     formatWeekday: (isoWeekday: number, style: 'short' | 'long' = 'short') =>
       createMoment(0)
         .isoWeekday(isoWeekday)

@@ -1,5 +1,5 @@
 import { getAssignmentId } from '@/logic/paths';
-import { DAY_MS } from '@/logic/time';
+import { DAY_MS, HOUR_MS } from '@/logic/time';
 import { assignTestTask, type TaskSpec } from '@dev/seed/taskBuilder';
 import { createTestTeam } from '@dev/seed/teamBuilder';
 import { createDevContext } from '@dev/server/devContext';
@@ -25,6 +25,7 @@ async function arrangeTask(taskSpec: Partial<TaskSpec> = {}) {
     coach,
     player,
     occurrenceId,
+    assignTask: (spec: TaskSpec) => assignTestTask(context, testTeam, spec),
     detailPath: `/assignments/${assignmentId}`,
     readAssignment: () => readDocument(getTeamCollection(context, teamId, 'assignments').doc(assignmentId)),
     listCompletions: async () => (await getTeamCollection(context, teamId, 'completions').get()).docs,
@@ -34,12 +35,19 @@ async function arrangeTask(taskSpec: Partial<TaskSpec> = {}) {
 test('acceptance 3: a task marked done on time with effort 6 shows as done with effort 6', async ({
   openApp,
 }) => {
-  const { coach, player, occurrenceId } = await arrangeTask();
+  const { coach, player, occurrenceId, assignTask } = await arrangeTask();
+  await assignTask({ title: 'Morning mobility', dueAt: Date.now() - HOUR_MS });
   const coachPage = await openApp(coach, `/results/${occurrenceId}`, {
     viewport: { width: 1280, height: 800 },
   });
-  const playerPage = await openApp(player);
+  const playerPage = await openApp(player, '/', { viewport: { width: 320, height: 440 } });
   await expectResultRow(coachPage, 'Mia Kern', ['Open']);
+
+  const overdueRow = getTaskButton(playerPage, 'Overdue', 'Morning mobility');
+  await expect(overdueRow).toBeVisible();
+  await expect(overdueRow).not.toBeInViewport();
+  await pressButton(playerPage, '1 overdue');
+  await expect(overdueRow).toBeInViewport({ ratio: 1 });
 
   await getTaskButton(playerPage, 'Upcoming', TITLE).click();
   await playerPage.getByRole('radio', { name: 'Effort 6' }).click();

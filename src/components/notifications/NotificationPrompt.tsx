@@ -1,4 +1,5 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import type { ReactNode } from 'react';
 
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useDraft } from '@/hooks/useDraft';
@@ -8,15 +9,15 @@ import { requestNotificationPermission, useNotificationState } from '@/store/not
 
 import { PromptCard } from '../ui/PromptCard';
 
-/** Explains what notifications are for before the system asks. Renders nothing once it is answered. */
-export function NotificationPrompt() {
+/** Explains what notifications are for before the system asks. Once it is answered, it renders `nextPrompt`. */
+export function NotificationPrompt({ nextPrompt }: { nextPrompt?: ReactNode }) {
   const { t } = useTranslation();
   const { isStaff } = useActiveTeam();
   const isUndetermined = useNotificationState((state) => state.permission === 'undetermined');
   const hasPushGateway = useAppStatus((state) => state.hasPushGateway);
   const [isDismissed, setIsDismissed] = useDraft<boolean>('isNotificationPromptDismissed');
   // Staff have no reminders, so without push there is nothing to notify them of.
-  if (!isUndetermined || isDismissed || (isStaff && !hasPushGateway)) return null;
+  if (!isUndetermined || isDismissed || (isStaff && !hasPushGateway)) return nextPrompt;
 
   const audience = isStaff ? 'staff' : 'player';
   return (

@@ -1,3 +1,6 @@
+import type { Ref } from 'react';
+import { View } from 'react-native';
+
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
 import type { AssignmentGroupName } from '@/logic/player/assignmentGroups';
@@ -22,6 +25,7 @@ interface AssignmentSectionProps {
   /** Shown as a large card if it is one of `assignments`. */
   nextAssignment: Assignment | undefined;
   currentTimeMs: number;
+  ref?: Ref<View>;
 }
 
 export function AssignmentSection({
@@ -29,33 +33,36 @@ export function AssignmentSection({
   assignments,
   nextAssignment,
   currentTimeMs,
+  ref,
 }: AssignmentSectionProps) {
   const { t } = useTranslation();
   const { color, initialRowCount } = APPEARANCE_BY_GROUP[groupName];
   if (assignments.length === 0) return null;
   const rowAssignments = assignments.filter((assignment) => assignment !== nextAssignment);
   return (
-    <Section
-      title={t(`player.groups.${groupName}`)}
-      color={color}
-      accessory={
-        <AppText variant="figureSmall" color="textSecondary">
-          {assignments.length}
-        </AppText>
-      }
-    >
-      {nextAssignment && assignments.includes(nextAssignment) && (
-        <NextAssignmentCard assignment={nextAssignment} currentTimeMs={currentTimeMs} />
-      )}
-      {rowAssignments.length > 0 && (
-        <PagedList
-          items={rowAssignments}
-          initialCount={initialRowCount}
-          renderItem={(assignment) => (
-            <AssignmentRow key={assignment.id} assignment={assignment} currentTimeMs={currentTimeMs} />
-          )}
-        />
-      )}
-    </Section>
+    <View ref={ref} collapsable={false}>
+      <Section
+        title={t(`player.groups.${groupName}`)}
+        color={color}
+        accessory={
+          <AppText variant="figureSmall" color="textSecondary">
+            {assignments.length}
+          </AppText>
+        }
+      >
+        {nextAssignment && assignments.includes(nextAssignment) && (
+          <NextAssignmentCard assignment={nextAssignment} currentTimeMs={currentTimeMs} />
+        )}
+        {rowAssignments.length > 0 && (
+          <PagedList
+            items={rowAssignments}
+            initialCount={initialRowCount}
+            renderItem={(assignment) => (
+              <AssignmentRow key={assignment.id} assignment={assignment} currentTimeMs={currentTimeMs} />
+            )}
+          />
+        )}
+      </Section>
+    </View>
   );
 }

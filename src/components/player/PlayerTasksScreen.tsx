@@ -1,19 +1,23 @@
 import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { Ref } from 'react';
+import { View } from 'react-native';
 
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useOwnAssignments } from '@/hooks/useOwnAssignments';
+import { useScrollTarget } from '@/hooks/useScrollTarget';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Assignment } from '@/logic/model/assignment';
 import {
   ASSIGNMENT_GROUP_NAMES,
+  type AssignmentGroups,
   findNextAssignment,
   groupAssignments,
 } from '@/logic/player/assignmentGroups';
 import { moment } from '@/logic/time';
 
 import { AssignmentSection } from './AssignmentSection';
+import { OverduePill } from './OverduePill';
 import { NotificationPrompt } from '../notifications/NotificationPrompt';
 import { AchievementOffer } from '../progress/AchievementOffer';
 import { StreakPill } from '../progress/StreakPill';
@@ -24,14 +28,14 @@ import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { QueryBoundary } from '../ui/QueryBoundary';
 
-function AssignmentSections({ assignments }: { assignments: Assignment[] }) {
-  const { t } = useTranslation();
-  const currentTimeMs = useCurrentTime();
-  if (assignments.length === 0)
-    return <EmptyState icon={ListChecks} title={t('player.emptyTitle')} message={t('player.emptyMessage')} />;
+interface AssignmentSectionsProps {
+  groups: AssignmentGroups;
+  currentTimeMs: number;
+  overdueRef: Ref<View>;
+}
 
-  // The device's day, so that a section agrees with the "Today" and "Tomorrow" of its rows.
-  const groups = groupAssignments(assignments, currentTimeMs, moment(currentTimeMs).endOf('day').valueOf());
+function AssignmentSections({ groups, currentTimeMs, overdueRef }: AssignmentSectionsProps) {
+  const { t } = useTranslation();
   const nextAssignment = findNextAssignment(groups);
   return (
     <>
@@ -41,6 +45,7 @@ function AssignmentSections({ assignments }: { assignments: Assignment[] }) {
       {ASSIGNMENT_GROUP_NAMES.map((groupName) => (
         <AssignmentSection
           key={groupName}
+          ref={groupName === 'overdue' ? overdueRef : undefined}
           groupName={groupName}
           assignments={groups[groupName]}
           nextAssignment={nextAssignment}
@@ -54,9 +59,15 @@ function AssignmentSections({ assignments }: { assignments: Assignment[] }) {
 export function PlayerTasksScreen() {
   const { t } = useTranslation();
   const assignmentsResult = useOwnAssignments();
+  const currentTimeMs = useCurrentTime();
+  const { scrollRef, originRef, targetRef, scrollToTarget } = useScrollTarget();
+  // The device's day, so that a section agrees with the "Today" and "Tomorrow" of its rows.
+  const dayEndMs = moment(currentTimeMs).endOf('day').valueOf();
+  const groups = groupAssignments(assignmentsResult.data ?? [], currentTimeMs, dayEndMs);
   return (
     <Screen
       isTab
+      scrollRef={scrollRef}
       floatingButton={
         <FloatingButton
           icon={Footprints}
@@ -65,11 +76,25 @@ export function PlayerTasksScreen() {
         />
       }
     >
-      <Greeting accessory={<StreakPill />} />
-      <NotificationPrompt />
-      <AchievementOffer />
+      <View ref={originRef} collapsable={false}>
+        <Greeting
+          accessory={
+            <>
+              <OverduePill count={groups.overdue.length} onPress={scrollToTarget} />
+              <StreakPill />
+            </>
+          }
+        />
+      </View>
+      <NotificationPrompt nextPrompt={<AchievementOffer />} />
       <QueryBoundary result={assignmentsResult}>
-        {(assignments) => <AssignmentSections assignments={assignments} />}
+        {(assignments) =>
+          assignments.length === 0 ? (
+            <EmptyState icon={ListChecks} title={t('player.emptyTitle')} message={t('player.emptyMessage')} />
+          ) : (
+            <AssignmentSections groups={groups} currentTimeMs={currentTimeMs} overdueRef={targetRef} />
+          )
+        }
       </QueryBoundary>
     </Screen>
   );

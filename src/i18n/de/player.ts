@@ -2,6 +2,7 @@ import type * as en from '../en/player';
 
 export const player: typeof en.player = {
   groups: { today: 'Heute fällig', upcoming: 'Demnächst', overdue: 'Überfällig', done: 'Erledigt' },
+  overdueCount: '{{count}} überfällig',
   emptyTitle: 'Noch keine Aufgaben',
   emptyMessage:
     'Hier erscheinen die Aufgaben deines Trainerteams. Bis dahin kannst du einen freien Lauf aufzeichnen.',

@@ -1,5 +1,6 @@
 export const player = {
   groups: { today: 'Due today', upcoming: 'Upcoming', overdue: 'Overdue', done: 'Done' },
+  overdueCount: '{{count}} overdue',
   emptyTitle: 'No tasks yet',
   emptyMessage: 'Tasks from your coach appear here. Until then, you can record a free run.',
   caughtUpTitle: 'All caught up',

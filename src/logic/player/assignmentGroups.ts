@@ -4,7 +4,7 @@ import { getDisplayStatus, isCompletedStatus } from '../status';
 
 export const ASSIGNMENT_GROUP_NAMES = ['today', 'upcoming', 'overdue', 'done'] as const;
 export type AssignmentGroupName = (typeof ASSIGNMENT_GROUP_NAMES)[number];
-type AssignmentGroups = Record<AssignmentGroupName, Assignment[]>;
+export type AssignmentGroups = Record<AssignmentGroupName, Assignment[]>;
 
 function getGroupName(assignment: Assignment, currentTimeMs: number, dayEndMs: number): AssignmentGroupName {
   const status = getDisplayStatus(assignment);

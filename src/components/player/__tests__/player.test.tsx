@@ -1,9 +1,11 @@
+import { range } from 'd3-array';
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 
 import type { Assignment } from '@/logic/model/assignment';
 import type { Completion } from '@/logic/model/completion';
 import { getTeamDocumentPath } from '@/logic/paths';
 import { DAY_MS, MINUTE_MS } from '@/logic/time';
+import { useNotificationState } from '@/store/notifications';
 import { renderApp } from '@test/support/renderApp';
 import { buildTaskDocuments, TEAM_ID } from '@test/support/teamDocuments';
 
@@ -62,8 +64,28 @@ test('Tasks moves an assignment to Overdue when its due time passes', async () =
   const { documents } = buildTaskDocuments({ ...STRENGTH_TASK, dueAt: Date.now() + 5 * MINUTE_MS });
   await renderApp('player', '/', { documents });
   expect(screen.queryByLabelText('Overdue')).toBeNull();
+  expect(screen.queryByRole('button', { name: /overdue$/ })).toBeNull();
   await advanceTime(7 * MINUTE_MS);
+  expect(screen.getByRole('button', { name: '1 overdue' })).toBeOnTheScreen();
   expect(within(screen.getByLabelText('Overdue')).getByText('Legs')).toBeOnTheScreen();
+});
+
+test('Tasks offers to share a streak only after the notification prompt is answered', async () => {
+  const completedTasks = range(5).map((index) =>
+    buildTaskDocuments({
+      taskId: `task${index}`,
+      dueAt: Date.now() - index * DAY_MS,
+      reportsByPlayerId: { player: {} },
+    }),
+  );
+  await renderApp('player', '/', {
+    documents: Object.assign({}, ...completedTasks.map(({ documents }) => documents)),
+  });
+  act(() => useNotificationState.setState({ permission: 'undetermined' }));
+  expect(screen.getByText('Never miss a task')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Achievement')).toBeNull();
+  await pressControl('Not now');
+  expect(await screen.findByLabelText('Achievement')).toBeOnTheScreen();
 });
 
 test('a plain Mark done reports no exercise results, and Undo reverses it', async () => {
