@@ -127,7 +127,7 @@ test('Team Analysis, its export and the player page show the rates and volume of
   await expect(getGroup(page, '0 of 2 tasks: 0%')).toBeVisible();
 
   await playerRows.click();
-  await expect(getGroup(page, '1 of 4 in 30 days: 25%')).toBeVisible();
+  await expect(getGroup(page, '1 of 4 due so far: 25%')).toBeVisible();
   await expect(getGroup(page, 'Strength')).toContainText('0/2');
   await expect(
     getGroup(page, 'Pain trend').getByRole('img', { name: /: 6, above the limit$/ }),
@@ -145,7 +145,7 @@ test('My Progress shows streak, rate, bests, weights and history, and a best ope
   const page = await openApp(mia, '/progress');
 
   await expect(getGroup(page, 'tasks in a row: 4')).toBeVisible();
-  await expect(getGroup(page, '4 of 4 in 30 days: 100%')).toBeVisible();
+  await expect(getGroup(page, '4 of 4 due so far: 100%')).toBeVisible();
   await expect(getGroup(page, 'Weights and tests')).toContainText(/Squat\+2.5\skg since .+42.5\skg/);
   await expect(getGroup(page, 'Runs').getByRole('button')).toHaveText([
     /1\skm · 4:00\/km/,

@@ -43,7 +43,6 @@ export function ProgressSummary({
             label={t(rate === null ? 'progress.noRateCaption' : 'progress.rateCaption', {
               completedCount,
               totalCount,
-              dayCount: period.dayCount,
             })}
           />
         </Column>

@@ -8,7 +8,7 @@ export const progress: typeof en.progress = {
   streakShort: '{{count}} in Folge',
   streakCaption_one: 'Aufgabe in Folge',
   streakCaption_other: 'Aufgaben in Folge',
-  rateCaption: '{{completedCount}} von {{totalCount}} in {{dayCount}} Tagen',
+  rateCaption: '{{completedCount}} von {{totalCount}} bisher fälligen',
   noRateCaption: 'noch keine Quote',
   shareItem: 'Teilen: {{title}}',
   offer: { name: 'Erfolg', question: 'Dem Team zeigen?' },

@@ -6,7 +6,7 @@ export const progress = {
   streakShort: '{{count}} in a row',
   streakCaption_one: 'task in a row',
   streakCaption_other: 'tasks in a row',
-  rateCaption: '{{completedCount}} of {{totalCount}} in {{dayCount}} days',
+  rateCaption: '{{completedCount}} of {{totalCount}} due so far',
   noRateCaption: 'no completion rate yet',
   shareItem: 'Share: {{title}}',
   offer: { name: 'Achievement', question: 'Tell your team?' },

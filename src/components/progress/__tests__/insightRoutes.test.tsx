@@ -82,14 +82,14 @@ test('a row of Team Analysis opens the player page on the same period', async ()
   expect(screen.getByLabelText('2 of 4 tasks: 50%')).toBeOnTheScreen();
   await pressButton('Mia Kern · 100% · 2 of 2 tasks');
   expect(screen).toHavePathname('/players/player');
-  expect(screen.getByLabelText('2 of 2 in 7 days: 100%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('2 of 2 due so far: 100%')).toBeOnTheScreen();
 });
 
 test('the page of a former player keeps results and leaves out runs', async () => {
   const path = getTeamDocumentPath(TEAM_ID, 'memberships', 'player');
   const documents = { ...buildHistory(2), [path]: { ...buildTeamDocuments()[path], active: false } };
   await renderApp('coach', '/players/player', { documents });
-  expect(screen.getByLabelText('2 of 2 in 30 days: 100%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('2 of 2 due so far: 100%')).toBeOnTheScreen();
   expect(screen.getByText('Former player')).toBeOnTheScreen();
   expect(screen.queryByText('Personal bests')).toBeNull();
 });
