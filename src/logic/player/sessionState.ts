@@ -48,11 +48,16 @@ function getEntryPosition(steps: readonly SessionStep[], workIndex: number): Ste
 }
 
 /** The first work step of the set after that of `stepIndex`; `steps.length` in the last set. */
-export function findNextSetIndex(steps: readonly SessionStep[], stepIndex: number): number {
+function findNextSetIndex(steps: readonly SessionStep[], stepIndex: number): number {
   const nextIndex = steps.findIndex(
     (step, index) => index > stepIndex && step.type === 'work' && !isSameSet(step, steps[stepIndex]),
   );
   return nextIndex < 0 ? steps.length : nextIndex;
+}
+
+/** The work step that comes next: in a rest or transition the one that it leads to, in a set that of the following set. */
+export function findNextWorkStep(steps: readonly SessionStep[], stepIndex: number): SessionStep | undefined {
+  return steps[steps[stepIndex]?.type === 'work' ? findNextSetIndex(steps, stepIndex) : stepIndex + 1];
 }
 
 /** Starts at the first set that is not done, or at the first set if all are. */

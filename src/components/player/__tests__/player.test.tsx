@@ -125,7 +125,7 @@ test('a changed weight carries to later sets in the session and the form, withou
   await fillField('Squat, set 1: weight', '45');
   await advanceTime(1000);
   await pressControl('Done');
-  expect(screen.getAllByText(/10 reps · 45 kg$/)).toHaveLength(2);
+  expect(screen.getAllByText('Set 2 of 3 · 10 reps · 45 kg')).toHaveLength(2);
 
   await pressControl('Back');
   await pressControl('Squat, set 2', 'checkbox');

@@ -12,7 +12,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { describeCue } from '@/i18n/describeSession';
 import type { Assignment } from '@/logic/model/assignment';
 import { hasRunResult } from '@/logic/player/reportValues';
-import { findNextSetIndex } from '@/logic/player/sessionState';
+import { findNextWorkStep } from '@/logic/player/sessionState';
 import { buildSessionSteps } from '@/logic/player/sessionSteps';
 
 import { SessionControls } from './SessionControls';
@@ -74,7 +74,7 @@ export function GuidedSession({ assignment, exerciseIndex }: GuidedSessionProps)
           <SessionStepView
             taskContent={taskContent}
             step={step}
-            nextStep={steps[findNextSetIndex(steps, state.stepIndex)]}
+            nextStep={findNextWorkStep(steps, state.stepIndex)}
             state={state}
           />
         </Screen>

@@ -27,7 +27,7 @@ import { TestValueField } from '../report/TestValueField';
 interface SessionStepViewProps {
   taskContent: TaskContent;
   step: SessionStep;
-  /** The first work step of the following set. */
+  /** undefined during the last set. */
   nextStep: SessionStep | undefined;
   state: SessionState;
 }
