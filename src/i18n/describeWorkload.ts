@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { isChecklist } from '@/logic/exercises';
 import type { TaskContent } from '@/logic/model/taskContent';
 import { computePlannedSessionSec } from '@/logic/player/sessionSteps';
 
@@ -10,11 +11,8 @@ import type { Formatter } from './formatter';
 export function describeExerciseList(content: TaskContent, t: TFunction): string {
   const count = content.exercises.length;
   const sessionSec = computePlannedSessionSec(content);
-  const hasAmounts =
-    content.circuit !== null ||
-    content.exercises.some(({ sets, reps, durationSec, test }) => sets ?? reps ?? durationSec ?? test);
   return joinParts([
-    count && t(hasAmounts ? 'task.exerciseCount' : 'player.itemCount', { count }),
+    count && t(isChecklist(content) ? 'player.itemCount' : 'task.exerciseCount', { count }),
     sessionSec && t('units.min', { value: Math.ceil(sessionSec / 60) }),
   ]);
 }

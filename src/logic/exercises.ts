@@ -14,6 +14,13 @@ export function getPlannedExercises({
   });
 }
 
+/** True for a list of plain items, without sets, reps, times or tests. */
+export function isChecklist(content: Pick<TaskContent, 'exercises' | 'circuit'>): boolean {
+  return !getPlannedExercises(content).some(
+    ({ sets, reps, durationSec, test }) => sets ?? reps ?? durationSec ?? test,
+  );
+}
+
 export function getSetCount(exercise: Exercise): number {
   return exercise.sets ?? 1;
 }

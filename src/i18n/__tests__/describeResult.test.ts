@@ -1,21 +1,12 @@
-import { createInstance } from 'i18next';
-
-import { EMPTY_REPORT, type SetResult } from '@/logic/model/completion';
+import type { SetResult } from '@/logic/model/completion';
 import { computeMetricChange, createResultMetric, listTaskMetrics } from '@/logic/results/resultMetrics';
 import { buildTaskContent } from '@dev/seed/taskContent';
+import { formatter, t } from '@test/support/englishLocale';
 
 import { describeAlert } from '../describeAlert';
-import { describeCompletion } from '../describeCompletion';
 import { describeMetricChange, formatMetricValue } from '../describeMetric';
 import { describeExerciseResult } from '../describeResult';
 import { describeExerciseList } from '../describeWorkload';
-import { en } from '../en';
-import { createFormatter } from '../formatter';
-
-const i18n = createInstance();
-void i18n.init({ resources: { en: { translation: en } }, lng: 'en', initAsync: false });
-const t = i18n.getFixedT('en');
-const formatter = createFormatter('en', t, true);
 
 const [SPRINT] = listTaskMetrics(
   buildTaskContent({
@@ -73,23 +64,4 @@ test.each<[string, SetResult[]]>([
 test('a caption cannot wrap between a number and its unit', () => {
   const content = buildTaskContent({ exercises: [{ name: 'Calves', durationSec: 100 }] });
   expect(describeExerciseList(content, t)).toBe('1\u00A0exercise · 2\u00A0min');
-});
-
-test.each([
-  [{ pain: 4, soreness: 6 }, '“Knee” is done. Good work!'],
-  [{ pain: 7 }, '“Knee” is done. Your coaches will see that the pain was above your limit.'],
-  [{ soreness: 7 }, '“Knee” is done. Your coaches will see how sore you are.'],
-])('with a pain limit of 4, the report %j is answered with "%s"', (report, expectedText) => {
-  const content = buildTaskContent({ title: 'Knee', kind: 'rehab', painLimit: 4 });
-  expect(describeCompletion(content, { ...EMPTY_REPORT, ...report }, t)).toBe(expectedText);
-});
-
-test.each([
-  ['2027-01-08T03:00', '2027-01-09T18:00', 'in a day'],
-  ['2027-01-08T22:00', '2027-01-10T07:00', 'in 2 days'],
-  ['2027-01-08T00:30', '2027-01-08T23:30', 'in 23 hours'],
-  ['2027-01-08T23:00', '2027-01-09T07:00', 'in 8 hours'],
-  ['2027-01-08T12:00', '2027-01-08T11:55', '5 minutes ago'],
-])('at %s, the due time %s is "%s"', (currentTime, dueTime, expectedText) => {
-  expect(formatter.formatRelativeTime(Date.parse(dueTime), Date.parse(currentTime))).toBe(expectedText);
 });

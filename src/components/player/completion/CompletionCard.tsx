@@ -1,16 +1,13 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsCompletionPending } from '@/hooks/useOwnAssignments';
 import { useTranslation } from '@/hooks/useTranslation';
-import { describeMetricName, describeMetricUnit, formatMetricValue } from '@/i18n/describeMetric';
-import { joinParts } from '@/i18n/describeTask';
+import { describeCompletionMetrics } from '@/i18n/describeCompletion';
 import type { Assignment } from '@/logic/model/assignment';
-import { indexById } from '@/logic/objects';
-import { createResultMetric, getMetricValue, listTaskMetrics } from '@/logic/results/resultMetrics';
-import { SPACING } from '@/theme';
+import { LAYOUT, SPACING } from '@/theme';
 
 import { StatusPill } from '../../task/StatusPill';
 import { AppText } from '../../ui/AppText';
@@ -19,6 +16,8 @@ import { Figure } from '../../ui/Figure';
 import { Column, Row } from '../../ui/Flex';
 import { Pill } from '../../ui/Pill';
 
+const MAX_PHONE_COLUMN_COUNT = 3;
+
 /** The status, metrics and note of a completed assignment. Test values are listed with the exercises. */
 export function CompletionCard({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation();
@@ -26,13 +25,10 @@ export function CompletionCard({ assignment }: { assignment: Assignment }) {
   const currentTimeMs = useCurrentTime();
   const isPending = useIsCompletionPending(assignment);
   const { status, completedAt, completedBy, runResult, runId, note } = assignment;
-  const metricsById = indexById([
-    ...listTaskMetrics(assignment.taskContent),
-    createResultMetric('durationSec'),
-  ]);
-  const metrics = [...metricsById.values()].filter(
-    (metric) => metric.key !== 'test' && getMetricValue(assignment, metric) !== undefined,
-  );
+  const metrics = describeCompletionMetrics(assignment, t, formatter);
+  const isWide = useWindowDimensions().width >= LAYOUT.columnWidth;
+  const rowCount = isWide ? 1 : Math.ceil(metrics.length / MAX_PHONE_COLUMN_COUNT);
+  const columnCount = Math.ceil(metrics.length / rowCount);
   return (
     <Card style={styles.card}>
       <Row wrap>
@@ -49,14 +45,10 @@ export function CompletionCard({ assignment }: { assignment: Assignment }) {
       {metrics.length === 0 ? (
         <AppText color="textSecondary">{t('player.completion.noFigures')}</AppText>
       ) : (
-        <Row wrap gap="md" align="flex-start">
+        <Row wrap gap="none" align="flex-start" style={styles.grid}>
           {metrics.map((metric, index) => (
-            <View key={metric.id} style={styles.figure}>
-              <Figure
-                color={index === 0 ? 'accent' : 'text'}
-                value={formatMetricValue(metric, getMetricValue(assignment, metric), formatter)}
-                label={joinParts([describeMetricName(metric, t), describeMetricUnit(metric, t)])}
-              />
+            <View key={metric.label} style={{ width: `${Math.floor(100 / columnCount)}%` }}>
+              <Figure {...metric} color={index === 0 ? 'accent' : 'text'} />
             </View>
           ))}
         </Row>
@@ -76,4 +68,4 @@ export function CompletionCard({ assignment }: { assignment: Assignment }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.md }, figure: { flexGrow: 1, minWidth: '20%' } });
+const styles = StyleSheet.create({ card: { gap: SPACING.md }, grid: { rowGap: SPACING.md } });
