@@ -72,7 +72,7 @@ export const player: typeof en.player = {
     question: 'Wie stark ist dein Muskelkater?',
     scale: '0 ist frisch, bei 10 geht fast nichts mehr.',
   },
-  markDone: 'Abhaken',
+  markDone: 'Erledigt',
   markedDone: '„{{title}}“ ist erledigt. Stark!',
   markedDoneWithPain: '„{{title}}“ ist erledigt. Dein Trainerteam sieht, dass der Schmerz zu stark war.',
   markedDoneWithSoreness: '„{{title}}“ ist erledigt. Dein Trainerteam sieht deinen Muskelkater.',
@@ -138,7 +138,7 @@ export const player: typeof en.player = {
     restore: 'Ergebnis wiederherstellen',
   },
   session: {
-    start: 'Anleiten',
+    start: 'Mit Anleitung',
     continue: 'Weiter',
     continueSession: 'Einheit fortsetzen',
     inProgress: 'Einheit angehalten',

@@ -63,10 +63,10 @@ export const recorder: typeof en.recorder = {
     denied: {
       title: 'Kein Zugriff auf deinen Standort',
       message:
-        'Erlaube den Standort in den Einstellungen, um Läufe aufzuzeichnen. Aufgaben kannst du trotzdem abhaken.',
+        'Erlaube den Standort in den Einstellungen, um Läufe aufzuzeichnen. Aufgaben kannst du trotzdem als erledigt markieren.',
     },
     deniedInBrowser:
-      'Erlaube dieser Seite den Standort in den Einstellungen deines Browsers, um Läufe aufzuzeichnen. Aufgaben kannst du trotzdem abhaken.',
+      'Erlaube dieser Seite den Standort in den Einstellungen deines Browsers, um Läufe aufzuzeichnen. Aufgaben kannst du trotzdem als erledigt markieren.',
     approximate: {
       title: 'Der genaue Standort ist aus',
       message:

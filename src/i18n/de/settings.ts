@@ -39,7 +39,7 @@ export const settings: typeof en.settings = {
     staffTitle: 'Bei Schmerzen',
     staffMessage: 'Erfahre es sofort per Mitteilung.',
     enable: 'Erlauben',
-    later: 'Nicht jetzt',
+    later: 'Jetzt nicht',
   },
   remind: {
     label_one: '{{count}} Spieler erinnern',
@@ -102,7 +102,7 @@ export const settings: typeof en.settings = {
     openHint: 'Feedback, eine Idee oder eine Frage.',
     title: 'Feedback',
     topic: 'Thema',
-    topics: { problem: 'Problem', idea: 'Idee', question: 'Frage', other: 'Anderes' },
+    topics: { problem: 'Problem', idea: 'Idee', question: 'Frage', other: 'Sonstiges' },
     body: 'Nachricht',
     placeholders: {
       problem: 'Was ist passiert, und was hast du erwartet?',
