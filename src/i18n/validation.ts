@@ -42,6 +42,8 @@ interface NumberFormat {
   formatText(value: number): string;
   /** `value` with its unit, for messages. */
   describeValue?(value: number): string;
+  /** A number with more digits after its separator may be meant in another unit, or as thousands. Default 0. */
+  usualFractionDigits?: number;
   errorKey: 'notInteger' | 'notDecimal' | 'notDuration';
 }
 
@@ -54,6 +56,7 @@ function createDecimalFormat(unit: 'kg' | 'm' | 'cm', parseText: NumberFormat['p
     parseText,
     formatText: formatPlainNumber,
     describeValue: (value) => i18n.t(`units.${unit}`, { value: getFormatter().formatNumber(value, 2) }),
+    usualFractionDigits: unit === 'cm' ? 1 : 2,
     errorKey: 'notDecimal',
   };
 }
@@ -93,12 +96,14 @@ const NUMBER_FORMATS = {
     parseText: (text) => parseDistanceM(text, 'km'),
     formatText: (meters) => formatPlainNumber(meters / 1000),
     describeValue: describeDistance,
+    usualFractionDigits: 2,
     errorKey: 'notDecimal',
   },
   decimalSeconds: {
     parseText: parseExactDurationSec,
     formatText: formatPlainNumber,
     describeValue: describeDuration,
+    usualFractionDigits: 2,
     errorKey: 'notDecimal',
   },
   seconds: {
@@ -134,9 +139,8 @@ export function formatNumberField(value: number | null | undefined, formatName: 
 
 /** "Read as 1 min 30 s". undefined for unreadable text and for a plain number, which has only one reading. */
 export function describeNumberReading(text: string, formatName: NumberFormatName): string | undefined {
-  const { parseText, describeValue, errorKey }: NumberFormat = NUMBER_FORMATS[formatName];
-  // Three digits after a separator could be meant as thousands.
-  const plainPattern = errorKey === 'notDecimal' ? /^\d*([.,]\d{0,2})?$/ : /^\d*$/;
+  const { parseText, describeValue, usualFractionDigits = 0 }: NumberFormat = NUMBER_FORMATS[formatName];
+  const plainPattern = new RegExp(`^\\d*([.,]\\d{0,${usualFractionDigits}})?$`);
   if (!describeValue || plainPattern.test(text.trim())) return undefined;
   const value = parseText(text);
   return value === null ? undefined : i18n.t('validation.readAs', { value: describeValue(value) });

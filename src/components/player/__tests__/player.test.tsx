@@ -177,6 +177,7 @@ test('ambiguous entries show their reading, and implausible ones are asked about
   await fillField('30 m sprint: Your result', '4:52');
   await fillField('Long jump: Your result', '1,85');
   await fillField('Time taken (optional)', '1:30');
+  expect(screen.getByText('Read as 1.85 cm.')).toBeOnTheScreen();
   expect(screen.getByText(/^Read as 1 min 30 s\./)).toBeOnTheScreen();
   await pressControl('Mark done');
   expect(
