@@ -20,7 +20,7 @@ function ToastView({ toast }: { toast: Toast }) {
   }, [message]);
 
   return (
-    <Row role={isError ? 'alert' : 'status'} style={styles.toast}>
+    <Row role={isError ? 'alert' : 'status'} wrap justify="flex-end" style={styles.toast}>
       <Row fill style={styles.message}>
         <Icon icon={isError ? CircleAlert : CircleCheck} color={isError ? 'danger' : 'done'} />
         <AppText fill>{message}</AppText>
@@ -69,6 +69,7 @@ const useStyles = createStyles((colors) => ({
   toast: {
     width: '100%',
     maxWidth: LAYOUT.dialogWidth,
+    rowGap: SPACING.none,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.md,
     borderWidth: 1,
@@ -77,5 +78,6 @@ const useStyles = createStyles((colors) => ({
     boxShadow: `0 6px 24px ${colors.backdrop}`,
     pointerEvents: 'box-none',
   },
-  message: { paddingVertical: SPACING.md, pointerEvents: 'none' },
+  // The action moves below a message that it would squeeze into a narrow column.
+  message: { minWidth: '62%', paddingVertical: SPACING.md, pointerEvents: 'none' },
 }));

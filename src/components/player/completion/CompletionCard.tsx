@@ -7,7 +7,7 @@ import { useIsCompletionPending } from '@/hooks/useOwnAssignments';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeCompletionMetrics } from '@/i18n/describeCompletion';
 import type { Assignment } from '@/logic/model/assignment';
-import { LAYOUT, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 
 import { StatusPill } from '../../task/StatusPill';
 import { AppText } from '../../ui/AppText';
@@ -16,7 +16,8 @@ import { Figure } from '../../ui/Figure';
 import { Column, Row } from '../../ui/Flex';
 import { Pill } from '../../ui/Pill';
 
-const MAX_PHONE_COLUMN_COUNT = 3;
+/** The window width that one column of metrics needs, with its share of the margins. */
+const MIN_WIDTH_PER_COLUMN = 120;
 
 /** The status, metrics and note of a completed assignment. Test values are listed with the exercises. */
 export function CompletionCard({ assignment }: { assignment: Assignment }) {
@@ -26,8 +27,8 @@ export function CompletionCard({ assignment }: { assignment: Assignment }) {
   const isPending = useIsCompletionPending(assignment);
   const { status, completedAt, completedBy, runResult, runId, note } = assignment;
   const metrics = describeCompletionMetrics(assignment, t, formatter);
-  const isWide = useWindowDimensions().width >= LAYOUT.columnWidth;
-  const rowCount = isWide ? 1 : Math.ceil(metrics.length / MAX_PHONE_COLUMN_COUNT);
+  const maxColumnCount = Math.max(1, Math.floor(useWindowDimensions().width / MIN_WIDTH_PER_COLUMN));
+  const rowCount = Math.ceil(metrics.length / maxColumnCount);
   const columnCount = Math.ceil(metrics.length / rowCount);
   return (
     <Card style={styles.card}>
