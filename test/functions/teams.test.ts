@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { range, rollup } from 'd3-array';
-import { DocumentReference } from 'firebase-admin/firestore';
+import { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
 import { getErrorReason } from '@/logic/errors';
 import type { Role } from '@/logic/model/team';
@@ -182,10 +182,11 @@ describe('invites', () => {
     ).rejects.toMatchObject({ reason: 'rateLimited' });
   });
 
-  test('a squad that joins at the same moment is admitted and assigned', async () => {
+  test('a squad that joins at the same moment is admitted and assigned, without a write of the occurrence for each', async () => {
     const occurrenceId = await assignTask(2);
     const code = await getInviteCode();
     const users = await Promise.all(Array.from({ length: 24 }, () => createTestUser(context, 'Ada Obi')));
+    const setSpy = jest.spyOn(Transaction.prototype, 'set');
     expect(await Promise.all(users.map(({ userId }) => attemptJoin(userId, code)))).toEqual(
       Array(24).fill('joined'),
     );
@@ -193,6 +194,8 @@ describe('invites', () => {
       getTeamCollection(context, teamId, 'occurrences').doc(occurrenceId),
     );
     expect(Object.keys(occurrence!.resultsByPlayerId)).toHaveLength(25);
+    expect(setSpy.mock.calls.filter(([{ id }]) => id === occurrenceId).length).toBeLessThan(24);
+    setSpy.mockRestore();
   });
 });
 

@@ -18,7 +18,7 @@ import { createRosterLoader, getRosterStateRef, type RosterLoader } from './rost
 /** The job leaves a change to the callable that made it for this long. */
 export const RECONCILE_GRACE_MS = 2 * MINUTE_MS;
 
-/** Players who join together all write the same occurrences. */
+/** Edits, roster changes and completions all write the same occurrences. */
 const TRANSACTION_OPTIONS = { maxAttempts: 12 };
 
 /** After a roster change alone, only the players who were added or removed need a look. */

@@ -1,20 +1,26 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { applyAbsences } from '@/logic/planning/diffAssignments';
 import { MISSED_AFTER_MS } from '@/logic/status';
-import { addDays, getDayStartMs } from '@/logic/time';
+import { addDays, getDayStartMs, SECOND_MS } from '@/logic/time';
 
 import { syncAssignment } from '../assignments/syncAssignment';
 import { runConcurrently } from '../concurrency';
 import type { ServerContext } from '../context';
 import { getTeamCollection, readDocument, readDocuments } from '../documents';
+import { runWithLease } from '../lease';
 import { RECONCILE_GRACE_MS, reconcileTask } from './reconcile';
 import { type AbsenceRange, createRosterLoader, getRosterStateRef, type RosterLoader } from './rosterState';
 
 /** Each task runs several transactions at once itself. */
 export const TASK_CONCURRENCY = 4;
+
+/** The lease only avoids contention: a reconciliation that outlasts it stays correct. */
+const LEASE_MS = 15 * SECOND_MS;
+const LEASE_POLL_INTERVAL_MS = 300;
 
 /** Call in the transaction that changes the roster, and `reconcileTeam` after it. A job takes over if that fails. */
 export function markRosterChanged(
@@ -67,18 +73,18 @@ async function syncExcusals(
   );
 }
 
-/** Makes the team's assignments follow its members, groups and absences. */
-export async function reconcileTeam(context: ServerContext, teamId: string): Promise<void> {
+async function applyRosterChanges(context: ServerContext, teamId: string): Promise<void> {
   const stateRef = getRosterStateRef(context, teamId);
   const state = await readDocument(stateRef);
+  if (!state?.reconcileAt) return;
   const loadRoster = createRosterLoader(context, teamId);
   const [roster, tasks] = await Promise.all([
-    loadRoster(state?.changeId),
+    loadRoster(state.changeId),
     readDocuments(createCurrentTasksQuery(context, teamId)),
   ]);
   if (!roster) return;
 
-  for (const range of state?.changedAbsenceRanges ?? [])
+  for (const range of state.changedAbsenceRanges ?? [])
     await syncExcusals(context, teamId, range, roster.timeZone, loadRoster);
   await runConcurrently(
     tasks.filter((task) => !task.archived),
@@ -86,10 +92,22 @@ export async function reconcileTeam(context: ServerContext, teamId: string): Pro
     TASK_CONCURRENCY,
   );
 
-  if (!state) return;
   await context.firestore.runTransaction(async (transaction) => {
     const { changeId, reconcileAt } = (await readDocument(stateRef, transaction)) ?? {};
     if (changeId === state.changeId && reconcileAt !== null)
       transaction.set(stateRef, { changeId, reconcileAt: null });
   });
+}
+
+/**
+ * Makes the team's assignments follow its members, groups and absences. Players who join together would
+ * all write the same occurrences, so one caller at a time applies every pending change while the others wait.
+ */
+export async function reconcileTeam(context: ServerContext, teamId: string): Promise<void> {
+  const stateRef = getRosterStateRef(context, teamId);
+  while ((await readDocument(stateRef))?.reconcileAt) {
+    if (await runWithLease(stateRef.parent.doc('lease'), LEASE_MS, () => applyRosterChanges(context, teamId)))
+      return;
+    await setTimeout(LEASE_POLL_INTERVAL_MS);
+  }
 }
