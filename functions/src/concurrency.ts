@@ -17,6 +17,11 @@ export async function runConcurrently<Item>(
   await Promise.all(operations);
 }
 
+/** Runs `steps` in order, even after one fails, and then throws the first failure. */
+export function runAllSteps(steps: (() => Promise<unknown>)[]): Promise<void> {
+  return runConcurrently(steps, (runStep) => runStep(), 1);
+}
+
 /** Pages through a job's query. A document that fails holds up no other; the failures are thrown at the end. */
 export async function runForEachDocument<Document>(
   query: Query<Document>,

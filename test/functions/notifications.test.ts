@@ -1,10 +1,13 @@
+import { sum } from 'd3-array';
+
 import { getAssignmentId, getReviewId } from '@/logic/paths';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/logic/time';
 import { assignTestTask, completeTestAssignment } from '@dev/seed/taskBuilder';
 import { createTestTeam } from '@dev/seed/teamBuilder';
-import { getTeamCollection } from '@functions/documents';
+import { getTeamCollection, getUserRef, readDocument } from '@functions/documents';
 import { invokeCallable, JOBS, TRIGGERS } from '@functions/handlers';
 import { createFakePushSender } from '@test/support/fakePushSender';
+import { recordReads } from '@test/support/recordReads';
 import { createIsolatedContext } from '@test/support/serverContext';
 
 /** Tuesday, 18:00 in Berlin. It lies in the past, so every document is recent by the context's clock. */
@@ -12,7 +15,6 @@ const DUE_AT = Date.parse('2026-01-13T17:00Z');
 
 let context, pushSender, testTeam, teamId, mia, ada;
 
-const updateUser = ({ userId }, changes) => context.firestore.doc(`users/${userId}`).update(changes);
 const getContextAt = (minutesAfterDue) => ({
   ...context,
   currentTimeMs: DUE_AT + minutesAfterDue * MINUTE_MS,
@@ -26,9 +28,25 @@ const takeMessages = () =>
     .map(({ token, title, body }) => `${token} | ${title} | ${body}`)
     .sort();
 
-async function assignToMia(spec = {}) {
+async function updateUser({ userId }, changes, eventContext = context) {
+  const userRef = getUserRef(context, userId);
+  const before = await readDocument(userRef);
+  await userRef.update(changes);
+  await TRIGGERS.checkRemindersOfUser.handleEvent(eventContext, {
+    params: { userId },
+    before,
+    after: { ...before, ...changes },
+  });
+}
+
+async function assignToMia(spec = {}, callContext = context) {
   const assignees = { type: 'players', playerIds: [mia.userId] };
-  const task = await assignTestTask(context, testTeam, { dueAt: DUE_AT, title: 'Core', assignees, ...spec });
+  const task = await assignTestTask(callContext, testTeam, {
+    dueAt: DUE_AT,
+    title: 'Core',
+    assignees,
+    ...spec,
+  });
   return { ...task, assignmentId: getAssignmentId(task.occurrenceId, mia.userId) };
 }
 
@@ -121,13 +139,66 @@ describe('reminders', () => {
     expect(takeMessages()).toEqual([]);
   });
 
+  test('a run reads no assignment between reminder times', async () => {
+    await assignToMia();
+    const readCountsByMinute = {};
+    for (let minute = -125; minute <= 60; minute += 5) {
+      const { countsByCollection } = await recordReads(() => runReminderJob(minute));
+      const readCount = sum(Object.values(countsByCollection)) - countsByCollection.jobStates;
+      if (readCount !== 0) readCountsByMinute[minute] = readCount;
+    }
+    expect(readCountsByMinute).toEqual({ '-120': 2, '-60': 6, '-30': 2, 0: 6 });
+    expect(takeMessages()).toHaveLength(2);
+  });
+
+  test('a run catches up on the runs that were missed', async () => {
+    await assignToMia();
+    await runReminderJob(-180);
+    await runReminderJob(-20);
+    expect(takeMessages()).toEqual(['mia | Core | Due in 20 minutes.']);
+    await runReminderJob(50);
+    expect(takeMessages()).toEqual(['mia | Core | Due now. Tap to open it.']);
+  });
+
+  test('a task that is created inside the lead time is reminded of once, unless it is completed first', async () => {
+    await runReminderJob(-25);
+    const { occurrenceId } = await assignToMia({ assignees: { type: 'team' } }, getContextAt(-22));
+    await completeTestAssignment(getContextAt(-21), teamId, getAssignmentId(occurrenceId, ada.userId));
+    await runReminderJob(-20);
+    const { countsByCollection } = await recordReads(() => runReminderJob(-15));
+    expect(takeMessages()).toEqual(['mia | Core | Due in 20 minutes.']);
+    expect(countsByCollection).toEqual({ jobStates: 1 });
+  });
+
+  test('an excusal that ends and a lead time that grows inside the lead time are followed', async () => {
+    const { assignmentId } = await assignToMia({ assignees: { type: 'team' } });
+    await callAsCoach('setAssignmentExcused', { assignmentId, excused: true });
+    await updateUser(ada, { reminderLeadMin: 30 });
+    await runReminderJob(-50);
+    await callAsCoach('setAssignmentExcused', { assignmentId, excused: false }, getContextAt(-48));
+    await updateUser(ada, { reminderLeadMin: 60 }, getContextAt(-48));
+    await runReminderJob(-45);
+    expect(takeMessages()).toEqual(['ada | Core | Due in 45 minutes.', 'mia | Core | Due in 45 minutes.']);
+  });
+
+  test('a run that overtakes a slow one sends no duplicate', async () => {
+    await assignToMia();
+    jest.spyOn(pushSender, 'sendPush').mockImplementationOnce(async (message) => {
+      await runReminderJob(-55);
+      return pushSender.sendPush(message);
+    });
+    await runReminderJob(-60);
+    await runReminderJob(-50);
+    expect(takeMessages()).toEqual(['mia | Core | Due in 60 minutes.']);
+  });
+
   test('an invalid token is tried once, and a new one works', async () => {
     await assignToMia();
     pushSender.outcomesByToken = { mia: 'invalidToken' };
     await runReminderJob(-60);
     await runReminderJob(0);
     expect(pushSender.attemptCount).toBe(1);
-    await updateUser(mia, { pushToken: 'renewed' });
+    await updateUser(mia, { pushToken: 'renewed' }, getContextAt(2));
     await runReminderJob(5);
     expect(takeMessages()).toEqual(['renewed | Core | Due now. Tap to open it.']);
   });

@@ -138,6 +138,8 @@ const CASES = [
     'pushTokens',
     'invalidPushTokens',
     'deliveries',
+    'reminderChecks',
+    'jobStates',
     'reservations',
     'accountDeletions',
     'rosterChanges',

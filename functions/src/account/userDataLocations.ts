@@ -10,6 +10,7 @@ import { getTeamCollection, readDocument, readDocuments } from '../documents';
 import { deletePost } from '../feed/removePost';
 import { syncPostStats } from '../feed/syncPostStats';
 import { queryClaimedTokens } from '../notifications/pushTokens';
+import { getReminderCheckCollection } from '../notifications/reminderChecks';
 
 /** One query for a user's data. The data download and the account deletion both work from these. */
 export interface UserDataLocation {
@@ -106,6 +107,7 @@ export async function listUserDataLocations(
       exportSection: 'runDetails',
     },
     { query: queryByUser('feedback', 'userId'), exportSection: 'feedback' },
+    { query: getReminderCheckCollection(context).where('playerId', '==', userId) },
     { query: queryByUser('invites', 'createdBy'), eraseData: ({ ref }) => ref.update({ createdBy: null }) },
     // Deleting the record would hand the token back to an earlier user of the device.
     { query: queryClaimedTokens(context, userId), eraseData: ({ ref }) => ref.update({ ownerHash: null }) },

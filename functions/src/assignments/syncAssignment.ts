@@ -17,6 +17,7 @@ import { createPlayerResult, deriveAssignment } from '@/logic/status';
 
 import type { ServerContext } from '../context';
 import { getTeamCollection } from '../documents';
+import { requestReminderCheck } from '../notifications/reminderChecks';
 
 /** Rules cannot check nested results. A completion whose results are malformed counts as a plain "Mark done". */
 function parseCompletion(data: Record<string, unknown> | undefined): Completion | null {
@@ -50,6 +51,7 @@ export function writeAssignment(
   const changedFields = pickChangedFields(assignment, storedAssignment);
   if (Object.keys(changedFields).length === 0) return;
   transaction.update(getTeamCollection(context, teamId, 'assignments').doc(id), changedFields);
+  requestReminderCheck(context, transaction, assignment);
 
   const result = createPlayerResult(assignment);
   if (isEqual(result, createPlayerResult(storedAssignment))) return;

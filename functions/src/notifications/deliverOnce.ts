@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { DAY_MS, SECOND_MS } from '@/logic/time';
 
 import type { ServerContext } from '../context';
-import { readDocument } from '../documents';
 import { hashText } from '../hash';
+import { isWrittenWithin } from '../lease';
 
 /** Longer than any attempt takes. After it, the delivery of a process that died can be tried again. */
 const LEASE_MS = 45 * SECOND_MS;
@@ -19,31 +21,33 @@ export interface DeliveryIdentity {
   retentionMs?: number;
 }
 
-/** Runs `deliver` unless the same delivery has finished or is running. A rejection allows the next attempt. */
+/** Runs `deliver` unless the same delivery has finished (`duplicate`) or is running (`pending`). A rejection allows the next attempt. */
 export async function deliverOnce<Result>(
   { firestore, currentTimeMs }: ServerContext,
   { key, version = '', retentionMs = DEFAULT_RETENTION_MS }: DeliveryIdentity,
   deliver: () => Promise<Result>,
-): Promise<Result | 'duplicate'> {
+): Promise<Result | 'duplicate' | 'pending'> {
   const reference = firestore.doc(`deliveries/${hashText(key)}`);
   const versionHash = hashText(version);
-  const createRecord = (durationMs: number) => ({
-    versionHash,
-    deleteAt: Timestamp.fromMillis(currentTimeMs + durationMs),
-  });
+  const record = { versionHash, deleteAt: Timestamp.fromMillis(currentTimeMs + retentionMs) };
 
-  const isClaimed = await firestore.runTransaction(async (transaction) => {
-    const record = await readDocument(reference, transaction);
-    if (record?.versionHash === versionHash && record.deleteAt.toMillis() > currentTimeMs) return false;
-    transaction.set(reference, createRecord(LEASE_MS));
-    return true;
+  const claim = await firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(reference);
+    const storedRecord = snapshot.data();
+    if (storedRecord?.versionHash === versionHash && storedRecord.deleteAt.toMillis() > currentTimeMs) {
+      if (!storedRecord.attemptId) return 'duplicate';
+      if (isWrittenWithin(snapshot, LEASE_MS)) return 'pending';
+    }
+    // A write of identical data would keep the `updateTime` of an expired attempt.
+    transaction.set(reference, { ...record, attemptId: randomUUID() });
+    return 'claimed';
   });
-  if (!isClaimed) return 'duplicate';
+  if (claim !== 'claimed') return claim;
 
   const result = await deliver().catch(async (error: unknown) => {
     await reference.delete();
     throw error;
   });
-  await reference.set(createRecord(retentionMs));
+  await reference.set(record);
   return result;
 }

@@ -26,18 +26,16 @@ interface Recipient {
 }
 
 /** undefined unless the user is an active member of the team, has `setting` on and has a usable token. */
-export async function findRecipient(
+export async function resolveRecipient(
   context: ServerContext,
   teamId: string,
-  userId: string,
+  user: User | undefined,
   setting: NotificationSetting,
 ): Promise<Recipient | undefined> {
   const { pushSender, currentTimeMs } = context;
-  if (!pushSender) return undefined;
-  const user = await readUser(context, userId);
-  if (!user?.[setting] || !user.pushToken || !user.pushPlatform) return undefined;
+  if (!pushSender || !user?.[setting] || !user.pushToken || !user.pushPlatform) return undefined;
 
-  const { pushToken: token, pushPlatform: platform } = user;
+  const { id: userId, pushToken: token, pushPlatform: platform } = user;
   const [membership, isUsable] = await Promise.all([
     readDocument(getTeamCollection(context, teamId, 'memberships').doc(userId)),
     isTokenUsable(context, token, userId),
@@ -54,4 +52,15 @@ export async function findRecipient(
       return result === 'sent';
     },
   };
+}
+
+/** `resolveRecipient` for a user whose document has not been read. */
+export async function findRecipient(
+  context: ServerContext,
+  teamId: string,
+  userId: string,
+  setting: NotificationSetting,
+): Promise<Recipient | undefined> {
+  if (!context.pushSender) return undefined;
+  return resolveRecipient(context, teamId, await readUser(context, userId), setting);
 }

@@ -45,7 +45,7 @@ export const remindPlayers: CallableHandler<'remindPlayers'> = async (
       throw new AppError('unavailable', 'The push gateway accepted no message', { cause: failure.reason });
     return sentCount;
   });
-  if (reachedCount === 'duplicate')
+  if (typeof reachedCount !== 'number')
     throw new AppError('rateLimited', `occurrenceId ${occurrenceId} allows one reminder per hour`);
   return { playerCount: playerIds.length, reachedCount };
 };

@@ -14,6 +14,7 @@ import { runConcurrently } from '../concurrency';
 import type { ServerContext } from '../context';
 import { getTeamCollection, getTeamRef, readAllDocuments, readDocument, readDocuments } from '../documents';
 import { createRosterLoader, getRosterStateRef, type RosterLoader } from './rosterState';
+import { requestReminderCheck } from '../notifications/reminderChecks';
 
 /** The job leaves a change to the callable that made it for this long. */
 export const RECONCILE_GRACE_MS = 2 * MINUTE_MS;
@@ -76,8 +77,10 @@ export function createOccurrenceReconciler(
         new Map(playerIds.map((playerId, index) => [playerId, storedAssignments[index]])),
       );
       if (occurrence) transaction.set(occurrenceRef, occurrence);
-      for (const assignment of assignments)
+      for (const assignment of assignments) {
         transaction.set(assignmentCollection.doc(assignment.id), assignment);
+        requestReminderCheck(context, transaction, assignment);
+      }
     }, TRANSACTION_OPTIONS);
   };
 }
