@@ -2,6 +2,7 @@ import { KIND_DEFINITIONS } from '@/logic/kinds';
 import type { Language } from '@/logic/model/common';
 import type { TaskContent } from '@/logic/model/taskContent';
 import type { NotificationText } from '@/logic/notifications/content';
+import type { TaskChangeType } from '@/logic/notifications/taskChanges';
 import { truncateText } from '@/logic/text';
 import { MINUTE_MS } from '@/logic/time';
 
@@ -14,6 +15,10 @@ const en = {
   dueIn: (minuteCount: number) => `Due in ${minuteCount} ${minuteCount === 1 ? 'minute' : 'minutes'}.`,
   created: (title: string) => `New task: ${title}`,
   changed: (title: string) => `Task updated: ${title}`,
+  cancelled: (title: string) => `Task cancelled: ${title}`,
+  dateCancelled: (title: string) => `Date cancelled: ${title}`,
+  noLongerDue: 'You no longer need to do it.',
+  noLongerDueOn: (date: string) => `No longer due ${date}`,
   dueOn: (date: string) => `Due ${date}`,
   nextDueOn: (date: string) => `Next due ${date}`,
   copiedWeek: 'Your coach has planned new tasks for you.',
@@ -31,6 +36,10 @@ const de: typeof en = {
   dueIn: (minuteCount) => `Fällig in ${minuteCount} ${minuteCount === 1 ? 'Minute' : 'Minuten'}.`,
   created: (title) => `Neue Aufgabe: ${title}`,
   changed: (title) => `Aufgabe geändert: ${title}`,
+  cancelled: (title) => `Aufgabe entfällt: ${title}`,
+  dateCancelled: (title) => `Termin entfällt: ${title}`,
+  noLongerDue: 'Du musst sie nicht mehr erledigen.',
+  noLongerDueOn: (date) => `Entfällt am ${date}`,
   dueOn: (date) => `Fällig am ${date}`,
   nextDueOn: (date) => `Nächster Termin: ${date}`,
   copiedWeek: 'Dein Trainerteam hat neue Aufgaben für dich geplant.',
@@ -69,7 +78,7 @@ export function getNotificationTexts(language: Language) {
     },
 
     describeTaskChange(
-      change: 'created' | 'changed',
+      change: TaskChangeType,
       { taskContent, dueAt, repeatDays }: DueTask & { repeatDays: number[] | null },
       { name, timeZone }: { name: string; timeZone: string },
     ): NotificationText {
@@ -81,9 +90,16 @@ export function getNotificationTexts(language: Language) {
         hour: '2-digit',
         minute: '2-digit',
       }).format(dueAt);
+      const dueText = repeatDays ? texts.nextDueOn(date) : texts.dueOn(date);
+      const detailsByChange = {
+        created: dueText,
+        changed: dueText,
+        cancelled: texts.noLongerDue,
+        dateCancelled: texts.noLongerDueOn(date),
+      };
       return {
         title: texts[change](getTitle(taskContent)),
-        body: `${name} · ${repeatDays ? texts.nextDueOn(date) : texts.dueOn(date)}`,
+        body: `${name} · ${detailsByChange[change]}`,
       };
     },
 

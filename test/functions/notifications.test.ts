@@ -3,6 +3,7 @@ import { sum } from 'd3-array';
 import { getAssignmentId, getReviewId } from '@/logic/paths';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/logic/time';
 import { assignTestTask, completeTestAssignment } from '@dev/seed/taskBuilder';
+import { buildTaskContent } from '@dev/seed/taskContent';
 import { createTestTeam } from '@dev/seed/teamBuilder';
 import { getTeamCollection, getUserRef, readDocument } from '@functions/documents';
 import { invokeCallable, JOBS, TRIGGERS } from '@functions/handlers';
@@ -269,7 +270,7 @@ describe('task changes', () => {
 
     await saveOccurrence({ expectedRevision: 1, assignees: { type: 'team' } });
     await emitReconciled(taskId, 2);
-    expect(takeMessages()).toEqual([expect.stringMatching(/^ada \| /)]);
+    expect(takeMessages()).toEqual([expect.stringMatching(/^ada \| New task: Core \| /)]);
 
     await saveOccurrence({ expectedRevision: 2, dueAt: DUE_AT + HOUR_MS });
     await emitReconciled(taskId, 3);
@@ -277,6 +278,60 @@ describe('task changes', () => {
       expect.stringMatching(/^ada \| Task updated: Core \| .*19:00$/),
       expect.stringMatching(/^mia \| Task updated: Core \| .*19:00$/),
     ]);
+  });
+
+  const SERIES = { assignees: { type: 'team' }, repeatDays: [2, 4], repeatUntil: '2026-01-31' };
+
+  /** The messages about one edit, whose event arrives twice. */
+  async function editAndNotify(name, input) {
+    const { revision } = await callAsCoach(name, input);
+    await emitReconciled(input.taskId, revision);
+    await emitReconciled(input.taskId, revision);
+    return takeMessages();
+  }
+
+  test('archiving tells those who had the task still to do, and so does restoring', async () => {
+    const { taskId, assignmentId } = await assignToMia({ assignees: { type: 'team' } });
+    await completeTestAssignment(context, teamId, assignmentId);
+    const sendSpy = jest.spyOn(pushSender, 'sendPush');
+    expect(await editAndNotify('setTaskArchived', { taskId, archived: true })).toEqual([
+      'ada | Task cancelled: Core | U17 · You no longer need to do it.',
+    ]);
+    expect(sendSpy.mock.lastCall[0].data).toEqual({ userId: ada.userId, teamId });
+    expect(await editAndNotify('setTaskArchived', { taskId, archived: false })).toEqual([
+      expect.stringMatching(/^ada \| New task: Core \| /),
+    ]);
+  });
+
+  test('a skipped date is named to those who were not excused from it, also if another edit follows at once', async () => {
+    const { taskId, assignmentId } = await assignToMia(SERIES);
+    await callAsCoach('setAssignmentExcused', { assignmentId, excused: true });
+    for (const localDate of ['2026-01-13', '2026-01-15'])
+      await callAsCoach('setOccurrenceSkipped', { taskId, localDate, skipped: true });
+    await emitReconciled(taskId, 2);
+    expect(takeMessages()).toEqual([
+      expect.stringMatching(/^ada \| Date cancelled: Core \| U17 · No longer due Tue,? 13 Jan, 18:00$/),
+    ]);
+  });
+
+  test('an edit of a running series tells a removed player, and not one whose plan stays', async () => {
+    const { taskId } = await assignToMia({ ...SERIES, kind: 'rehab', painLimit: 4 });
+    await emitReconciled(taskId, 1);
+    takeMessages();
+    context.currentTimeMs = DUE_AT + DAY_MS;
+    const saveSeries = (expectedRevision, repeatDays) =>
+      editAndNotify('saveTask', {
+        taskId,
+        expectedRevision,
+        taskContent: buildTaskContent({ title: 'Core', kind: 'rehab', painLimit: 4 }),
+        schedule: { dueAt: DUE_AT, repeatDays, repeatUntil: SERIES.repeatUntil },
+        assignees: { type: 'players', playerIds: [mia.userId] },
+      });
+    expect(await saveSeries(1, SERIES.repeatDays)).toEqual([
+      'ada | Task cancelled: Personal training | U17 · You no longer need to do it.',
+    ]);
+    // All of her dates are replaced, but the task is not new to her.
+    expect(await saveSeries(2, [5])).toEqual([expect.stringMatching(/^mia \| Task updated: .*Fri,? 16 Jan/)]);
   });
 
   test('a copied week is one message', async () => {

@@ -1,10 +1,14 @@
-import { LIMITS } from '@/logic/limits';
-import type { Occurrence } from '@/logic/model/assignment';
-import type { Task } from '@/logic/model/task';
-import { taskContentSchema } from '@/logic/model/taskContent';
+import { group } from 'd3-array';
+import type { Query } from 'firebase-admin/firestore';
+
 import type { Team } from '@/logic/model/team';
+import {
+  type AssignmentEdit,
+  EDIT_FIELDS,
+  findTaskChange,
+  type TaskChange,
+} from '@/logic/notifications/taskChanges';
 import { getAssignmentId } from '@/logic/paths';
-import { DAY_MS } from '@/logic/time';
 
 import { runConcurrently } from '../concurrency';
 import type { ServerContext } from '../context';
@@ -13,44 +17,49 @@ import type { Trigger } from '../feature';
 import { deliverOnce } from './deliverOnce';
 import { findRecipient, MESSAGE_LIFETIME_MS } from './recipients';
 
-/** Equal for equal plans: parsing puts the keys of the content in a fixed order. */
-function serializePlan(occurrences: Occurrence[]): string {
-  return JSON.stringify(
-    occurrences.map(({ dueAt, taskContent }) => [dueAt, taskContentSchema.safeParse(taskContent).data]),
-  );
+interface TaskEvent {
+  team: Team;
+  revision: number;
+  /** Set if the event is the creation of a copy. */
+  copyRequestId: string | null;
 }
 
 async function notifyPlayer(
   context: ServerContext,
-  { team, task, upcomingOccurrences }: { team: Team; task: Task; upcomingOccurrences: Occurrence[] },
+  { team, revision, copyRequestId }: TaskEvent,
   playerId: string,
+  { type, occurrence }: TaskChange,
 ): Promise<void> {
-  const occurrences = upcomingOccurrences.filter(({ resultsByPlayerId }) => playerId in resultsByPlayerId);
-  const nextOccurrence = occurrences.find(
-    ({ resultsByPlayerId }) => resultsByPlayerId[playerId]?.status === 'open',
-  );
-  if (!nextOccurrence) return;
   const recipient = await findRecipient(context, team.id, playerId, 'notifyTaskChanges');
   if (!recipient) return;
 
   const { texts, sendMessage } = recipient;
-  const isCreated = task.revision === 1;
-  if (isCreated && task.copyRequestId) {
-    const key = `copiedWeek:${team.id}:${task.copyRequestId}:${playerId}`;
+  if (copyRequestId) {
+    const key = `copiedWeek:${team.id}:${copyRequestId}:${playerId}`;
     await deliverOnce(context, { key }, () => sendMessage(texts.describeCopiedWeek(team.name)));
     return;
   }
-  // With the plan as its version, an edit that leaves this player's dates and content alone is a duplicate.
-  const identity = {
-    key: `task:${team.id}:${task.id}:${playerId}`,
-    version: serializePlan(occurrences),
-    retentionMs: LIMITS.generationDays * DAY_MS,
-  };
-  await deliverOnce(context, identity, () =>
+  const isAssigned = playerId in occurrence.resultsByPlayerId;
+  await deliverOnce(context, { key: `task:${team.id}:${occurrence.taskId}:${revision}:${playerId}` }, () =>
     sendMessage({
-      ...texts.describeTaskChange(isCreated ? 'created' : 'changed', nextOccurrence, team),
-      target: { assignmentId: getAssignmentId(nextOccurrence.id, playerId) },
+      ...texts.describeTaskChange(type, occurrence, team),
+      target: isAssigned ? { assignmentId: getAssignmentId(occurrence.id, playerId) } : {},
     }),
+  );
+}
+
+async function readAssignmentEdits(
+  context: ServerContext,
+  teamId: string,
+  taskId: string,
+  previousRevision: number,
+): Promise<AssignmentEdit[]> {
+  if (previousRevision === 0) return [];
+  return readDocuments(
+    getTeamCollection(context, teamId, 'assignments')
+      .where('taskId', '==', taskId)
+      .where('editRevision', '>', previousRevision)
+      .select(...EDIT_FIELDS) as Query<AssignmentEdit>,
   );
 }
 
@@ -60,25 +69,35 @@ export const notifyTaskChange: Trigger = {
   async handleEvent(context, { params: { teamId = '', taskId = '' }, before, after }) {
     const { pushSender, currentTimeMs } = context;
     const revision = Number(after?.reconciledRevision ?? 0);
-    if (!pushSender || revision <= Number(before?.reconciledRevision ?? 0)) return;
-    const [team, task] = await Promise.all([
+    const previousRevision = Number(before?.reconciledRevision ?? 0);
+    if (!pushSender || revision <= previousRevision) return;
+    const [team, task, edits, upcomingOccurrences] = await Promise.all([
       readDocument(getTeamRef(context, teamId)),
       readDocument(getTeamCollection(context, teamId, 'tasks').doc(taskId)),
+      readAssignmentEdits(context, teamId, taskId, previousRevision),
+      readDocuments(
+        getTeamCollection(context, teamId, 'occurrences')
+          .where('taskId', '==', taskId)
+          .where('dueAt', '>', currentTimeMs)
+          .orderBy('dueAt'),
+      ),
     ]);
-    // A later revision has an event of its own.
-    if (!team || task?.revision !== revision || task.updatedAt + MESSAGE_LIFETIME_MS < currentTimeMs) return;
+    if (!team || !task || task.updatedAt + MESSAGE_LIFETIME_MS < currentTimeMs) return;
 
-    const upcomingOccurrences = await readDocuments(
-      getTeamCollection(context, teamId, 'occurrences')
-        .where('taskId', '==', taskId)
-        .where('dueAt', '>', currentTimeMs)
-        .orderBy('dueAt'),
+    const event = {
+      team,
+      revision,
+      previousRevision,
+      upcomingOccurrences,
+      copyRequestId: previousRevision === 0 ? task.copyRequestId : null,
+    };
+    const editsByPlayerId = group(edits, ({ playerId }) => playerId);
+    const assignedIds = upcomingOccurrences.flatMap(({ resultsByPlayerId }) =>
+      Object.keys(resultsByPlayerId),
     );
-    const playerIds = new Set(
-      upcomingOccurrences.flatMap(({ resultsByPlayerId }) => Object.keys(resultsByPlayerId)),
-    );
-    await runConcurrently(playerIds, (playerId) =>
-      notifyPlayer(context, { team, task, upcomingOccurrences }, playerId),
-    );
+    await runConcurrently(new Set([...assignedIds, ...editsByPlayerId.keys()]), async (playerId) => {
+      const change = findTaskChange(event, playerId, editsByPlayerId.get(playerId) ?? []);
+      if (change) await notifyPlayer(context, event, playerId, change);
+    });
   },
 };

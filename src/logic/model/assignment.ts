@@ -54,6 +54,10 @@ export interface Assignment extends CompletionReport {
   staffCompletion: { completedAt: number } | null;
   /** `isCurrent` is false when the server stored the completion's last change after the review. */
   latestReview: (Pick<Review, 'authorId' | 'text' | 'createdAt'> & { isCurrent: boolean }) | null;
+  /** The task's revision at the last edit that added, changed or cancelled this assignment. */
+  editRevision?: number;
+  /** The task's revision at the last edit that added or reinstated this assignment. */
+  assignedRevision?: number;
 }
 
 /** One player's entry in an occurrence, at most 1 KiB. See `createPlayerResult`. */

@@ -112,6 +112,17 @@ function getPastCancelReason(
   return task.archived ? 'archived' : null;
 }
 
+/** Marks a changed assignment if the change comes from an edit of its task, for the message to its player. */
+function recordEdit(
+  assignment: Assignment,
+  storedAssignment: Assignment | undefined,
+  { revision, reconciledRevision }: Task,
+): Assignment {
+  if (reconciledRevision === 0 || reconciledRevision === revision) return assignment;
+  const isAdded = assignment.cancelledAt === null && storedAssignment?.cancelledAt !== null;
+  return { ...assignment, editRevision: revision, ...(isAdded && { assignedRevision: revision }) };
+}
+
 /**
  * Compares the assignments that one occurrence should have with `assignmentsByPlayerId`, whose keys
  * are the players to look at, and returns the documents that must be written.
@@ -147,7 +158,7 @@ export function diffAssignments(
       ? updatedAssignment
       : deriveAssignment(updatedAssignment, null, currentTimeMs);
     if (isEqual(assignment, storedAssignment)) continue;
-    assignments.push(assignment);
+    assignments.push(recordEdit(assignment, storedAssignment, task));
     const result = createPlayerResult(assignment);
     if (result) resultsByPlayerId[playerId] = result;
     else delete resultsByPlayerId[playerId];
