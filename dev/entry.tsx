@@ -14,7 +14,7 @@ import { parseAppConfig } from '@/services/config';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import { startApp } from '@/startApp';
 
-import { createAccountFakes } from './fakes/accountFakes';
+import { createAccountFakes, fakeTokenRevocation } from './fakes/accountFakes';
 import { createRunFakes } from './fakes/runFakes';
 import { createRecordingSpeechOutput } from './fakes/speechOutput';
 import { DevPanel } from './panel/DevPanel';
@@ -43,7 +43,7 @@ startApp({
   ...createRunFakes(deviceServices),
   speechOutput: createRecordingSpeechOutput(deviceServices.speechOutput),
   config,
-  backend: addReadCounter(createFirebaseBackend(clients)),
+  backend: addReadCounter({ ...createFirebaseBackend(clients), ...fakeTokenRevocation }),
 });
 
 const { keyValueStorage } = deviceServices;

@@ -1,7 +1,10 @@
+import { createElement } from 'react';
 import { create } from 'zustand';
 
+import { Button } from '@/components/ui/Button';
 import { ignoreError } from '@/logic/async';
 import type { AccountServices, NotificationScheduler, PushGateway, SocialSignIn } from '@/services/account';
+import type { Backend } from '@/services/backend';
 import type { KeyValueStorage } from '@/services/storage';
 import { showToast } from '@/store/overlays';
 import { useSessionState } from '@/store/session';
@@ -71,16 +74,32 @@ const fakeNotificationScheduler: NotificationScheduler = {
   },
 };
 
-/** The Auth emulator accepts plain JSON as a Google ID token. */
-const fakeSocialSignIn: SocialSignIn = {
-  google: {
-    async requestCredential() {
-      const email = usePhoneSettings.getState().googleEmail;
-      const idToken = JSON.stringify({ sub: email, email, email_verified: true, name: 'Sam Rivera' });
-      return { providerId: 'google.com', idToken };
-    },
-  },
-  apple: null,
+/** The Auth emulator accepts plain JSON as a provider's ID token. */
+function createFakeIdToken(email: string): string {
+  return JSON.stringify({ sub: email, email, email_verified: true, name: 'Sam Rivera' });
+}
+
+const fakeGoogleSignIn: SocialSignIn['google'] = {
+  requestCredential: async () => ({
+    providerId: 'google.com',
+    idToken: createFakeIdToken(usePhoneSettings.getState().googleEmail),
+  }),
+};
+
+const fakeAppleSignIn: SocialSignIn['apple'] = {
+  Button: ({ onPress }) =>
+    createElement(Button, { label: 'Continue with Apple', variant: 'secondary', onPress }),
+  requestCredential: async () => ({
+    providerId: 'apple.com',
+    idToken: createFakeIdToken('sam.rivera@relay.example.com'),
+    authorizationCode: 'dev-code',
+  }),
+};
+
+/** The Auth emulator does not implement `accounts:revokeToken`. */
+export const fakeTokenRevocation: Pick<Backend, 'revokeProviderToken'> = {
+  revokeProviderToken: async ({ providerId }) =>
+    console.info(`revokeProviderToken was called for providerId ${providerId}`),
 };
 
 /** The app acts as a phone beside the dev panel. Without the panel, as in browser tests, only on request. */
@@ -96,9 +115,9 @@ export function createAccountFakes({
     keyValueStorage.setItem(PHONE_SETTINGS_KEY, JSON.stringify(settings)),
   );
   const { isPhone, platform } = usePhoneSettings.getState();
-  if (!isPhone) return { socialSignIn: fakeSocialSignIn };
+  if (!isPhone) return { socialSignIn: { google: fakeGoogleSignIn, apple: null } };
   return {
-    socialSignIn: fakeSocialSignIn,
+    socialSignIn: { google: fakeGoogleSignIn, apple: fakeAppleSignIn },
     pushGateway: { ...fakePushGateway, platform },
     notificationScheduler: fakeNotificationScheduler,
     installedApp: { ...installedApp, platform },

@@ -1,10 +1,4 @@
-import {
-  OAuthProvider,
-  onAuthStateChanged,
-  signInWithCredential,
-  signInWithCustomToken,
-  signOut,
-} from 'firebase/auth';
+import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
 
 import type { CallableInput, CallableName, CallableOutput } from '@/logic/api';
@@ -13,6 +7,7 @@ import type { Backend } from '@/services/backend';
 
 import type { FirebaseClients } from './clients';
 import { convertSdkError, runSdkOperation } from './errors';
+import { revokeProviderToken, signInWithProvider } from './providerSignIn';
 
 /** A browser needs the Firestore SDK neither for Sign-in nor to show the cache, so it is a chunk of its own. */
 const loadFirestore = () => import('./firestore');
@@ -27,10 +22,15 @@ export function createFirebaseBackend({ app, auth, functions }: FirebaseClients)
     signInWithToken: (customToken) =>
       runSdkOperation(async () => void (await signInWithCustomToken(auth, customToken))),
 
-    signInWithProvider: ({ providerId, ...tokens }) =>
-      runSdkOperation(
-        async () => void (await signInWithCredential(auth, new OAuthProvider(providerId).credential(tokens))),
-      ),
+    signInWithProvider: (credential) => runSdkOperation(() => signInWithProvider(auth, credential)),
+
+    listProviderIds: () =>
+      runSdkOperation(async () => {
+        await auth.authStateReady();
+        return auth.currentUser?.providerData.map(({ providerId }) => providerId) ?? [];
+      }),
+
+    revokeProviderToken: (credential) => runSdkOperation(() => revokeProviderToken(auth, credential)),
 
     signOut: () => runSdkOperation(() => signOut(auth)),
 

@@ -40,6 +40,8 @@ export interface ProviderCredential {
   providerId: 'google.com' | 'apple.com';
   idToken: string;
   rawNonce?: string;
+  /** Apple's code for one token request. It expires after five minutes. */
+  authorizationCode?: string;
 }
 
 /** Authentication, Firestore and Cloud Functions. Every method rejects with an `AppError`. */
@@ -47,6 +49,10 @@ export interface Backend {
   observeUser(listener: (user: AuthUser | null) => void): Unsubscribe;
   signInWithToken(customToken: string): Promise<void>;
   signInWithProvider(credential: ProviderCredential): Promise<void>;
+  /** The providers that are linked to the signed-in user. */
+  listProviderIds(): Promise<string[]>;
+  /** Ends the signed-in user's authorization of the app at Apple. `credential` must be fresh. */
+  revokeProviderToken(credential: ProviderCredential): Promise<void>;
   signOut(): Promise<void>;
   subscribeToQuery(source: QuerySource, observer: QueryObserver): Unsubscribe;
   /** One atomic batch. Rejects with `signedOut` unless `userId` is signed in; never settles offline. */

@@ -77,6 +77,8 @@ export function createFakeBackend({ userId = null, documents = {} } = {}) {
       ),
     signInWithToken: setUser,
     signInWithProvider: ({ idToken }) => setUser(idToken),
+    listProviderIds: jest.fn(async () => []),
+    revokeProviderToken: jest.fn(async () => {}),
     signOut: () => setUser(null),
     subscribeToQuery: (source, observer) =>
       addListener(queryListeners, () => observer.onSnapshot(runQuery(source), false)),

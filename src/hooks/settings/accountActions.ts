@@ -33,6 +33,22 @@ export async function downloadAccountData(): Promise<void> {
   });
 }
 
+/** It must precede the deletion, since it needs the account. A failure does not keep the user from deleting. */
+async function revokeAppleToken(): Promise<'unlinked' | 'stillLinked' | 'cancelled'> {
+  const { backend, socialSignIn, crashReporter } = getServices();
+  if (!(await backend.listProviderIds()).includes('apple.com')) return 'unlinked';
+  if (!socialSignIn.apple) return 'stillLinked';
+  try {
+    const credential = await socialSignIn.apple.requestCredential();
+    if (!credential) return 'cancelled';
+    await backend.revokeProviderToken(credential);
+    return 'unlinked';
+  } catch (error) {
+    crashReporter.reportError(error);
+    return 'stillLinked';
+  }
+}
+
 export async function confirmAndDeleteAccount(): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: i18n.t('settings.deletion.confirmTitle'),
@@ -41,10 +57,16 @@ export async function confirmAndDeleteAccount(): Promise<void> {
     isDestructive: true,
   });
   if (!isConfirmed) return;
+  const appleStatus = await revokeAppleToken();
+  if (appleStatus === 'cancelled') return;
   await callFunction('deleteAccount', {}).catch((error: unknown) => {
     // `forbidden` means that an earlier attempt, whose response was lost, has started the deletion.
     if (getErrorReason(error) !== 'forbidden') throw error;
   });
   await signOutAndClearDevice();
-  showToast({ message: i18n.t('settings.deletion.finished') });
+  showToast({
+    message: i18n.t(
+      appleStatus === 'stillLinked' ? 'settings.deletion.finishedExceptApple' : 'settings.deletion.finished',
+    ),
+  });
 }

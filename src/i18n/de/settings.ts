@@ -152,6 +152,8 @@ export const settings: typeof en.settings = {
       'Dein Konto und alle deine Trainingsdaten werden endgültig gelöscht. Das lässt sich nicht rückgängig machen.',
     confirm: 'Endgültig löschen',
     finished: 'Dein Konto wurde gelöscht.',
+    finishedExceptApple:
+      'Dein Konto wurde gelöscht. Entferne Homestretch auch in deinem Apple Account unter „Mit Apple anmelden“.',
   },
   social: { separator: 'oder', google: 'Weiter mit Google' },
   update: {

@@ -138,6 +138,8 @@ export const settings = {
     confirmMessage: 'Your account and all your training data are deleted for good. This can’t be undone.',
     confirm: 'Delete for good',
     finished: 'Your account has been deleted.',
+    finishedExceptApple:
+      'Your account has been deleted. Also remove Homestretch under “Sign in with Apple” in your Apple Account.',
   },
   social: { separator: 'or', google: 'Continue with Google' },
   update: {

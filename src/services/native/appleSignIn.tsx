@@ -33,12 +33,17 @@ export const appleSignIn: NonNullable<SocialSignIn['apple']> = {
     const rawNonce = randomUUID();
     const nonce = await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce);
     try {
-      const { identityToken } = await signInAsync({
+      const { identityToken, authorizationCode } = await signInAsync({
         nonce,
         requestedScopes: [AppleAuthenticationScope.EMAIL],
       });
       if (!identityToken) throw new AppError('unknown', 'The credential of Apple has no identityToken');
-      return { providerId: 'apple.com', idToken: identityToken, rawNonce };
+      return {
+        providerId: 'apple.com',
+        idToken: identityToken,
+        rawNonce,
+        authorizationCode: authorizationCode ?? undefined,
+      };
     } catch (error) {
       if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') return null;
       throw error;

@@ -96,9 +96,13 @@ test('Google in a browser accepts only an ID token with the nonce of the request
 });
 
 test('Apple gets the hashed nonce and Firebase the raw one', async () => {
-  signInAsync.mockResolvedValueOnce({ identityToken: 'apple-id-token' });
+  signInAsync.mockResolvedValueOnce({ identityToken: 'apple-id-token', authorizationCode: 'apple-code' });
   const credential = await appleSignIn.requestCredential();
-  expect(credential).toMatchObject({ providerId: 'apple.com', idToken: 'apple-id-token' });
+  expect(credential).toMatchObject({
+    providerId: 'apple.com',
+    idToken: 'apple-id-token',
+    authorizationCode: 'apple-code',
+  });
   expect(signInAsync.mock.lastCall[0].nonce).toBe(hashText(credential.rawNonce, 'hex'));
 
   signInAsync.mockRejectedValueOnce({ code: 'ERR_REQUEST_CANCELED' });
