@@ -12,6 +12,7 @@ import { syncPostStats } from '@functions/feed/syncPostStats';
 import { CALLABLES, invokeCallable, JOBS, TRIGGERS } from '@functions/handlers';
 import { hashText } from '@functions/hash';
 import { createFakePushSender } from '@test/support/fakePushSender';
+import { recordReads } from '@test/support/recordReads';
 import { createIsolatedContext } from '@test/support/serverContext';
 
 jest.mock('firebase-functions/logger', () => ({ logger: { error: jest.fn() } }));
@@ -215,6 +216,28 @@ describe('deleteAccount', () => {
     });
   });
 
+  test('removes past results without reading their occurrences', async () => {
+    const testTeam = await createTestTeam(context, { players: [USER] });
+    await assignTestTask(context, testTeam, { dueAt: context.currentTimeMs - 3 * DAY_MS });
+    const reads = await recordReads(() => invokeCallable(context, userId, 'deleteAccount', {}));
+    expect(reads.countsByCollection).not.toHaveProperty('occurrences');
+    expect(reads.maxConcurrency).toBeGreaterThan(5);
+    expect(await findUserReferences()).toEqual([]);
+  });
+
+  test('a resumed deletion ends an active membership and removes a result that has no assignment', async () => {
+    const testTeam = await createTestTeam(context, { players: [USER] });
+    const { occurrenceId } = await assignTestTask(context, testTeam, {
+      dueAt: context.currentTimeMs - 3 * DAY_MS,
+    });
+    await getTeamCollection(context, testTeam.teamId, 'assignments')
+      .doc(getAssignmentId(occurrenceId, userId))
+      .delete();
+    await getAccountDeletionRef(context, userId).set({ userId, resumeAt: 0 });
+    await JOBS.resumeAccountDeletions.runJob(context);
+    expect(await findUserReferences()).toEqual([]);
+  });
+
   test('an owner is refused and loses nothing', async () => {
     await createTestTeam(context, { coach: USER, players: [] });
     const expectedDump = await dumpDatabase();
@@ -253,6 +276,11 @@ describe('exportAccountData', () => {
     });
     expect(records[0].data.email).toBe('zelda@example.com');
     expect(JSON.stringify(records)).not.toMatch(new RegExp(`${teammateId}|teammate note`));
+  });
+
+  test('queries its 13 sources concurrently', async () => {
+    await createTestTeam(context, { players: [USER] });
+    expect((await recordReads(() => exportPage(null))).maxConcurrency).toBe(13);
   });
 
   test('splits 5 MB of routes over pages without a gap or a repeat', async () => {

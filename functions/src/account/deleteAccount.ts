@@ -4,13 +4,14 @@ import { rejectAfterTimeout } from '@/logic/async';
 import { MINUTE_MS, SECOND_MS } from '@/logic/time';
 
 import { getAccountDeletionRef } from '../authorization';
-import { runForEachDocument } from '../concurrency';
+import { runConcurrently, runForEachDocument } from '../concurrency';
 import type { ServerContext } from '../context';
 import { readDocuments } from '../documents';
 import type { CallableHandler, Job } from '../feature';
 import { hashText } from '../hash';
 import { deleteAuthRecord, readAuthRecord } from './authRecord';
-import { listUserDataLocations, readAllMemberships } from './userDataLocations';
+import { ERASURE_STAGES, listUserDataLocations, readAllMemberships } from './userDataLocations';
+import { TASK_CONCURRENCY } from '../tasks/rosterChanges';
 import { queryUserMemberships } from '../teams/memberships';
 import { deactivateMembership, prepareDeactivation } from '../teams/removal';
 
@@ -20,11 +21,23 @@ const RESUME_DELAY_MS = 2 * MINUTE_MS;
 const INLINE_ERASURE_TIMEOUT_MS = 45 * SECOND_MS;
 
 /** Every step is safe to repeat, so an interrupted deletion simply starts over. */
-async function eraseAccount(context: ServerContext, userId: string): Promise<void> {
-  for (const { teamId } of await readAllMemberships(context, userId))
-    await deactivateMembership(context, teamId, userId);
-  for (const { query, eraseData } of await listUserDataLocations(context, userId))
-    await runForEachDocument(query, eraseData ?? (({ ref }) => ref.delete()));
+async function eraseAccount(
+  context: ServerContext,
+  userId: string,
+  { isResumed = false } = {},
+): Promise<void> {
+  await runConcurrently(
+    await readAllMemberships(context, userId),
+    ({ teamId }) => deactivateMembership(context, teamId, userId),
+    TASK_CONCURRENCY,
+  );
+  const locations = await listUserDataLocations(context, userId, { scansOccurrences: isResumed });
+  for (const stage of ERASURE_STAGES) {
+    await runConcurrently(
+      locations.filter(({ erasureStage = 'teamData' }) => erasureStage === stage),
+      ({ query, eraseData }) => runForEachDocument(query, eraseData ?? (({ ref }) => ref.delete())),
+    );
+  }
 
   const email = (await readAuthRecord(context, userId))?.email;
   if (email) await context.firestore.doc(`signInCodes/${hashText(email)}`).delete();
@@ -55,7 +68,7 @@ export const resumeAccountDeletions: Job = {
   runJob: (context) =>
     runForEachDocument(
       context.firestore.collection('accountDeletions').where('resumeAt', '<=', context.currentTimeMs),
-      (marker) => eraseAccount(context, marker.get('userId')),
+      (marker) => eraseAccount(context, marker.get('userId'), { isResumed: true }),
       1,
     ),
 };

@@ -1,4 +1,4 @@
-import type { ExportPage } from '@/logic/api/account';
+import type { ExportCursor, ExportPage } from '@/logic/api/account';
 
 import type { ServerContext } from '../context';
 import type { CallableHandler } from '../feature';
@@ -15,20 +15,39 @@ async function readSignInRecord(context: ServerContext, userId: string) {
   return { section: 'signIn', data: { userId, email: authRecord?.email ?? null, providerIds } };
 }
 
+/** The sources from `cursor` on. Most fit into one batch, so the first batches are read concurrently. */
+async function readFirstBatches(context: ServerContext, userId: string, cursor: ExportCursor) {
+  const sources = (await listUserDataLocations(context, userId)).flatMap(
+    ({ query, exportSection }, sourceIndex) =>
+      exportSection && sourceIndex >= cursor.sourceIndex ? { query, exportSection, sourceIndex } : [],
+  );
+  return Promise.all(
+    sources.map(async (source) => {
+      const firstOffset = source.sourceIndex === cursor.sourceIndex ? cursor.offset : 0;
+      return {
+        ...source,
+        firstOffset,
+        firstBatch: await source.query.offset(firstOffset).limit(BATCH_SIZE).get(),
+      };
+    }),
+  );
+}
+
 export const exportAccountData: CallableHandler<'exportAccountData'> = async (
   context,
   { cursor },
   { userId },
 ) => {
-  const records: ExportPage['records'] = cursor ? [] : [await readSignInRecord(context, userId)];
+  const [signInRecord, sources] = await Promise.all([
+    cursor ? null : readSignInRecord(context, userId),
+    readFirstBatches(context, userId, cursor ?? { sourceIndex: 0, offset: 0 }),
+  ]);
+  const records: ExportPage['records'] = signInRecord ? [signInRecord] : [];
   let pageLength = 0;
 
-  for (const [sourceIndex, { query, exportSection }] of (
-    await listUserDataLocations(context, userId)
-  ).entries()) {
-    if (!exportSection || sourceIndex < (cursor?.sourceIndex ?? 0)) continue;
-    let offset = sourceIndex === cursor?.sourceIndex ? cursor.offset : 0;
-    let batch = await query.offset(offset).limit(BATCH_SIZE).get();
+  for (const { sourceIndex, query, exportSection, firstOffset, firstBatch } of sources) {
+    let offset = firstOffset;
+    let batch = firstBatch;
     while (!batch.empty) {
       for (const snapshot of batch.docs) {
         const data = { path: snapshot.ref.path, ...snapshot.data() };

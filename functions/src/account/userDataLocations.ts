@@ -1,4 +1,4 @@
-import { FieldPath, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { FieldPath, FieldValue, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import { removeUserFromOccurrence, removeUserFromTask } from '@/logic/account/removeUser';
 import type { Group, Membership } from '@/logic/model/team';
@@ -12,16 +12,29 @@ import { syncPostStats } from '../feed/syncPostStats';
 import { queryClaimedTokens } from '../notifications/pushTokens';
 import { getReminderCheckCollection } from '../notifications/reminderChecks';
 
+/**
+ * The order of deletion. Without assignments, no trigger writes a result back into an occurrence. Copies
+ * are recomputed once their sources are gone. A resumed deletion finds a team through its membership.
+ */
+export const ERASURE_STAGES = ['assignments', 'teamData', 'copies', 'account'] as const;
+
 /** One query for a user's data. The data download and the account deletion both work from these. */
 export interface UserDataLocation {
   query: Query;
+  /** `teamData` if absent. */
+  erasureStage?: (typeof ERASURE_STAGES)[number];
   /** The documents' section in the download. Absent where they are copies or belong to the team. */
   exportSection?: string;
   /** Deletes the document if absent. Must be safe to repeat. */
   eraseData?(snapshot: QueryDocumentSnapshot): Promise<unknown>;
 }
 
-function listTeamLocations(context: ServerContext, teamId: string, userId: string): UserDataLocation[] {
+function listTeamLocations(
+  context: ServerContext,
+  teamId: string,
+  userId: string,
+  scansOccurrences: boolean,
+): UserDataLocation[] {
   const getCollection = (name: TeamCollection): Query => getTeamCollection(context, teamId, name);
   const queryByUser = (name: TeamCollection, field: string) => getCollection(name).where(field, '==', userId);
 
@@ -37,9 +50,25 @@ function listTeamLocations(context: ServerContext, teamId: string, userId: strin
     };
   }
 
+  const occurrences = getTeamCollection(context, teamId, 'occurrences');
+  const eraseAssignment = (snapshot: QueryDocumentSnapshot) =>
+    context.firestore
+      .batch()
+      .update(
+        occurrences.doc(snapshot.get('occurrenceId')),
+        new FieldPath('resultsByPlayerId', userId),
+        FieldValue.delete(),
+      )
+      .delete(snapshot.ref)
+      .commit();
+
   return [
-    // Assignments come first: without them, no trigger writes a result back into an occurrence.
-    { query: queryByUser('assignments', 'playerId'), exportSection: 'assignments' },
+    {
+      query: queryByUser('assignments', 'playerId'),
+      exportSection: 'assignments',
+      erasureStage: 'assignments',
+      eraseData: eraseAssignment,
+    },
     { query: queryByUser('completions', 'playerId'), exportSection: 'completions' },
     { query: queryByUser('absences', 'playerId'), exportSection: 'absences' },
     { query: queryByUser('templates', 'authorId'), exportSection: 'templates' },
@@ -47,6 +76,7 @@ function listTeamLocations(context: ServerContext, teamId: string, userId: strin
     { query: queryByUser('reviews', 'authorId'), exportSection: 'writtenReviews' },
     {
       query: queryByUser('assignments', 'latestReview.authorId'),
+      erasureStage: 'copies',
       eraseData: ({ id }) => syncReviews(context, teamId, id),
     },
     {
@@ -63,6 +93,7 @@ function listTeamLocations(context: ServerContext, teamId: string, userId: strin
     },
     {
       query: getCollection('postStats').where('reactorIds', 'array-contains', userId),
+      erasureStage: 'copies',
       eraseData: ({ id }) => syncPostStats(context, teamId, id),
     },
     {
@@ -72,13 +103,18 @@ function listTeamLocations(context: ServerContext, teamId: string, userId: strin
         playerIds: group.playerIds.filter((id) => id !== userId),
       })),
     },
-    // The maps that hold the id are not indexed, so these two collections are scanned.
+    // No index can find an id in `overridesByLocalDate`, so tasks are scanned.
     { query: getCollection('tasks'), eraseData: createEraser(removeUserFromTask) },
-    { query: getCollection('occurrences'), eraseData: createEraser(removeUserFromOccurrence) },
-    // The membership comes last: a resumed deletion finds the team through it.
+    {
+      query: scansOccurrences
+        ? occurrences
+        : occurrences.where('assignees.playerIds', 'array-contains', userId),
+      eraseData: createEraser(removeUserFromOccurrence),
+    },
     {
       query: getCollection('memberships').where(FieldPath.documentId(), '==', userId),
       exportSection: 'memberships',
+      erasureStage: 'account',
     },
   ];
 }
@@ -90,17 +126,17 @@ export function readAllMemberships({ firestore }: ServerContext, userId: string)
   );
 }
 
-/** Everywhere that Firestore holds data of the user, in the order of deletion. */
+/** Everywhere that Firestore holds data of the user. `scansOccurrences` also finds a result that has no assignment. */
 export async function listUserDataLocations(
   context: ServerContext,
   userId: string,
+  { scansOccurrences = false } = {},
 ): Promise<UserDataLocation[]> {
   const { firestore } = context;
   const queryByUser = (name: string, field: string | FieldPath) =>
     firestore.collection(name).where(field, '==', userId);
   const memberships = await readAllMemberships(context, userId);
-  return [
-    ...memberships.flatMap(({ teamId }) => listTeamLocations(context, teamId, userId)),
+  const accountLocations: UserDataLocation[] = [
     { query: queryByUser('runs', 'userId'), exportSection: 'runs' },
     {
       query: firestore.collectionGroup('details').where('userId', '==', userId),
@@ -112,5 +148,9 @@ export async function listUserDataLocations(
     // Deleting the record would hand the token back to an earlier user of the device.
     { query: queryClaimedTokens(context, userId), eraseData: ({ ref }) => ref.update({ ownerHash: null }) },
     { query: queryByUser('users', FieldPath.documentId()), exportSection: 'profile' },
+  ];
+  return [
+    ...memberships.flatMap(({ teamId }) => listTeamLocations(context, teamId, userId, scansOccurrences)),
+    ...accountLocations.map((location) => ({ ...location, erasureStage: 'account' as const })),
   ];
 }
