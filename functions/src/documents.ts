@@ -1,4 +1,10 @@
-import type { CollectionReference, DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+  Query,
+  Transaction,
+} from 'firebase-admin/firestore';
 
 import type { Assignment, Occurrence } from '@/logic/model/assignment';
 import type { Task } from '@/logic/model/task';
@@ -54,10 +60,10 @@ export async function countDocuments(query: Query): Promise<number> {
 
 /** One request for all `references`. Parallel reads in a transaction can fail with an error that is not retried. */
 export async function readAllDocuments<const References extends readonly DocumentReference<object>[]>(
-  transaction: Transaction,
+  reader: Transaction | Firestore,
   references: References,
 ) {
-  const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
+  const snapshots = references.length > 0 ? await reader.getAll(...references) : [];
   return snapshots.map((snapshot) => snapshot.data()) as {
     [Index in keyof References]: References[Index] extends DocumentReference<infer Document>
       ? Document | undefined

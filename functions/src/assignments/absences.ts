@@ -3,7 +3,7 @@ import { isActivePlayer } from '@/logic/model/team';
 
 import { getTeamCollection, readAllDocuments, readDocument } from '../documents';
 import type { CallableHandler } from '../feature';
-import { markRosterChanged, reconcileTeam } from '../tasks/rosterChanges';
+import { markAbsenceChanged, reconcileTeam } from '../tasks/rosterChanges';
 
 export const saveAbsence: CallableHandler<'saveAbsence'> = async (
   context,
@@ -23,7 +23,7 @@ export const saveAbsence: CallableHandler<'saveAbsence'> = async (
       teamId,
       createdAt: storedAbsence?.createdAt ?? context.currentTimeMs,
     });
-    markRosterChanged(context, teamId, transaction, storedAbsence ? [storedAbsence, range] : [range]);
+    markAbsenceChanged(context, teamId, transaction, storedAbsence ? [storedAbsence, range] : [range]);
   });
   await reconcileTeam(context, teamId);
 };
@@ -34,7 +34,7 @@ export const deleteAbsence: CallableHandler<'deleteAbsence'> = async (context, {
     const storedAbsence = await readDocument(absenceRef, transaction);
     if (!storedAbsence) return;
     transaction.delete(absenceRef);
-    markRosterChanged(context, teamId, transaction, [storedAbsence]);
+    markAbsenceChanged(context, teamId, transaction, [storedAbsence]);
   });
   await reconcileTeam(context, teamId);
 };

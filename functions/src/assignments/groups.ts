@@ -1,17 +1,22 @@
+import { sort } from 'd3-array';
+
 import { resolveAssignees } from '@/logic/assignees';
 import { AppError } from '@/logic/errors';
 import { LIMITS } from '@/logic/limits';
 
-import { getTeamCollection, readDocuments } from '../documents';
+import { getTeamCollection, readAllDocuments, readDocuments } from '../documents';
 import type { CallableHandler } from '../feature';
 import { markRosterChanged, reconcileTeam } from '../tasks/rosterChanges';
+import { getMembershipRef } from '../teams/memberships';
 
 export const saveGroup: CallableHandler<'saveGroup'> = async (
   context,
   { teamId, groupId, name, playerIds },
 ) => {
   const groupCollection = getTeamCollection(context, teamId, 'groups');
-  const memberships = await readDocuments(getTeamCollection(context, teamId, 'memberships'));
+  const membershipRefs = sort(new Set(playerIds)).map((playerId) =>
+    getMembershipRef(context, teamId, playerId),
+  );
   await context.firestore.runTransaction(async (transaction) => {
     const otherGroups = (await readDocuments(groupCollection, transaction)).filter(
       ({ id }) => id !== groupId,
@@ -21,13 +26,16 @@ export const saveGroup: CallableHandler<'saveGroup'> = async (
     if (otherGroups.some((group) => group.name.toLowerCase() === name.toLowerCase())) {
       throw new AppError('groupNameTaken', `name is used by another group of teamId ${teamId}`);
     }
+    const memberships = (await readAllDocuments(transaction, membershipRefs)).filter(
+      (membership) => membership !== undefined,
+    );
     transaction.set(groupCollection.doc(groupId), {
       id: groupId,
       teamId,
       name,
       playerIds: resolveAssignees({ type: 'players', playerIds }, memberships, []),
     });
-    markRosterChanged(context, teamId, transaction);
+    markRosterChanged(context, teamId, transaction, 'groups');
   });
   await reconcileTeam(context, teamId);
 };
@@ -35,7 +43,7 @@ export const saveGroup: CallableHandler<'saveGroup'> = async (
 export const deleteGroup: CallableHandler<'deleteGroup'> = async (context, { teamId, groupId }) => {
   await context.firestore.runTransaction(async (transaction) => {
     transaction.delete(getTeamCollection(context, teamId, 'groups').doc(groupId));
-    markRosterChanged(context, teamId, transaction);
+    markRosterChanged(context, teamId, transaction, 'groups');
   });
   await reconcileTeam(context, teamId);
 };

@@ -1,19 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type PartialWithFieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import { applyAbsences } from '@/logic/planning/diffAssignments';
+import type { Task } from '@/logic/model/task';
 import { MISSED_AFTER_MS } from '@/logic/status';
-import { addDays, getDayStartMs, SECOND_MS } from '@/logic/time';
+import { SECOND_MS } from '@/logic/time';
 
-import { syncAssignment } from '../assignments/syncAssignment';
+import { syncExcusals } from '../assignments/syncExcusals';
 import { runConcurrently } from '../concurrency';
 import type { ServerContext } from '../context';
 import { getTeamCollection, readDocument, readDocuments } from '../documents';
 import { runWithLease } from '../lease';
 import { RECONCILE_GRACE_MS, reconcileTask } from './reconcile';
-import { type AbsenceRange, createRosterLoader, getRosterStateRef, type RosterLoader } from './rosterState';
+import {
+  type AbsenceRange,
+  ASSIGNEE_SOURCES,
+  type AssigneeSource,
+  createRosterLoader,
+  getRosterStateRef,
+  type RosterState,
+} from './rosterState';
 
 /** Each task runs several transactions at once itself. */
 export const TASK_CONCURRENCY = 4;
@@ -22,23 +29,38 @@ export const TASK_CONCURRENCY = 4;
 const LEASE_MS = 15 * SECOND_MS;
 const LEASE_POLL_INTERVAL_MS = 300;
 
-/** Call in the transaction that changes the roster, and `reconcileTeam` after it. A job takes over if that fails. */
+function markChange(
+  context: ServerContext,
+  teamId: string,
+  transaction: Transaction,
+  change: PartialWithFieldValue<RosterState>,
+): void {
+  transaction.set(
+    getRosterStateRef(context, teamId),
+    { ...change, changeId: randomUUID(), reconcileAt: context.currentTimeMs + RECONCILE_GRACE_MS },
+    { merge: true },
+  );
+}
+
+/** Call in the transaction that changes `source`, and `reconcileTeam` after it. A job takes over if that fails. */
 export function markRosterChanged(
   context: ServerContext,
   teamId: string,
   transaction: Transaction,
-  absenceRanges: AbsenceRange[] = [],
+  source: AssigneeSource = 'members',
+): void {
+  markChange(context, teamId, transaction, { reconciledSources: FieldValue.arrayRemove(source) });
+}
+
+/** As `markRosterChanged`, for the ranges that an absence covered before and covers after its change. */
+export function markAbsenceChanged(
+  context: ServerContext,
+  teamId: string,
+  transaction: Transaction,
+  absenceRanges: AbsenceRange[],
 ): void {
   const ranges = absenceRanges.map(({ playerId, startDate, endDate }) => ({ playerId, startDate, endDate }));
-  transaction.set(
-    getRosterStateRef(context, teamId),
-    {
-      changeId: randomUUID(),
-      reconcileAt: context.currentTimeMs + RECONCILE_GRACE_MS,
-      ...(ranges.length > 0 && { changedAbsenceRanges: FieldValue.arrayUnion(...ranges) }),
-    },
-    { merge: true },
-  );
+  markChange(context, teamId, transaction, { changedAbsenceRanges: FieldValue.arrayUnion(...ranges) });
 }
 
 /** The tasks that have an upcoming or overdue date. */
@@ -50,44 +72,33 @@ export function createCurrentTasksQuery(context: ServerContext, teamId: string) 
   );
 }
 
-async function syncExcusals(
+function isAssignedToGroups(task: Task): boolean {
+  return [task, ...Object.values(task.overridesByLocalDate)].some(
+    ({ assignees }) => assignees?.type === 'groups',
+  );
+}
+
+async function readAffectedTasks(
   context: ServerContext,
   teamId: string,
-  range: AbsenceRange,
-  timeZone: string,
-  loadRoster: RosterLoader,
-): Promise<void> {
-  const assignments = await getTeamCollection(context, teamId, 'assignments')
-    .where('playerId', '==', range.playerId)
-    .where('dueAt', '>=', getDayStartMs(range.startDate, timeZone))
-    .where('dueAt', '<', getDayStartMs(addDays(range.endDate, 1), timeZone))
-    .select()
-    .get();
-  await runConcurrently(assignments.docs, ({ id }) =>
-    syncAssignment(context, teamId, id, async (assignment, transaction) => {
-      const roster = await loadRoster(
-        (await readDocument(getRosterStateRef(context, teamId), transaction))?.changeId,
-      );
-      return roster ? applyAbsences(assignment, roster, context.currentTimeMs) : assignment;
-    }),
-  );
+  { reconciledSources = [] }: RosterState,
+): Promise<Task[]> {
+  const isChanged = (source: AssigneeSource) => !reconciledSources.includes(source);
+  if (!ASSIGNEE_SOURCES.some(isChanged)) return [];
+  const tasks = await readDocuments(createCurrentTasksQuery(context, teamId));
+  return tasks.filter((task) => !task.archived && (isChanged('members') || isAssignedToGroups(task)));
 }
 
 async function applyRosterChanges(context: ServerContext, teamId: string): Promise<void> {
   const stateRef = getRosterStateRef(context, teamId);
   const state = await readDocument(stateRef);
   if (!state?.reconcileAt) return;
-  const loadRoster = createRosterLoader(context, teamId);
-  const [roster, tasks] = await Promise.all([
-    loadRoster(state.changeId),
-    readDocuments(createCurrentTasksQuery(context, teamId)),
-  ]);
-  if (!roster) return;
 
   for (const range of state.changedAbsenceRanges ?? [])
-    await syncExcusals(context, teamId, range, roster.timeZone, loadRoster);
+    await syncExcusals(context, teamId, range, state.changeId);
+  const loadRoster = createRosterLoader(context, teamId);
   await runConcurrently(
-    tasks.filter((task) => !task.archived),
+    await readAffectedTasks(context, teamId, state),
     (task) => reconcileTask(context, task, loadRoster),
     TASK_CONCURRENCY,
   );
@@ -95,7 +106,7 @@ async function applyRosterChanges(context: ServerContext, teamId: string): Promi
   await context.firestore.runTransaction(async (transaction) => {
     const { changeId, reconcileAt } = (await readDocument(stateRef, transaction)) ?? {};
     if (changeId === state.changeId && reconcileAt !== null)
-      transaction.set(stateRef, { changeId, reconcileAt: null });
+      transaction.set(stateRef, { changeId, reconcileAt: null, reconciledSources: [...ASSIGNEE_SOURCES] });
   });
 }
 

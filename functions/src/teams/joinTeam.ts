@@ -13,7 +13,7 @@ import {
   queryTeamMemberships,
 } from './memberships';
 import type { ServerContext } from '../context';
-import { countDocuments, getTeamRef, readDocument } from '../documents';
+import { countDocuments, getTeamRef, readAllDocuments, readDocument } from '../documents';
 import type { CallableHandler } from '../feature';
 import { consumeRateLimit, type RateLimit } from '../rateLimit';
 import { markRosterChanged, reconcileTeam } from '../tasks/rosterChanges';
@@ -34,8 +34,10 @@ async function resolveInvite(
   const invite = await readDocument(getInviteCollection(context).doc(code), transaction);
   if (!invite) throw createRefusal();
 
-  const team = await readDocument(getTeamRef(context, invite.teamId), transaction);
-  const membership = await readDocument(getMembershipRef(context, invite.teamId, userId), transaction);
+  const [team, membership] = await readAllDocuments(transaction ?? context.firestore, [
+    getTeamRef(context, invite.teamId),
+    getMembershipRef(context, invite.teamId, userId),
+  ]);
   const isMember = membership?.active === true;
   const isValid =
     !invite.revoked &&
