@@ -1,6 +1,6 @@
 import type { Task } from '@/logic/model/task';
 
-import { runForEachDocument } from '../concurrency';
+import { runAllSteps, runForEachDocument } from '../concurrency';
 import type { ServerContext } from '../context';
 import { reconcileTask } from './reconcile';
 import { reconcileTeam, TASK_CONCURRENCY } from './rosterChanges';
@@ -10,14 +10,18 @@ import { ROSTER_STATE_COLLECTION } from './rosterState';
 export async function reconcileDueTasks(context: ServerContext): Promise<void> {
   const createDueQuery = (collectionId: string) =>
     context.firestore.collectionGroup(collectionId).where('reconcileAt', '<=', context.currentTimeMs);
-  await runForEachDocument(
-    createDueQuery('tasks'),
-    (snapshot) => reconcileTask(context, snapshot.data() as Task),
-    TASK_CONCURRENCY,
-  );
-  await runForEachDocument(
-    createDueQuery(ROSTER_STATE_COLLECTION),
-    ({ ref }) => reconcileTeam(context, ref.parent.parent!.id),
-    TASK_CONCURRENCY,
-  );
+  await runAllSteps([
+    () =>
+      runForEachDocument(
+        createDueQuery('tasks'),
+        (snapshot) => reconcileTask(context, snapshot.data() as Task),
+        TASK_CONCURRENCY,
+      ),
+    () =>
+      runForEachDocument(
+        createDueQuery(ROSTER_STATE_COLLECTION),
+        ({ ref }) => reconcileTeam(context, ref.parent.parent!.id),
+        TASK_CONCURRENCY,
+      ),
+  ]);
 }
