@@ -323,6 +323,16 @@ describe('mailFeedback', () => {
     ]);
   });
 
+  test('a repeated event is not acknowledged while the first attempt can still fail', async () => {
+    let repeatedEvent;
+    sendMail.mockImplementationOnce(async () => {
+      [repeatedEvent] = await Promise.allSettled([submitFeedback('a')]);
+    });
+    await submitFeedback('a');
+    expect(repeatedEvent.status).toBe('rejected');
+    expect(sendMail).toHaveBeenCalledTimes(1);
+  });
+
   test('mails at most five messages of one user in an hour', async () => {
     for (const id of 'abcdefg') await submitFeedback(id);
     expect(sendMail).toHaveBeenCalledTimes(5);

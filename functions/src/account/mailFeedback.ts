@@ -3,7 +3,7 @@ import { getErrorReason } from '@/logic/errors';
 
 import { readDocument, readUser } from '../documents';
 import type { Trigger } from '../feature';
-import { deliverOnce } from '../notifications/deliverOnce';
+import { ensureDelivery } from '../notifications/deliverOnce';
 import { consumeRateLimit } from '../rateLimit';
 import { readAuthRecord } from './authRecord';
 
@@ -19,7 +19,7 @@ export const mailFeedback: Trigger = {
     const { userId, topic, body, appVersion } = feedback;
     try {
       // Counted once, so that retries during an SMTP outage do not use up the limit.
-      await deliverOnce(context, { key: `feedbackCount:${feedbackId}` }, () =>
+      await ensureDelivery(context, { key: `feedbackCount:${feedbackId}` }, () =>
         consumeRateLimit(context, FEEDBACK_RATE_LIMIT, userId),
       );
     } catch (error) {
@@ -32,7 +32,7 @@ export const mailFeedback: Trigger = {
       readAuthRecord(context, userId),
     ]);
     const author = [user?.displayName, authRecord?.email, `user id ${userId}`].filter(Boolean).join(', ');
-    await deliverOnce(context, { key: `feedbackMail:${feedbackId}` }, () =>
+    await ensureDelivery(context, { key: `feedbackMail:${feedbackId}` }, () =>
       context.mailSender.sendMail({
         to: context.feedbackAddress,
         replyTo: authRecord?.email,

@@ -51,3 +51,13 @@ export async function deliverOnce<Result>(
   await reference.set(record);
   return result;
 }
+
+/** For triggers. Rejects while another attempt holds the lease, so that the event is retried if that one has died. */
+export async function ensureDelivery(
+  context: ServerContext,
+  identity: DeliveryIdentity,
+  deliver: () => Promise<unknown>,
+): Promise<void> {
+  if ((await deliverOnce(context, identity, deliver)) === 'pending')
+    throw new Error(`Another attempt started the delivery within LEASE_MS ${LEASE_MS}`);
+}

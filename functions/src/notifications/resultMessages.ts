@@ -9,7 +9,7 @@ import { runConcurrently } from '../concurrency';
 import type { ServerContext } from '../context';
 import { getTeamCollection, getTeamRef, readDocument, readDocuments } from '../documents';
 import type { Trigger } from '../feature';
-import { deliverOnce } from './deliverOnce';
+import { ensureDelivery } from './deliverOnce';
 import { findRecipient, MESSAGE_LIFETIME_MS } from './recipients';
 
 const painReportSchema = completionSchema.pick({ pain: true, undone: true });
@@ -40,7 +40,7 @@ export const notifyReview: Trigger = {
       readDocument(getTeamCollection(context, teamId, 'memberships').doc(authorId)),
     ]);
     if (!assignment || !author) return;
-    await deliverOnce(context, { key: `review:${teamId}:${reviewId}`, version: text }, () =>
+    await ensureDelivery(context, { key: `review:${teamId}:${reviewId}`, version: text }, () =>
       recipient.sendMessage({
         ...recipient.texts.describeReview(assignment.taskContent, author.displayName, text),
         target: { assignmentId },
@@ -71,7 +71,7 @@ export const notifyPainAlert: Trigger = {
     await runConcurrently(staff, async ({ userId }) => {
       const recipient = await findRecipient(context, teamId, userId, 'notifyPainAlerts');
       if (!recipient) return;
-      await deliverOnce(context, { key: `pain:${teamId}:${assignmentId}:${userId}` }, () =>
+      await ensureDelivery(context, { key: `pain:${teamId}:${assignmentId}:${userId}` }, () =>
         recipient.sendMessage({
           ...recipient.texts.describePainAlert(team.name),
           target: { occurrenceId, playerId },

@@ -14,7 +14,7 @@ import { runConcurrently } from '../concurrency';
 import type { ServerContext } from '../context';
 import { getTeamCollection, getTeamRef, readDocument, readDocuments } from '../documents';
 import type { Trigger } from '../feature';
-import { deliverOnce } from './deliverOnce';
+import { deliverOnce, ensureDelivery } from './deliverOnce';
 import { findRecipient, MESSAGE_LIFETIME_MS } from './recipients';
 
 interface TaskEvent {
@@ -40,7 +40,7 @@ async function notifyPlayer(
     return;
   }
   const isAssigned = playerId in occurrence.resultsByPlayerId;
-  await deliverOnce(context, { key: `task:${team.id}:${occurrence.taskId}:${revision}:${playerId}` }, () =>
+  await ensureDelivery(context, { key: `task:${team.id}:${occurrence.taskId}:${revision}:${playerId}` }, () =>
     sendMessage({
       ...texts.describeTaskChange(type, occurrence, team),
       target: isAssigned ? { assignmentId: getAssignmentId(occurrence.id, playerId) } : {},
