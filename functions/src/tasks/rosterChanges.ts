@@ -96,12 +96,13 @@ async function applyRosterChanges(context: ServerContext, teamId: string): Promi
 
   for (const range of state.changedAbsenceRanges ?? [])
     await syncExcusals(context, teamId, range, state.changeId);
+  const tasks = await readAffectedTasks(context, teamId, state);
   const loadRoster = createRosterLoader(context, teamId);
-  await runConcurrently(
-    await readAffectedTasks(context, teamId, state),
-    (task) => reconcileTask(context, task, loadRoster),
-    TASK_CONCURRENCY,
-  );
+  await Promise.all([
+    // Started here, so that no transaction waits for it while holding locks.
+    tasks.length > 0 && loadRoster(state.changeId),
+    runConcurrently(tasks, (task) => reconcileTask(context, task, loadRoster), TASK_CONCURRENCY),
+  ]);
 
   await context.firestore.runTransaction(async (transaction) => {
     const { changeId, reconcileAt } = (await readDocument(stateRef, transaction)) ?? {};
