@@ -14,11 +14,12 @@ import { runConcurrently } from '../concurrency';
 import type { ServerContext } from '../context';
 import { getTeamCollection, getTeamRef, readAllDocuments, readDocument, readDocuments } from '../documents';
 import { createRosterLoader, getRosterStateRef, type RosterLoader } from './rosterState';
+import { requestReminderCheck } from '../notifications/reminderChecks';
 
 /** The job leaves a change to the callable that made it for this long. */
 export const RECONCILE_GRACE_MS = 2 * MINUTE_MS;
 
-/** Players who join together all write the same occurrences. */
+/** Edits, roster changes and completions all write the same occurrences. */
 const TRANSACTION_OPTIONS = { maxAttempts: 12 };
 
 /** After a roster change alone, only the players who were added or removed need a look. */
@@ -76,8 +77,10 @@ export function createOccurrenceReconciler(
         new Map(playerIds.map((playerId, index) => [playerId, storedAssignments[index]])),
       );
       if (occurrence) transaction.set(occurrenceRef, occurrence);
-      for (const assignment of assignments)
+      for (const assignment of assignments) {
         transaction.set(assignmentCollection.doc(assignment.id), assignment);
+        requestReminderCheck(context, transaction, assignment);
+      }
     }, TRANSACTION_OPTIONS);
   };
 }
