@@ -20,18 +20,24 @@ import { useIsUploadPending } from './usePendingWrites';
 const DEFAULT_HISTORY_DAYS = 30;
 
 /** Returns a function that applies a completion which the server has not yet applied to its assignment. */
-function useCompletionOverlay(): (assignment: Assignment) => Assignment {
-  const { teamId, userId } = useActiveTeam();
-  const { data: uploadedCompletions } = useLiveQuery(createRecentCompletionsQuery(teamId, userId));
+export function useCompletionOverlay(
+  teamId: string | null,
+  userId: string,
+): (assignment: Assignment) => Assignment {
+  const { data: uploadedCompletions } = useLiveQuery(
+    teamId ? createRecentCompletionsQuery(teamId, userId) : null,
+  );
   const pendingItems = useSyncState((state) => state.pendingItems);
   const completionsById = useMemo(
     () =>
       indexById(
-        applyPendingWrites(
-          uploadedCompletions ?? [],
-          getTeamCollectionPath(teamId, 'completions'),
-          pendingItems,
-        ),
+        teamId
+          ? applyPendingWrites(
+              uploadedCompletions ?? [],
+              getTeamCollectionPath(teamId, 'completions'),
+              pendingItems,
+            )
+          : [],
       ),
     [uploadedCompletions, teamId, pendingItems],
   );
@@ -50,7 +56,7 @@ function useCompletionOverlay(): (assignment: Assignment) => Assignment {
 export function useOwnAssignments(historyDays = DEFAULT_HISTORY_DAYS): QueryResult<Assignment[]> {
   const { teamId, userId, timeZone } = useActiveTeam();
   const startMs = getDayStartMs(addDays(useCurrentDate(timeZone), -historyDays), timeZone);
-  const applyCompletion = useCompletionOverlay();
+  const applyCompletion = useCompletionOverlay(teamId, userId);
   return useMappedResult(
     useLiveQuery(
       createPlayerAssignmentsQuery(
@@ -66,11 +72,11 @@ export function useOwnAssignments(historyDays = DEFAULT_HISTORY_DAYS): QueryResu
 
 /** One of the player's assignments. It comes from the task list if it is there, so it opens offline. */
 export function useOwnAssignment(assignmentId: string): QueryResult<Assignment | null> {
-  const { teamId } = useActiveTeam();
+  const { teamId, userId } = useActiveTeam();
   const listResult = useOwnAssignments();
   const listedAssignment = listResult.data?.find(({ id }) => id === assignmentId);
   const isUnlisted = listResult.data !== undefined && !listedAssignment;
-  const applyCompletion = useCompletionOverlay();
+  const applyCompletion = useCompletionOverlay(teamId, userId);
   const documentResult = useMappedResult(
     useLiveQuery(isUnlisted ? createAssignmentQuery(teamId, assignmentId) : null),
     useCallback(

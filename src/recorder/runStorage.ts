@@ -5,7 +5,7 @@ import type { SqlDatabase, SqlStatement } from '@/services/storage';
 export interface RunSession {
   runId: string;
   teamId: string | null;
-  /** As it was at the start, so that the run can be saved offline. null for a free run. */
+  /** A snapshot from the start: its plan applies, but its report can be stale. null for a free run. */
   assignment: Assignment | null;
   startedAt: number;
   isMuted: boolean;

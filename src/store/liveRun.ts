@@ -55,3 +55,12 @@ export function defineLocationTask(): void {
 export function useHasActiveRun(): boolean {
   return useLiveRunState((state) => Boolean(state.run));
 }
+
+/** The id of the assignment's run while that is finished but neither saved nor discarded. */
+export function useUnsavedRunId(assignmentId: string): string | null {
+  return useLiveRunState(({ run }) =>
+    run?.state.status === 'finished' && run.session.assignment?.id === assignmentId
+      ? run.session.runId
+      : null,
+  );
+}

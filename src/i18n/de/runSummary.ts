@@ -57,6 +57,11 @@ export const runSummary: typeof en.runSummary = {
     message:
       'Ein Lauf braucht mindestens {{seconds}} Sekunden in Bewegung und {{meters}} Meter, um eine Aufgabe zu erledigen. Du kannst ihn als freien Lauf speichern.',
   },
+  unsaved: {
+    title: 'Du hast dafür einen Lauf aufgezeichnet',
+    message: 'Dein Trainerteam sieht ihn, sobald du ihn speicherst.',
+    action: 'Ansehen und speichern',
+  },
   share: 'Im Team teilen',
   savedToTask: 'Lauf gespeichert und Aufgabe erledigt',
   savedAsFreeRun: 'Als freier Lauf gespeichert',

@@ -55,6 +55,11 @@ export const runSummary = {
     message:
       'A run needs at least {{seconds}} seconds of moving time and {{meters}} metres to complete a task. You can save this one as a free run.',
   },
+  unsaved: {
+    title: 'You recorded a run for this task',
+    message: 'Your coach sees it once you save it.',
+    action: 'Review and save',
+  },
   share: 'Share to team',
   savedToTask: 'Run saved and task completed',
   savedAsFreeRun: 'Saved as a free run',

@@ -15,6 +15,7 @@ import { getPainLimit } from '@/logic/results/resultMetrics';
 
 import { CompletionCard } from './CompletionCard';
 import { SharePostSheet } from '../../feed/SharePostSheet';
+import { UnsavedRunNotice } from '../../run/UnsavedRunNotice';
 import { Screen } from '../../shell/Screen';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -112,6 +113,7 @@ export function CompletionView({ assignment, onCorrect, onUndo }: CompletionView
       )}
       <Section title={t('player.completion.title')}>
         <CompletionCard assignment={assignment} />
+        <UnsavedRunNotice assignmentId={assignment.id} />
         <RecordedRunLink assignment={assignment} />
       </Section>
       <ExerciseSummary assignment={assignment} />

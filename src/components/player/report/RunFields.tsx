@@ -8,9 +8,11 @@ import { describeRunPlan, joinParts } from '@/i18n/describeTask';
 import { computePace } from '@/logic/metrics';
 import type { Assignment } from '@/logic/model/assignment';
 import type { ReportValues } from '@/logic/player/reportValues';
+import { useUnsavedRunId } from '@/store/liveRun';
 
 import { ReportNumberField } from './ReportNumberField';
 import { StartRunButton } from '../../run/StartRunButton';
+import { UnsavedRunNotice } from '../../run/UnsavedRunNotice';
 import { RunPlanBar } from '../../task/RunPlanBar';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -58,6 +60,7 @@ export function RunFields({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { confirmDueDate } = useCompletionActions(assignment);
+  const hasUnsavedRun = useUnsavedRunId(assignment.id) !== null;
   const { runPlan } = assignment.taskContent;
   return (
     <>
@@ -67,11 +70,12 @@ export function RunFields({ assignment }: { assignment: Assignment }) {
             {runPlan ? describeRunPlan(runPlan, t, formatter) : t('player.run.anyDistance')}
           </AppText>
           {runPlan && <RunPlanBar plan={runPlan} />}
-          {assignment.completedAt === null && (
+          {assignment.completedAt === null && !hasUnsavedRun && (
             <StartRunButton assignmentId={assignment.id} confirmStart={confirmDueDate} />
           )}
         </Column>
       </Card>
+      <UnsavedRunNotice assignmentId={assignment.id} />
       {assignment.runId ? <RecordedRunLink assignment={assignment} /> : <RunTotalsFields />}
     </>
   );

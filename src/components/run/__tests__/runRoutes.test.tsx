@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { AppError } from '@/logic/errors';
@@ -29,7 +30,7 @@ async function recordTaskRun(durationSec) {
   expect(screen.getByText('Interval 1 of 4')).toBeOnTheScreen();
   await pressButton('Finish');
   await pressButton('Finish run');
-  return services;
+  return { ...services, taskPath: `/assignments/${assignments[0].id}` };
 }
 
 function listDocuments({ documentsByPath }, pathPattern) {
@@ -37,6 +38,15 @@ function listDocuments({ documentsByPath }, pathPattern) {
 }
 
 const listRuns = (backend) => listDocuments(backend, /^runs\/[^/]+$/);
+const listCompletions = (backend) => listDocuments(backend, /\/completions\//);
+
+const openPath = (path) => act(async () => router.navigate(path));
+
+async function enterRating(effort, note) {
+  fireEvent.press(await screen.findByRole('radio', { name: `Effort ${effort}` }));
+  fireEvent.changeText(screen.getByLabelText('Note for your coach'), note);
+  await act(async () => {});
+}
 
 function refuseWrites(backend, isRefused) {
   backend.commitWrites.mockImplementation(async (_userId, writes) => {
@@ -54,6 +64,21 @@ function renderRecorder({ location = {}, steps = {} }) {
 }
 
 describe('saving', () => {
+  test('a run keeps the effort and note that were submitted while it was unsaved', async () => {
+    const { backend, taskPath } = await recordTaskRun(90);
+    await enterRating(5, '');
+    await openPath(taskPath);
+    expect(screen.getByRole('button', { name: 'Review and save' })).toBeOnTheScreen();
+    await enterRating(8, 'Windy');
+    await pressButton('Mark done');
+    await openPath(taskPath);
+    await pressButton('Review and save');
+    await pressButton('Save');
+    const [run] = listRuns(backend);
+    expect(run).toMatchObject({ effort: 8, note: 'Windy' });
+    expect(listCompletions(backend)).toMatchObject([{ runId: run.id, effort: 8, note: 'Windy' }]);
+  });
+
   test('a run whose completion is refused becomes a free run', async () => {
     const { backend } = await recordTaskRun(90);
     refuseWrites(backend, ({ path }) => path.includes('/completions/'));
@@ -79,7 +104,7 @@ describe('saving', () => {
     expect(screen.getByText('Too short for this task')).toBeOnTheScreen();
     await pressButton('Save');
     expect(listRuns(backend)).toMatchObject([{ free: true }]);
-    expect(listDocuments(backend, /\/completions\//)).toEqual([]);
+    expect(listCompletions(backend)).toEqual([]);
   });
 
   test('sharing an unsaved run saves it, completes its task and posts it', async () => {
@@ -87,9 +112,7 @@ describe('saving', () => {
     await pressButton('Share to team');
     await pressButton('Post to feed');
     const [{ id: runId }] = listRuns(backend);
-    expect(listDocuments(backend, /\/completions\//)).toMatchObject([
-      { runId, completedAt: STARTED_AT + 90_000 },
-    ]);
+    expect(listCompletions(backend)).toMatchObject([{ runId, completedAt: STARTED_AT + 90_000 }]);
     expect(listDocuments(backend, /\/posts\//)).toMatchObject([{ runId }]);
     expect(screen).toHavePathname('/');
   });

@@ -1,22 +1,9 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 
-import { useDraftReportReader } from '@/hooks/player/useReportForm';
-import { saveRecordedRun } from '@/hooks/run/runActions';
-import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useDraft } from '@/hooks/useDraft';
+import { useUnsavedRun } from '@/hooks/run/useUnsavedRun';
 import { useTranslation } from '@/hooks/useTranslation';
-import { EMPTY_REPORT, noteSchema } from '@/logic/model/completion';
-import type { Run } from '@/logic/model/run';
-import {
-  createRunDocuments,
-  meetsTaskMinimum,
-  MIN_TASK_RUN_METERS,
-  MIN_TASK_RUN_SEC,
-} from '@/logic/run/documents';
-import { summarizeRun } from '@/logic/run/summary';
+import { MIN_TASK_RUN_METERS, MIN_TASK_RUN_SEC } from '@/logic/run/documents';
 import type { LiveRun } from '@/recorder/runJournal';
-import { getRunRecorder } from '@/store/liveRun';
 import { requestConfirmation, showToast } from '@/store/overlays';
 import { useIsOffline } from '@/store/syncState';
 
@@ -29,39 +16,16 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { SpeedChartCard } from '../chart/SpeedChartCard';
 
-type RunRating = Pick<Run, 'effort' | 'note'>;
-
 function returnToTasks(): void {
   router.dismissTo('/');
 }
 
-export function UnsavedRunScreen({ liveRun: { session, state } }: { liveRun: LiveRun }) {
+export function UnsavedRunScreen({ liveRun }: { liveRun: LiveRun }) {
   const { t } = useTranslation();
-  const { id: userId } = useCurrentUser();
   const isOffline = useIsOffline();
-  // What the player entered in Task Detail before the run, such as ticked warm-up exercises.
-  const baseReport = useDraftReportReader(session.assignment)() ?? session.assignment ?? EMPTY_REPORT;
-  const [draftRating, setRating] = useDraft<RunRating>(`run:${session.runId}`);
-  const rating = draftRating ?? { effort: baseReport.effort, note: baseReport.note };
-  const summary = useMemo(() => summarizeRun(state), [state]);
-  const isTooShort = session.assignment !== null && !meetsTaskMinimum(summary.metrics);
-  const assignment = isTooShort ? null : session.assignment;
-  const parsedNote = noteSchema.safeParse(rating.note);
-  const documents = createRunDocuments(summary, {
-    id: session.runId,
-    userId,
-    teamId: session.teamId,
-    assignmentId: assignment?.id ?? null,
-    taskTitle: assignment?.taskContent.title ?? null,
-    effort: rating.effort,
-    note: parsedNote.data ?? '',
-  });
-  const canShare = useCanShareRun(documents.run);
-
-  async function saveRun(): Promise<void> {
-    await saveRecordedRun(documents, assignment, baseReport);
-    setRating(undefined);
-  }
+  const { run, summary, rating, isTooShort, canSave, updateRating, saveRun, discardRun } =
+    useUnsavedRun(liveRun);
+  const canShare = useCanShareRun(run);
 
   async function saveAndLeave(): Promise<void> {
     await saveRun();
@@ -70,15 +34,15 @@ export function UnsavedRunScreen({ liveRun: { session, state } }: { liveRun: Liv
       message: t(
         isOffline
           ? 'runSummary.savedOffline'
-          : assignment
+          : run.assignmentId
             ? 'runSummary.savedToTask'
             : 'runSummary.savedAsFreeRun',
       ),
-      action: { label: t('runSummary.view'), onPress: () => router.navigate(`/runs/${session.runId}`) },
+      action: { label: t('runSummary.view'), onPress: () => router.navigate(`/runs/${run.id}`) },
     });
   }
 
-  async function discardRun(): Promise<void> {
+  async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('runSummary.discardConfirmation.title'),
       message: t('runSummary.discardConfirmation.message'),
@@ -87,25 +51,19 @@ export function UnsavedRunScreen({ liveRun: { session, state } }: { liveRun: Liv
     });
     if (!isConfirmed) return;
     returnToTasks();
-    await getRunRecorder().clearRun();
-    setRating(undefined);
+    await discardRun();
   }
 
   return (
     <Screen
       title={t('runSummary.title')}
-      headerActions={<Button variant="dangerText" label={t('runSummary.discard')} onPress={discardRun} />}
+      headerActions={<Button variant="dangerText" label={t('runSummary.discard')} onPress={confirmDiscard} />}
       footer={
         <>
           {canShare && (
-            <ShareRunButton
-              run={documents.run}
-              disabled={!parsedNote.success}
-              onBeforeShare={saveRun}
-              onShared={returnToTasks}
-            />
+            <ShareRunButton run={run} disabled={!canSave} onBeforeShare={saveRun} onShared={returnToTasks} />
           )}
-          <Button fill label={t('common.save')} disabled={!parsedNote.success} onPress={saveAndLeave} />
+          <Button fill label={t('common.save')} disabled={!canSave} onPress={saveAndLeave} />
         </>
       }
     >
@@ -120,11 +78,11 @@ export function UnsavedRunScreen({ liveRun: { session, state } }: { liveRun: Liv
         />
       )}
       <RunReport
-        run={documents.run}
+        run={run}
         routeCard={<RouteCard route={summary.route} />}
         chartCard={<SpeedChartCard chart={summary.chart} />}
       >
-        <EffortFields {...rating} onChange={(changes) => setRating({ ...rating, ...changes })} />
+        <EffortFields {...rating} onChange={updateRating} />
       </RunReport>
     </Screen>
   );
