@@ -25,6 +25,10 @@ export function useIsOffline(): boolean {
   return useSyncState((state) => !state.isConnected || state.isServerUnresponsive);
 }
 
+export function findPendingItem(clientId: string): UploadItem | undefined {
+  return useSyncState.getState().pendingItems.find((item) => item.clientId === clientId);
+}
+
 export function dismissRefusedItem(item: UploadItem): void {
   useSyncState.setState((state) => ({
     refusedItems: state.refusedItems.filter((candidate) => candidate !== item),

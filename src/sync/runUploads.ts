@@ -1,6 +1,7 @@
 import { RUN_DETAIL_IDS } from '@/logic/model/run';
 import { getRunPath } from '@/logic/paths';
 import { getRunDetailPath, type RunDocuments } from '@/logic/run/documents';
+import type { RunRating } from '@/logic/run/rating';
 import type { DocumentWrite } from '@/services/backend';
 
 import type { UploadItem } from './uploadQueue';
@@ -34,6 +35,35 @@ export function createFreeRunFallback(runId: string, label: string): UploadItem[
     writes: [{ type: 'merge', path, data: FREE_RUN_FIELDS }],
     fallback: { label, writes: [{ type: 'merge', path, data: TEAMLESS_RUN_FIELDS }] },
   };
+}
+
+function applyRating<Item extends Omit<UploadItem, 'clientId'>>(
+  item: Item,
+  runPath: string,
+  rating: Partial<RunRating>,
+): Item {
+  return {
+    ...item,
+    writes: item.writes.map((write) =>
+      write.path === runPath && write.type !== 'delete'
+        ? { ...write, data: { ...write.data, ...rating } }
+        : write,
+    ),
+    fallback: item.fallback && applyRating(item.fallback, runPath, rating),
+  };
+}
+
+/** It supersedes `pendingItem`, the waiting item with the run's client id, and so repeats its writes. */
+export function createRatingUpload(
+  runId: string,
+  rating: Partial<RunRating>,
+  label: string,
+  pendingItem: UploadItem | undefined,
+): UploadItem {
+  const path = getRunPath(runId);
+  return pendingItem
+    ? applyRating(pendingItem, path, rating)
+    : { clientId: path, label, writes: [{ type: 'merge', path, data: rating }] };
 }
 
 /** It has the client id of the run's upload, and so replaces one that is still waiting. */

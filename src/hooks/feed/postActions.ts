@@ -2,7 +2,7 @@ import { i18n } from '@/i18n';
 import { type Post, postSchema } from '@/logic/model/post';
 import { getTeamDocumentPath } from '@/logic/paths';
 import { enqueueUpload } from '@/store/session';
-import { useSyncState } from '@/store/syncState';
+import { findPendingItem, useSyncState } from '@/store/syncState';
 
 import { callFunction } from '../callFunction';
 
@@ -25,8 +25,8 @@ export async function publishPost(content: Omit<Post, 'createdAt'>, title: strin
 /** A post that awaits upload is superseded by an item without writes, which also works offline. */
 export async function removePost(post: Post): Promise<void> {
   const path = getPostPath(post);
-  const { pendingItems, isConnected } = useSyncState.getState();
-  if (pendingItems.some(({ clientId }) => clientId === path)) {
+  const { isConnected } = useSyncState.getState();
+  if (findPendingItem(path)) {
     await enqueueUpload({ clientId: path, label: i18n.t('feed.uploads.removal'), writes: [] });
     if (!isConnected) return;
   }

@@ -2,14 +2,14 @@ import type { Assignment } from '@/logic/model/assignment';
 import type { CompletionReport } from '@/logic/model/completion';
 import { findEarlierUpcomingAssignment } from '@/logic/player/assignmentGroups';
 import { requestConfirmation, showToast, showUndoToast } from '@/store/overlays';
-import { enqueueUpload } from '@/store/session';
 
 import { useTranslation } from '../useTranslation';
 import { getAssignmentDraftKey } from './draftKeys';
 import { createReportValues } from './reportSchema';
+import { submitCompletion } from './submitCompletion';
 import { useDraftAccess } from '../useDraft';
 import { useFormatter } from '../useFormatter';
-import { createCompletionUpload, useOwnAssignments } from '../useOwnAssignments';
+import { useOwnAssignments } from '../useOwnAssignments';
 
 export function useCompletionActions(assignment: Assignment) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function useCompletionActions(assignment: Assignment) {
   /** The report returns to the draft, so that undoing loses nothing that was typed. */
   async function reopenAssignment(completedAssignment: Assignment): Promise<void> {
     reportDraft.writeDraft(createReportValues(completedAssignment));
-    await enqueueUpload(createCompletionUpload(completedAssignment, null));
+    await submitCompletion(completedAssignment, null);
     correctionDraft.writeDraft(undefined);
   }
 
@@ -46,7 +46,7 @@ export function useCompletionActions(assignment: Assignment) {
     /** Resolves to false if `confirmDueDate` does. */
     async completeAssignment(report: CompletionReport): Promise<boolean> {
       if (!(await confirmDueDate())) return false;
-      await enqueueUpload(createCompletionUpload(assignment, report));
+      await submitCompletion(assignment, report);
       reportDraft.writeDraft(undefined);
       sessionDraft.writeDraft(undefined);
       showUndoToast(t('player.markedDone'), () =>
@@ -57,7 +57,7 @@ export function useCompletionActions(assignment: Assignment) {
 
     /** Keeps `completedAt`, also that of a completion by staff. */
     async correctCompletion(report: CompletionReport): Promise<void> {
-      await enqueueUpload(createCompletionUpload(assignment, report, assignment.completedAt ?? undefined));
+      await submitCompletion(assignment, report, assignment.completedAt ?? undefined);
       correctionDraft.writeDraft(undefined);
       showToast({ message: t('player.correction.saved') });
     },

@@ -2,14 +2,17 @@ import { i18n } from '@/i18n';
 import type { Assignment } from '@/logic/model/assignment';
 import type { CompletionReport } from '@/logic/model/completion';
 import type { Run } from '@/logic/model/run';
+import { getRunPath } from '@/logic/paths';
 import { createRunReport, type RunDocuments } from '@/logic/run/documents';
 import { createGpx } from '@/logic/run/gpx';
+import type { RunRating } from '@/logic/run/rating';
 import { decodeRoute, type EncodedRoute } from '@/logic/run/route';
 import { moment } from '@/logic/time';
 import { getServices } from '@/services';
 import { getRunRecorder } from '@/store/liveRun';
 import { enqueueUpload } from '@/store/session';
-import { createFreeRunFallback, createRunUpload } from '@/sync/runUploads';
+import { findPendingItem } from '@/store/syncState';
+import { createFreeRunFallback, createRatingUpload, createRunUpload } from '@/sync/runUploads';
 
 import { createCompletionUpload } from '../useOwnAssignments';
 
@@ -35,6 +38,14 @@ export async function saveRecordedRun(
     });
   }
   await getRunRecorder().clearRun();
+}
+
+export async function updateRunRating(
+  runId: string,
+  rating: Partial<RunRating>,
+  label: string,
+): Promise<void> {
+  await enqueueUpload(createRatingUpload(runId, rating, label, findPendingItem(getRunPath(runId))));
 }
 
 export function exportRunAsGpx(run: Run, route: EncodedRoute): Promise<void> {

@@ -13,12 +13,12 @@ import { type QueryResult, useLiveQuery } from '../useLiveQuery';
 /** Reads a document from the upload queue while it waits there: the rules refuse a listener on a missing run. */
 function useQueuedDocument<Document>(query: LiveQuery<Document | null>): QueryResult<Document | null> {
   const pendingWrite = useSyncState(({ pendingItems }) =>
-    pendingItems
-      .flatMap(({ writes }) => writes)
-      .find(({ type, path }) => type !== 'merge' && path === query.source.path),
+    pendingItems.flatMap(({ writes }) => writes).find(({ path }) => path === query.source.path),
   );
-  const result = useLiveQuery(pendingWrite ? null : query);
+  const result = useLiveQuery(!pendingWrite || pendingWrite.type === 'merge' ? query : null);
   if (!pendingWrite) return result;
+  if (pendingWrite.type === 'merge')
+    return { ...result, data: result.data && { ...result.data, ...pendingWrite.data } };
   return { ...result, data: pendingWrite.type === 'delete' ? null : (pendingWrite.data as Document) };
 }
 

@@ -48,6 +48,27 @@ async function enterRating(effort, note) {
   await act(async () => {});
 }
 
+/** Ends on the completed task. */
+async function saveRatedTaskRun({ isConnected = true } = {}) {
+  const services = await recordTaskRun(90);
+  await act(async () => services.connectivityMonitor.setConnected(isConnected));
+  await enterRating(9, 'Knee hurt');
+  await pressButton('Save');
+  await openPath(services.taskPath);
+  return services;
+}
+
+async function correctRating(effort, note) {
+  await pressButton('Correct');
+  await enterRating(effort, note);
+  await pressButton('Save');
+}
+
+async function reopenTask() {
+  await pressButton('Mark as not done');
+  await pressButton('Reopen task');
+}
+
 function refuseWrites(backend, isRefused) {
   backend.commitWrites.mockImplementation(async (_userId, writes) => {
     if (writes.some(isRefused)) throw new AppError('forbidden', 'The rules refused the write');
@@ -115,6 +136,36 @@ describe('saving', () => {
     expect(listCompletions(backend)).toMatchObject([{ runId, completedAt: STARTED_AT + 90_000 }]);
     expect(listDocuments(backend, /\/posts\//)).toMatchObject([{ runId }]);
     expect(screen).toHavePathname('/');
+  });
+});
+
+describe('changing the report of a saved run', () => {
+  test.each([
+    ['is uploaded', true],
+    ['awaits upload', false],
+  ])('an offline correction reaches a run that %s', async (_description, isConnected) => {
+    const { backend, connectivityMonitor } = await saveRatedTaskRun({ isConnected });
+    await act(async () => connectivityMonitor.setConnected(false));
+    await correctRating(3, '');
+    await pressButton(/^Your recorded run/);
+    expect(screen.getByText('Effort 3 of 10')).toBeOnTheScreen();
+    expect(screen.queryByText('Knee hurt')).toBeNull();
+    await act(async () => connectivityMonitor.setConnected(true));
+    expect(listRuns(backend)).toMatchObject([{ distanceM: 360, effort: 3, note: '' }]);
+  });
+
+  test('a run whose corrected completion is refused still becomes a free run', async () => {
+    const { backend, connectivityMonitor } = await saveRatedTaskRun({ isConnected: false });
+    await correctRating(3, '');
+    refuseWrites(backend, ({ path }) => path.includes('/completions/'));
+    await act(async () => connectivityMonitor.setConnected(true));
+    expect(listRuns(backend)).toMatchObject([{ free: true, effort: 3 }]);
+  });
+
+  test('an undo withdraws the note from the run', async () => {
+    const { backend } = await saveRatedTaskRun();
+    await reopenTask();
+    expect(listRuns(backend)).toMatchObject([{ effort: 9, note: '' }]);
   });
 });
 
