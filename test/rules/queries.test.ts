@@ -3,6 +3,7 @@ import { range } from 'd3-array';
 import { createPlayerAssignmentsQuery, createRecentCompletionsQuery } from '@/firebase/queries/assignments';
 import { createOwnMembershipsQuery } from '@/firebase/queries/core';
 import { createOwnReactionsQuery } from '@/firebase/queries/feed';
+import { createAssignmentRunsQuery } from '@/firebase/queries/runs';
 import { createFreeRunQueries, createRunHistoryQuery } from '@/firebase/queries/statistics';
 import { createPeriod } from '@/logic/statistics/periods';
 
@@ -37,6 +38,7 @@ test.each([
     ['player', ...STAFF],
   ],
   ['runs in all teams', createRunHistoryQuery({ userId: 'player', teamId: null }, 10), ['player']],
+  ['runs of one assignment', createAssignmentRunsQuery('player', 'assignment'), ['player']],
 ])("the readers of the app's query for a player's %s", async (_name, { source }, expectedReaders) => {
   expect(await listReaders(source)).toEqual(expectedReaders);
 });

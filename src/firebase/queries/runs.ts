@@ -2,7 +2,18 @@ import { runChartSchema, type RunRoute, runRouteSchema, runSchema } from '@/logi
 import { getRunPath } from '@/logic/paths';
 import { getRunDetailPath } from '@/logic/run/documents';
 
-import { createDocumentQuery } from '../liveQuery';
+import { createCollectionQuery, createDocumentQuery } from '../liveQuery';
+
+/** The user's own runs that were saved to an assignment. */
+export function createAssignmentRunsQuery(userId: string, assignmentId: string) {
+  return createCollectionQuery('runs', {
+    schema: runSchema,
+    filters: [
+      ['userId', '==', userId],
+      ['assignmentId', '==', assignmentId],
+    ],
+  });
+}
 
 // Staff pass their `teamId`, so that leaving the team removes its players' runs from the cache.
 

@@ -1,6 +1,8 @@
 import type { Assignment } from '@/logic/model/assignment';
 import type { CompletionReport } from '@/logic/model/completion';
+import type { Run } from '@/logic/model/run';
 import { findEarlierUpcomingAssignment } from '@/logic/player/assignmentGroups';
+import { attachRun } from '@/logic/run/documents';
 import { requestConfirmation, showToast, showUndoToast } from '@/store/overlays';
 
 import { useTranslation } from '../useTranslation';
@@ -60,6 +62,15 @@ export function useCompletionActions(assignment: Assignment) {
       await submitCompletion(assignment, report, assignment.completedAt ?? undefined);
       correctionDraft.writeDraft(undefined);
       showToast({ message: t('player.correction.saved') });
+    },
+
+    /** An open assignment is completed as of the end of `run`; a completed one keeps `completedAt`. */
+    async completeWithRun(report: CompletionReport, run: Run): Promise<void> {
+      const runReport = attachRun(report, run, assignment.taskContent.runPlan);
+      await submitCompletion(assignment, runReport, assignment.completedAt ?? run.endedAt);
+      reportDraft.writeDraft(undefined);
+      sessionDraft.writeDraft(undefined);
+      showToast({ message: t('runSummary.attached') });
     },
 
     hasCorrectionDraft: () => correctionDraft.readDraft() !== undefined,

@@ -3,7 +3,7 @@ import type { Assignment } from '@/logic/model/assignment';
 import type { CompletionReport } from '@/logic/model/completion';
 import type { Run } from '@/logic/model/run';
 import { getRunPath } from '@/logic/paths';
-import { createRunReport, type RunDocuments } from '@/logic/run/documents';
+import { attachRun, type RunDocuments } from '@/logic/run/documents';
 import { createGpx } from '@/logic/run/gpx';
 import type { RunRating } from '@/logic/run/rating';
 import { decodeRoute, type EncodedRoute } from '@/logic/run/route';
@@ -30,8 +30,8 @@ export async function saveRecordedRun(
   const label = getRunTitle(run);
   await enqueueUpload(createRunUpload(documents, label));
   if (assignment) {
-    const runReport = createRunReport(run, assignment.taskContent.runPlan);
-    const report = { ...baseReport, durationSec: null, ...runReport };
+    const ratedReport = { ...baseReport, effort: run.effort, note: run.note };
+    const report = attachRun(ratedReport, run, assignment.taskContent.runPlan);
     await enqueueUpload({
       ...createCompletionUpload(assignment, report, run.endedAt),
       fallback: createFreeRunFallback(run.id, label),

@@ -107,7 +107,7 @@ export const player: typeof en.player = {
     message:
       'Die Aufgabe ist wieder offen und behält deine Eingaben. Erledigst du sie nach der Frist, zählt sie als verspätet.',
     messageWithRun:
-      'Die Aufgabe ist wieder offen. Dein Lauf bleibt in deinem Verlauf, erledigt sie aber nicht mehr.',
+      'Die Aufgabe ist wieder offen. Dein Lauf bleibt in deinem Verlauf, und du kannst ihn wieder dafür verwenden.',
     confirm: 'Aufgabe wieder öffnen',
   },
   session: {

@@ -62,6 +62,8 @@ export const runSummary: typeof en.runSummary = {
     message: 'Dein Trainerteam sieht ihn, sobald du ihn speicherst.',
     action: 'Ansehen und speichern',
   },
+  attach: 'Diesen Lauf verwenden',
+  attached: 'Dein Lauf zählt wieder für diese Aufgabe',
   share: 'Im Team teilen',
   savedToTask: 'Lauf gespeichert und Aufgabe erledigt',
   savedAsFreeRun: 'Als freier Lauf gespeichert',

@@ -101,7 +101,7 @@ export const player = {
     message:
       'The task opens again and keeps your entries. If you finish it after the due time, it counts as late.',
     messageWithRun:
-      'The task opens again. Your recorded run stays in your history but no longer completes it.',
+      'The task opens again. Your recorded run stays in your history, and you can use it for the task again.',
     confirm: 'Reopen task',
   },
   session: {

@@ -60,6 +60,8 @@ export const runSummary = {
     message: 'Your coach sees it once you save it.',
     action: 'Review and save',
   },
+  attach: 'Use your recorded run',
+  attached: 'Your run counts for this task again',
   share: 'Share to team',
   savedToTask: 'Run saved and task completed',
   savedAsFreeRun: 'Saved as a free run',

@@ -49,6 +49,12 @@ export function createRunReport(
   return { effort, note, runId, runResult: { planned, distanceM, movingSec, workIntervals } };
 }
 
+/** `report` with the measurements of `run` in place of typed ones. It keeps its own rating. */
+export function attachRun(report: CompletionReport, run: Run, planned: RunPlan | null): CompletionReport {
+  const { runId, runResult } = createRunReport(run, planned);
+  return { ...report, durationSec: null, runId, runResult };
+}
+
 /** The next revision of a completion whose run is deleted. Its totals remain, as a self-reported run. */
 export function detachRun(completion: Completion, currentTimeMs: number): Completion {
   return {

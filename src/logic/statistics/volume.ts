@@ -1,4 +1,4 @@
-import { count, sum } from 'd3-array';
+import { count, greatest, rollup, sum } from 'd3-array';
 
 import type { DisplayStatus, Metrics } from '../model/assignment';
 import type { Run } from '../model/run';
@@ -28,6 +28,8 @@ export type WeeklyVolume = DateRange & Volume;
 
 /** The fields that `Assignment` and `PlayerResult` share. */
 interface SessionResult {
+  /** Only an `Assignment` has one. */
+  id?: string;
   status: DisplayStatus;
   completedAt?: number | null;
   effort?: number | null;
@@ -40,15 +42,27 @@ function computeLoad(effort: number | null | undefined, durationSec: number | un
   return effort && durationSec ? (effort * durationSec) / 60 : null;
 }
 
-/** A run that completed one of `results` is counted once, through that result. */
+/**
+ * A run that completed one of `results` is counted once, through that result. So is the latest run of an
+ * assignment that was undone and completed again without it; it supplies the totals that were not typed.
+ */
 export function listSessions(results: readonly SessionResult[], runs: readonly Run[]): TrainingSession[] {
+  const latestRunsByAssignmentId = rollup(
+    runs,
+    (assignmentRuns) => greatest(assignmentRuns, ({ endedAt }) => endedAt),
+    ({ assignmentId }) => assignmentId,
+  );
+  const findDetachedRun = ({ id, runId }: SessionResult) =>
+    id && !runId ? latestRunsByAssignmentId.get(id) : undefined;
   const completedResults = results.filter(({ status }) => isCompletedStatus(status));
-  const countedRunIds = new Set(completedResults.map(({ runId }) => runId));
+  const countedRunIds = new Set(
+    completedResults.map((result) => result.runId ?? findDetachedRun(result)?.id),
+  );
   return [
-    ...completedResults.map(({ completedAt, effort, metrics }) => ({
-      endedAt: completedAt ?? 0,
-      distanceM: metrics?.distanceM ?? 0,
-      load: computeLoad(effort, metrics?.durationSec),
+    ...completedResults.map((result) => ({
+      endedAt: result.completedAt ?? 0,
+      distanceM: result.metrics?.distanceM ?? findDetachedRun(result)?.distanceM ?? 0,
+      load: computeLoad(result.effort, result.metrics?.durationSec ?? findDetachedRun(result)?.movingSec),
     })),
     ...runs
       .filter(({ id }) => !countedRunIds.has(id))

@@ -14,8 +14,8 @@ import type { ExerciseResult } from '@/logic/model/completion';
 import { getPainLimit } from '@/logic/results/resultMetrics';
 
 import { CompletionCard } from './CompletionCard';
+import { CompletionRun } from './CompletionRun';
 import { SharePostSheet } from '../../feed/SharePostSheet';
-import { UnsavedRunNotice } from '../../run/UnsavedRunNotice';
 import { Screen } from '../../shell/Screen';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -24,7 +24,6 @@ import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
-import { RecordedRunLink } from '../RecordedRunLink';
 import { TaskOverview } from '../TaskOverview';
 
 function ExerciseResultRow({ result }: { result: ExerciseResult }) {
@@ -113,8 +112,7 @@ export function CompletionView({ assignment, onCorrect, onUndo }: CompletionView
       )}
       <Section title={t('player.completion.title')}>
         <CompletionCard assignment={assignment} />
-        <UnsavedRunNotice assignmentId={assignment.id} />
-        <RecordedRunLink assignment={assignment} />
+        <CompletionRun assignment={assignment} />
       </Section>
       <ExerciseSummary assignment={assignment} />
       {completedBy === 'player' && !assignment.staffCompletion && (

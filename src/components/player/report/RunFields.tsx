@@ -11,6 +11,7 @@ import type { ReportValues } from '@/logic/player/reportValues';
 import { useUnsavedRunId } from '@/store/liveRun';
 
 import { ReportNumberField } from './ReportNumberField';
+import { SubmitReportButton } from './SubmitReportButton';
 import { StartRunButton } from '../../run/StartRunButton';
 import { UnsavedRunNotice } from '../../run/UnsavedRunNotice';
 import { RunPlanBar } from '../../task/RunPlanBar';
@@ -18,6 +19,7 @@ import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Flex';
 import { Section } from '../../ui/Section';
+import { DetachedRunCard } from '../DetachedRunCard';
 import { RecordedRunLink } from '../RecordedRunLink';
 
 function RunTotalsFields() {
@@ -59,7 +61,7 @@ function RunTotalsFields() {
 export function RunFields({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { confirmDueDate } = useCompletionActions(assignment);
+  const { confirmDueDate, completeWithRun } = useCompletionActions(assignment);
   const hasUnsavedRun = useUnsavedRunId(assignment.id) !== null;
   const { runPlan } = assignment.taskContent;
   return (
@@ -76,6 +78,18 @@ export function RunFields({ assignment }: { assignment: Assignment }) {
         </Column>
       </Card>
       <UnsavedRunNotice assignmentId={assignment.id} />
+      {assignment.completedAt === null && (
+        <DetachedRunCard assignment={assignment}>
+          {(run) => (
+            <SubmitReportButton
+              assignment={assignment}
+              variant="secondary"
+              label={t('runSummary.attach')}
+              onSubmit={(report) => completeWithRun(report, run)}
+            />
+          )}
+        </DetachedRunCard>
+      )}
       {assignment.runId ? <RecordedRunLink assignment={assignment} /> : <RunTotalsFields />}
     </>
   );

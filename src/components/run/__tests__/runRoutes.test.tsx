@@ -167,6 +167,34 @@ describe('changing the report of a saved run', () => {
     await reopenTask();
     expect(listRuns(backend)).toMatchObject([{ effort: 9, note: '' }]);
   });
+
+  test('the run of a reopened task completes it again as of the end of the run', async () => {
+    const { backend } = await saveRatedTaskRun();
+    await reopenTask();
+    await pressButton('Use your recorded run');
+    const [run] = listRuns(backend);
+    expect(run.note).toBe('Knee hurt');
+    expect(listCompletions(backend)).toMatchObject([
+      {
+        undone: false,
+        runId: run.id,
+        completedAt: STARTED_AT + 90_000,
+        effort: 9,
+        runResult: { distanceM: 360 },
+      },
+    ]);
+    expect(screen.queryByRole('button', { name: 'Use your recorded run' })).toBeNull();
+  });
+
+  test('the run can be added to a task that was marked done without it', async () => {
+    const { backend, taskPath } = await saveRatedTaskRun();
+    await reopenTask();
+    await pressButton('Mark done');
+    const [{ completedAt }] = listCompletions(backend);
+    await openPath(taskPath);
+    await pressButton('Use your recorded run');
+    expect(listCompletions(backend)).toMatchObject([{ runId: listRuns(backend)[0].id, completedAt }]);
+  });
 });
 
 describe('permissions', () => {

@@ -44,6 +44,30 @@ describe('volume', () => {
     ]);
   });
 
+  test.each([
+    [
+      'typed totals',
+      { metrics: { distanceM: 1500, durationSec: 480 } },
+      { distanceM: 1500, sessionCount: 1, load: 40 },
+    ],
+    ['no totals', {}, { distanceM: 1600, sessionCount: 1, load: 35 }],
+    [
+      'a second run',
+      { runId: 'second', metrics: { distanceM: 2000, durationSec: 600 } },
+      { distanceM: 3600, sessionCount: 2, load: 50 },
+    ],
+  ])(
+    'the volume of a run whose task was undone and completed with %s',
+    (_description, fields, expectedVolume) => {
+      const run = buildRunDocument({ assignmentId: 'assignment', distanceM: 1600, movingSec: 420 });
+      const sessions = listSessions(
+        [{ id: 'assignment', status: 'done', completedAt: 1, effort: 5, ...fields }],
+        [run],
+      );
+      expect(computeVolume(sessions)).toEqual(expectedVolume);
+    },
+  );
+
   test('a recorded task run counts once, beside typed-in and free runs', () => {
     const sessions = listSessions(
       [
