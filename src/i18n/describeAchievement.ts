@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Achievement } from '@/logic/model/post';
-import { computeRunTotals } from '@/logic/statistics/runTotals';
+import { computeRunTotals, isMeasurableDistance } from '@/logic/statistics/runTotals';
 
 import type { Formatter } from './formatter';
 
@@ -18,7 +18,8 @@ export function describeAchievement(
   const { formatDistance, formatDuration, formatKilometers, formatNumber, formatSeconds } = formatter;
   switch (achievement.type) {
     case 'run': {
-      const { distanceM, movingSec, paceSecPerKm } = achievement;
+      const { distanceM, movingSec } = achievement;
+      const paceSecPerKm = isMeasurableDistance(distanceM) ? achievement.paceSecPerKm : null;
       // An interval run's pace leaves out the rests, so it need not equal time over distance.
       const isOverallPace =
         formatDuration(paceSecPerKm) === formatDuration(computeRunTotals([achievement]).paceSecPerKm);

@@ -33,7 +33,10 @@ export function useShareableSubjects(): QueryResult<ShareableSubject[]> {
   const { assignments, runs, bests } = result.data;
   const streakLength = computeStreakLength(assignments);
   const sessions = [
-    ...runs.map((run) => ({ subject: createRunSubject(run), reachedAt: run.endedAt })),
+    ...runs.flatMap((run) => {
+      const subject = createRunSubject(run);
+      return subject ? { subject, reachedAt: run.endedAt } : [];
+    }),
     ...assignments.flatMap((assignment) => {
       const subject = assignment.runId === null && createTaskSubject(assignment);
       return subject ? { subject, reachedAt: assignment.completedAt } : [];

@@ -3,11 +3,13 @@ import type { Assignment } from '../model/assignment';
 import { achievementSchema, type PostSubject } from '../model/post';
 import type { Run } from '../model/run';
 import type { PersonalBest } from '../statistics/personalBests';
-import { computeRunPace } from '../statistics/runTotals';
+import { computeRunPace, isMeasurableDistance } from '../statistics/runTotals';
 import { isCompletedStatus } from '../status';
 
-export function createRunSubject(run: Run): PostSubject {
+/** null for a run without a measurable distance. */
+export function createRunSubject(run: Run): PostSubject | null {
   const { taskTitle, distanceM, movingSec } = run;
+  if (!isMeasurableDistance(distanceM)) return null;
   return {
     achievement: { type: 'run', taskTitle, distanceM, movingSec, paceSecPerKm: computeRunPace(run) ?? null },
     runId: run.id,

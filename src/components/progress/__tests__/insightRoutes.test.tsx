@@ -77,6 +77,16 @@ test('the feed skips a malformed post and counts a reaction before the server do
   expect(screen.getByRole('checkbox', { name: 'Thumbs up, 1 reaction' })).toBeChecked();
 });
 
+test('a stored post of a run under 50 m shows no pace', async () => {
+  const post = buildPostDocument({
+    achievement: { type: 'run', taskTitle: null, distanceM: 2.1, movingSec: 1, paceSecPerKm: 476 },
+  });
+  await renderApp('teammate', '/feed', {
+    documents: { [getTeamDocumentPath(TEAM_ID, 'posts', post.id)]: post },
+  });
+  expect(screen.getByLabelText('per km: –')).toBeOnTheScreen();
+});
+
 test('a row of Team Analysis opens the player page on the same period', async () => {
   await renderApp('coach', '/progress', { documents: buildHistory(2) });
   expect(screen.getByLabelText('2 of 4 tasks: 50%')).toBeOnTheScreen();

@@ -128,6 +128,13 @@ describe('saving', () => {
     expect(listCompletions(backend)).toEqual([]);
   });
 
+  test('a run of 40 m has no pace and no splits, and cannot be shared', async () => {
+    await recordTaskRun(10);
+    expect(screen.getByLabelText('per km: –')).toBeOnTheScreen();
+    expect(screen.queryByText('Per km')).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Share to team' })).toBeNull();
+  });
+
   test('sharing an unsaved run saves it, completes its task and posts it', async () => {
     const { backend } = await recordTaskRun(90);
     await pressButton('Share to team');

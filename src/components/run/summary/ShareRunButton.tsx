@@ -16,13 +16,14 @@ interface ShareRunButtonProps {
 }
 
 /** A post goes to the open team, so a run can be shared only while its own team is open. */
-export function useCanShareRun({ teamId }: Run): boolean {
-  return useContext(ActiveTeamContext)?.teamId === teamId;
+export function useCanShareRun(run: Run): boolean {
+  return useContext(ActiveTeamContext)?.teamId === run.teamId && createRunSubject(run) !== null;
 }
 
 export function ShareRunButton({ run, disabled, ...sheetProps }: ShareRunButtonProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const subject = createRunSubject(run);
   return (
     <>
       <Button
@@ -32,9 +33,7 @@ export function ShareRunButton({ run, disabled, ...sheetProps }: ShareRunButtonP
         disabled={disabled}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
-        <SharePostSheet {...createRunSubject(run)} {...sheetProps} onClose={() => setIsOpen(false)} />
-      )}
+      {isOpen && subject && <SharePostSheet {...subject} {...sheetProps} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Run } from '@/logic/model/run';
 import { listKilometerRows } from '@/logic/run/splitRows';
+import { isMeasurableDistance } from '@/logic/statistics/runTotals';
 
 import { IntervalHistory } from './IntervalHistory';
 import { SplitTable } from './SplitTable';
@@ -23,7 +24,7 @@ export function SplitsSection({ run }: { run: Run }) {
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const rows =
     splitType === 'intervals' ? run.intervals.filter(({ kind }) => kind === 'work') : listKilometerRows(run);
-  if (!hasIntervals && rows.length === 0) return null;
+  if (!isMeasurableDistance(run.distanceM)) return null;
   return (
     <Column gap="sm">
       {hasIntervals ? (

@@ -43,13 +43,18 @@ describe('buildFeedEntries', () => {
 
 describe('post subjects', () => {
   test('a run contributes its totals, and neither note nor effort', () => {
-    expect(createRunSubject(buildRunDocument({ note: 'Knee hurt', effort: 9 })).achievement).toEqual({
+    expect(createRunSubject(buildRunDocument({ note: 'Knee hurt', effort: 9 }))?.achievement).toEqual({
       type: 'run',
       taskTitle: null,
       distanceM: 5000,
       movingSec: 1500,
       paceSecPerKm: 300,
     });
+  });
+
+  test('a run can be shared from 50 m', () => {
+    expect(createRunSubject(buildRunDocument({ distanceM: 49.9 }))).toBeNull();
+    expect(createRunSubject(buildRunDocument({ id: 'run', distanceM: 50 }))?.runId).toBe('run');
   });
 
   test('only a completed task that is not rehab can be shared', () => {

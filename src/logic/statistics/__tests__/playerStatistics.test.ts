@@ -50,8 +50,13 @@ describe('pace', () => {
     expect(computeRunPace(run)).toBe(200);
   });
 
-  test('a run without distance has no pace', () => {
-    expect(computeRunPace(buildRunDocument({ distanceM: 0 }))).toBeUndefined();
+  test.each([
+    [0, undefined],
+    [49.9, undefined],
+    [50, 400],
+  ])('%d m in 20 s have a pace of %s', (distanceM, expectedPace) => {
+    const run = buildRunDocument({ distanceM, movingSec: 20 });
+    expect([computeRunPace(run), computeRunTotals([run]).paceSecPerKm]).toEqual([expectedPace, expectedPace]);
   });
 });
 
