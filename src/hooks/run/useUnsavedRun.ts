@@ -11,6 +11,7 @@ import { getRunRecorder } from '@/store/liveRun';
 
 import { saveRecordedRun } from './runActions';
 import { useDraftReportReader } from '../player/useReportForm';
+import { useOwnMemberships } from '../useActiveTeam';
 import { useCurrentUser } from '../useCurrentUser';
 import { useDraft } from '../useDraft';
 import { useLiveQuery } from '../useLiveQuery';
@@ -29,7 +30,9 @@ function useCurrentAssignment(snapshot: Assignment | null, userId: string): Assi
 /** A finished run as it would be saved now, with its editable rating. */
 export function useUnsavedRun({ session, state }: LiveRun) {
   const { id: userId } = useCurrentUser();
-  const currentAssignment = useCurrentAssignment(session.assignment, userId);
+  const { data: memberships } = useOwnMemberships();
+  const hasLeftTeam = memberships?.every(({ teamId }) => teamId !== session.teamId) ?? false;
+  const currentAssignment = useCurrentAssignment(hasLeftTeam ? null : session.assignment, userId);
   const readDraftReport = useDraftReportReader(
     currentAssignment?.completedBy === 'player' ? null : currentAssignment,
   );
@@ -46,7 +49,7 @@ export function useUnsavedRun({ session, state }: LiveRun) {
   const documents = createRunDocuments(summary, {
     id: session.runId,
     userId,
-    teamId: session.teamId,
+    teamId: hasLeftTeam ? null : session.teamId,
     assignmentId: assignment?.id ?? null,
     taskTitle: assignment?.taskContent.title ?? null,
     effort: rating.effort,
@@ -57,6 +60,7 @@ export function useUnsavedRun({ session, state }: LiveRun) {
     run: documents.run,
     summary,
     rating,
+    hasLeftTeam,
     isTooShort,
     canSave: parsedNote.success,
     updateRating: (changes: Partial<RunRating>) =>

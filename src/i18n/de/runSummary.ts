@@ -57,6 +57,10 @@ export const runSummary: typeof en.runSummary = {
     message:
       'Ein Lauf braucht mindestens {{seconds}} Sekunden in Bewegung und {{meters}} Meter, um eine Aufgabe zu erledigen. Du kannst ihn als freien Lauf speichern.',
   },
+  leftTeam: {
+    title: 'Du bist nicht mehr in diesem Team',
+    message: 'Du kannst den Lauf als freien Lauf speichern, den nur du siehst.',
+  },
   unsaved: {
     title: 'Du hast dafür einen Lauf aufgezeichnet',
     message: 'Dein Trainerteam sieht ihn, sobald du ihn speicherst.',
@@ -65,6 +69,7 @@ export const runSummary: typeof en.runSummary = {
   attach: 'Diesen Lauf verwenden',
   attached: 'Dein Lauf zählt wieder für diese Aufgabe',
   share: 'Im Team teilen',
+  saved: 'Lauf gespeichert',
   savedToTask: 'Lauf gespeichert und Aufgabe erledigt',
   savedAsFreeRun: 'Als freier Lauf gespeichert',
   savedOffline: 'Lauf gespeichert. Er wird hochgeladen, sobald du wieder online bist.',

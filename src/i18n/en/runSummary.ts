@@ -55,6 +55,10 @@ export const runSummary = {
     message:
       'A run needs at least {{seconds}} seconds of moving time and {{meters}} metres to complete a task. You can save this one as a free run.',
   },
+  leftTeam: {
+    title: 'You are no longer in this team',
+    message: 'You can save this as a free run that only you can see.',
+  },
   unsaved: {
     title: 'You recorded a run for this task',
     message: 'Your coach sees it once you save it.',
@@ -63,6 +67,7 @@ export const runSummary = {
   attach: 'Use your recorded run',
   attached: 'Your run counts for this task again',
   share: 'Share to team',
+  saved: 'Run saved',
   savedToTask: 'Run saved and task completed',
   savedAsFreeRun: 'Saved as a free run',
   savedOffline: 'Run saved. It uploads when you are back online.',

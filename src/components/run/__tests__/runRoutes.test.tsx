@@ -108,6 +108,30 @@ describe('saving', () => {
       { teamId: TEAM_ID, assignmentId: null, free: true, distanceM: 360 },
     ]);
     expect(screen.getByText(/“Track session” .* kept as a free run/)).toBeOnTheScreen();
+    expect(screen.getByText('Run saved')).toBeOnTheScreen();
+  });
+
+  test('the task is reported as completed only once the server has accepted it', async () => {
+    const { backend } = await recordTaskRun(90);
+    let resolveResponse;
+    const response = new Promise((resolve) => (resolveResponse = resolve));
+    backend.commitWrites.mockImplementation(() => response);
+    await pressButton('Save');
+    expect(screen.queryByText(/^Run saved/)).toBeNull();
+    await act(async () => resolveResponse());
+    expect(screen.getByText('Run saved and task completed')).toBeOnTheScreen();
+  });
+
+  test('a player whose removal is known is told before saving, and nothing is refused', async () => {
+    const { backend } = await recordTaskRun(90);
+    const path = `teams/${TEAM_ID}/memberships/player`;
+    await act(async () => backend.applyWrites([{ type: 'merge', path, data: { active: false } }]));
+    refuseWrites(backend, ({ data }) => data.teamId === TEAM_ID);
+    expect(screen.getByText('You are no longer in this team')).toBeOnTheScreen();
+    await pressButton('Save');
+    expect(listRuns(backend)).toMatchObject([{ teamId: null, free: true }]);
+    expect(screen.getByText('Saved as a free run')).toBeOnTheScreen();
+    expect(screen.queryByText(/couldn’t be saved/)).toBeNull();
   });
 
   test('the run of a removed member is uploaded without a team', async () => {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { useUnsavedRun } from '@/hooks/run/useUnsavedRun';
+import { waitForRunCompletion } from '@/hooks/run/waitForRunCompletion';
 import { useTranslation } from '@/hooks/useTranslation';
 import { MIN_TASK_RUN_METERS, MIN_TASK_RUN_SEC } from '@/logic/run/documents';
 import type { LiveRun } from '@/recorder/runJournal';
@@ -23,21 +24,21 @@ function returnToTasks(): void {
 export function UnsavedRunScreen({ liveRun }: { liveRun: LiveRun }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { run, summary, rating, isTooShort, canSave, updateRating, saveRun, discardRun } =
+  const { run, summary, rating, hasLeftTeam, isTooShort, canSave, updateRating, saveRun, discardRun } =
     useUnsavedRun(liveRun);
   const canShare = useCanShareRun(run);
+
+  async function describeSavedRun(): Promise<string> {
+    if (isOffline) return t('runSummary.savedOffline');
+    if (run.free) return t('runSummary.savedAsFreeRun');
+    return t((await waitForRunCompletion(run)) ? 'runSummary.savedToTask' : 'runSummary.saved');
+  }
 
   async function saveAndLeave(): Promise<void> {
     await saveRun();
     returnToTasks();
     showToast({
-      message: t(
-        isOffline
-          ? 'runSummary.savedOffline'
-          : run.assignmentId
-            ? 'runSummary.savedToTask'
-            : 'runSummary.savedAsFreeRun',
-      ),
+      message: await describeSavedRun(),
       action: { label: t('runSummary.view'), onPress: () => router.navigate(`/runs/${run.id}`) },
     });
   }
@@ -67,6 +68,13 @@ export function UnsavedRunScreen({ liveRun }: { liveRun: LiveRun }) {
         </>
       }
     >
+      {hasLeftTeam && (
+        <Notice
+          severity="warning"
+          title={t('runSummary.leftTeam.title')}
+          message={t('runSummary.leftTeam.message')}
+        />
+      )}
       {isTooShort && (
         <Notice
           severity="warning"
