@@ -14,6 +14,7 @@ import { enqueueUpload } from '@/store/session';
 import { findPendingItem } from '@/store/syncState';
 import { createFreeRunFallback, createRatingUpload, createRunUpload } from '@/sync/runUploads';
 
+import { replaceCachedRun, updateCachedRating } from './runCache';
 import { createCompletionUpload } from '../useOwnAssignments';
 
 export function getRunTitle({ taskTitle }: Run): string {
@@ -37,6 +38,7 @@ export async function saveRecordedRun(
       fallback: createFreeRunFallback(run.id, label),
     });
   }
+  await replaceCachedRun(run, documents);
   await getRunRecorder().clearRun();
 }
 
@@ -46,6 +48,7 @@ export async function updateRunRating(
   label: string,
 ): Promise<void> {
   await enqueueUpload(createRatingUpload(runId, rating, label, findPendingItem(getRunPath(runId))));
+  await updateCachedRating(runId, rating);
 }
 
 export function exportRunAsGpx(run: Run, route: EncodedRoute): Promise<void> {

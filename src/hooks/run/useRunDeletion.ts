@@ -10,6 +10,7 @@ import { applyPendingWrites } from '@/sync/pendingWrites';
 import { createRunDeletion } from '@/sync/runUploads';
 
 import { getRunTitle } from './runActions';
+import { replaceCachedRun } from './runCache';
 import { useLiveQuery } from '../useLiveQuery';
 
 /** Returns a function that deletes the user's own `run`. An assignment that it completed stays completed. */
@@ -46,5 +47,6 @@ export function useRunDeletion(run: Run): () => Promise<void> {
       await enqueueUpload({ clientId: path, label, writes: [{ type: 'set', path, data }] });
     }
     await enqueueUpload(createRunDeletion(runId, label));
+    await replaceCachedRun(run, null);
   };
 }

@@ -48,9 +48,16 @@ async function enterRating(effort, note) {
   await act(async () => {});
 }
 
+function dropRunSnapshots(backend) {
+  const { subscribeToQuery } = backend;
+  backend.subscribeToQuery = (source, observer) =>
+    source.path.startsWith('runs') ? () => {} : subscribeToQuery(source, observer);
+}
+
 /** Ends on the completed task. */
-async function saveRatedTaskRun({ isConnected = true } = {}) {
+async function saveRatedTaskRun({ isConnected = true, hasRunSnapshots = true } = {}) {
   const services = await recordTaskRun(90);
+  if (!hasRunSnapshots) dropRunSnapshots(services.backend);
   await act(async () => services.connectivityMonitor.setConnected(isConnected));
   await enterRating(9, 'Knee hurt');
   await pressButton('Save');
@@ -142,6 +149,18 @@ describe('saving', () => {
       { teamId: null, assignmentId: null, free: true, distanceM: 360 },
     ]);
     expect(listDocuments(backend, /\/details\//)).toHaveLength(3);
+  });
+
+  test('an uploaded run that was never opened is listed offline, with its route, chart and correction', async () => {
+    const { backend, connectivityMonitor } = await saveRatedTaskRun({ hasRunSnapshots: false });
+    await correctRating(3, '');
+    expect(listRuns(backend)).toMatchObject([{ effort: 3 }]);
+    await act(async () => connectivityMonitor.setConnected(false));
+    await openPath('/progress');
+    await pressButton(/360\sm/);
+    expect(screen.getByRole('button', { name: 'Open the route full screen' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Open the speed chart full screen' })).toBeOnTheScreen();
+    expect(screen.getByText('Effort 3 of 10')).toBeOnTheScreen();
   });
 
   test('a run of 59 s is saved as a free run and completes nothing', async () => {
