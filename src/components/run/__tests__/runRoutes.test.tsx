@@ -247,6 +247,17 @@ describe('changing the report of a saved run', () => {
   });
 });
 
+test('the start screen shows the instructions and exercises of the task', async () => {
+  const { documents, assignments } = buildTaskDocuments({
+    kind: 'run',
+    description: 'Jog for ten minutes before you start.',
+    exercises: [{ name: 'High knees', sets: 2, reps: 20 }],
+  });
+  await renderApp('player', `/runs/record?assignmentId=${assignments[0].id}`, { documents });
+  expect(screen.getByText('Jog for ten minutes before you start.')).toBeOnTheScreen();
+  expect(screen.getByText(/^High knees\s·\s2\s×\s20/)).toBeOnTheScreen();
+});
+
 describe('permissions', () => {
   test('"while using", "always" and motion are requested in turn, and the last two do not block', async () => {
     const requestedNames = [];

@@ -6,20 +6,16 @@ import Play from 'lucide-react-native/icons/play';
 import { useGpsPreview } from '@/hooks/run/useGpsPreview';
 import { useRunAccess } from '@/hooks/run/useRunAccess';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
-import { describeRunPlan } from '@/i18n/describeTask';
 import type { Assignment } from '@/logic/model/assignment';
 import { getRunRecorder } from '@/store/liveRun';
 
 import { AccessNotices } from './AccessNotices';
 import { GpsPill } from './GpsPill';
+import { RunInstructionsCard } from './RunInstructionsCard';
 import { Screen } from '../../shell/Screen';
-import { KindLabel } from '../../task/KindLabel';
-import { RunPlanBar } from '../../task/RunPlanBar';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column, Row } from '../../ui/Flex';
 
@@ -28,7 +24,6 @@ const CENTER_STYLE = { flexGrow: 1 };
 /** Asks for the permissions and shows the plan and the signal. `assignment` is null for a free run. */
 export function RunStartScreen({ assignment }: { assignment: Assignment | null }) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const { teamId } = useActiveTeam();
   const { access, refreshAccess } = useRunAccess('request');
   const canStart = access?.location === 'granted';
@@ -55,13 +50,7 @@ export function RunStartScreen({ assignment }: { assignment: Assignment | null }
       }
     >
       {access && <AccessNotices access={access} onSettingsOpened={refreshAccess} />}
-      {plan && (
-        <Card stripColor="run">
-          <KindLabel kind="run" />
-          <AppText variant="heading">{describeRunPlan(plan, t, formatter)}</AppText>
-          <RunPlanBar plan={plan} />
-        </Card>
-      )}
+      {assignment && <RunInstructionsCard taskContent={assignment.taskContent} />}
       {canStart && (
         <Column justify="center" style={CENTER_STYLE}>
           <EmptyState
