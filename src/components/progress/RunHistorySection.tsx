@@ -10,13 +10,13 @@ import { EmptyCard } from '../ui/EmptyCard';
 import { PagedList } from '../ui/PagedList';
 import { Section } from '../ui/Section';
 
-export function RunHistorySection({ history }: { history: PagedResult<Run> }) {
+export function RunHistorySection({ history, title }: { history: PagedResult<Run>; title?: string }) {
   const { t } = useTranslation();
   const currentTimeMs = useCurrentTime();
   const isOffline = useIsOffline();
   const runs = history.result.data ?? [];
   return (
-    <Section title={t('progress.runs.title')}>
+    <Section title={title ?? t('progress.runs.title')}>
       {runs.length === 0 ? (
         <EmptyCard
           icon={ICON_BY_KIND.run}

@@ -4,6 +4,7 @@ import Link from 'lucide-react-native/icons/link';
 import Settings from 'lucide-react-native/icons/settings';
 import { useContext } from 'react';
 
+import { useRunHistory } from '@/hooks/progress/useRunHistory';
 import { ActiveTeamContext, selectTeam, useOwnMemberships, useTeam } from '@/hooks/useActiveTeam';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -12,6 +13,7 @@ import { sortByValue } from '@/logic/sorting';
 import { getFirstName } from '@/logic/text';
 import { usePreferences } from '@/store/preferences';
 
+import { RunHistorySection } from '../progress/RunHistorySection';
 import { Screen } from '../shell/Screen';
 import { useHasSidebar } from '../shell/SidebarLayout';
 import { AppText } from '../ui/AppText';
@@ -23,7 +25,7 @@ import { IconTile } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
-import { QueryBoundary } from '../ui/QueryBoundary';
+import { QueryBoundary, QueryFallback } from '../ui/QueryBoundary';
 import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
 
@@ -118,6 +120,15 @@ function NoTeamState() {
   );
 }
 
+/** For a user who plays in no team, and so has no My Progress. It renders nothing without runs. */
+function OwnRunsSection() {
+  const { t } = useTranslation();
+  const history = useRunHistory({ userId: useCurrentUser().id, teamId: null });
+  if (history.result.error) return <QueryFallback result={history.result} />;
+  if (!history.result.data?.length) return null;
+  return <RunHistorySection history={history} title={t('teams.picker.ownRuns')} />;
+}
+
 export function TeamPickerScreen() {
   const { t } = useTranslation();
   const hasSidebar = useHasSidebar();
@@ -145,6 +156,7 @@ export function TeamPickerScreen() {
       <QueryBoundary result={result}>
         {(memberships) => (memberships.length > 0 ? <TeamList memberships={memberships} /> : <NoTeamState />)}
       </QueryBoundary>
+      {result.data?.every(({ role }) => role !== 'player') && <OwnRunsSection />}
     </Screen>
   );
 }

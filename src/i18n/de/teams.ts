@@ -12,6 +12,7 @@ export const teams: typeof en.teams = {
     title: 'Deine Teams',
     current: 'Aktuell',
     anotherTeam: 'Weiteres Team',
+    ownRuns: 'Deine Läufe',
     welcome: 'Willkommen, {{name}}',
     noTeams: 'Trainiert wird im Team. Gründe dein eigenes oder tritt deiner Mannschaft bei.',
     lostTeam: 'Du bist nicht mehr in dem Team, das du geöffnet hattest.',

@@ -10,6 +10,7 @@ export const teams = {
     title: 'Your teams',
     current: 'Current',
     anotherTeam: 'Another team',
+    ownRuns: 'Your runs',
     welcome: 'Welcome, {{name}}',
     noTeams: 'Training happens in a team. Start your own, or join the one you play for.',
     lostTeam: 'You are no longer in the team you had open.',

@@ -9,7 +9,10 @@ import { simulateRun } from '@dev/simulation/simulateRun';
 import { renderApp } from '@test/support/renderApp';
 import { buildFixes, FOUR_BY_400_PLAN, STARTED_AT } from '@test/support/runFixes';
 import { createRunTestServices } from '@test/support/runServices';
-import { buildTaskDocuments, TEAM_ID } from '@test/support/teamDocuments';
+import { buildRunDocument } from '@test/support/statisticsDocuments';
+import { buildTaskDocuments, buildTeamDocuments, TEAM_ID } from '@test/support/teamDocuments';
+
+const MEMBERSHIP_PATH = `teams/${TEAM_ID}/memberships/player`;
 
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
@@ -131,8 +134,9 @@ describe('saving', () => {
 
   test('a player whose removal is known is told before saving, and nothing is refused', async () => {
     const { backend } = await recordTaskRun(90);
-    const path = `teams/${TEAM_ID}/memberships/player`;
-    await act(async () => backend.applyWrites([{ type: 'merge', path, data: { active: false } }]));
+    await act(async () =>
+      backend.applyWrites([{ type: 'merge', path: MEMBERSHIP_PATH, data: { active: false } }]),
+    );
     refuseWrites(backend, ({ data }) => data.teamId === TEAM_ID);
     expect(screen.getByText('You are no longer in this team')).toBeOnTheScreen();
     await pressButton('Save');
@@ -335,4 +339,20 @@ test('staff see the trimmed route and the interval history, but no actions', asy
   expect(screen.queryByRole('button', { name: /^(More actions|Share)/ })).toBeNull();
   await pressButton('Interval history');
   expect(screen.getAllByText(/^Rest 1:00/)).toHaveLength(4);
+});
+
+test.each([
+  ['left the team', { active: false }],
+  ['became an assistant', { role: 'assistant' }],
+])('Team Picker leads to the runs of a player who %s', async (_description, changes) => {
+  await renderApp('player', '/teams', {
+    documents: {
+      [MEMBERSHIP_PATH]: { ...buildTeamDocuments()[MEMBERSHIP_PATH], ...changes },
+      'runs/run': buildRunDocument({ id: 'run' }),
+    },
+  });
+  expect(screen.getByText('Your runs')).toBeOnTheScreen();
+  await pressButton(/^Free run/);
+  expect(screen).toHavePathname('/runs/run');
+  expect(screen.getByLabelText('km: 5.00')).toBeOnTheScreen();
 });
