@@ -6,7 +6,9 @@ import { getPostPath } from '@/hooks/feed/postActions';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsUploadPending } from '@/hooks/usePendingWrites';
 import { useTranslation } from '@/hooks/useTranslation';
+import { joinParts } from '@/i18n/describeTask';
 import type { FeedEntry } from '@/logic/feed/feedEntries';
+import { isSelfReported } from '@/logic/feed/postSubjects';
 import { HOUR_MS, MINUTE_MS } from '@/logic/time';
 import { SPACING } from '@/theme';
 
@@ -50,6 +52,7 @@ export function PostCard({
       : formatter.formatTime(postedAt);
   }
 
+  const caption = joinParts([describeTime(), isSelfReported(post) && t('player.run.selfReported')]);
   const menuButton = onOpenMenu && (
     <IconButton
       icon={Ellipsis}
@@ -63,7 +66,7 @@ export function PostCard({
       <AchievementCard
         achievement={post.achievement}
         text={post.text}
-        header={<PostAuthor name={authorName} caption={describeTime()} action={menuButton} />}
+        header={<PostAuthor name={authorName} caption={caption} action={menuButton} />}
         action={
           <Chip
             role="checkbox"

@@ -1,13 +1,16 @@
+import Check from 'lucide-react-native/icons/check';
 import Send from 'lucide-react-native/icons/send';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
 
+import { useOwnPosts } from '@/hooks/feed/useOwnPosts';
 import { useShareableSubjects } from '@/hooks/feed/useShareableSubjects';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeAchievement } from '@/i18n/describeAchievement';
 import { joinParts } from '@/i18n/describeTask';
+import { isSubjectShared } from '@/logic/feed/postSubjects';
 import type { PostSubject } from '@/logic/model/post';
 
 import { getAchievementAppearance } from './achievementAppearance';
@@ -17,6 +20,7 @@ import { EmptyCard } from '../ui/EmptyCard';
 import { IconTile } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { PagedList } from '../ui/PagedList';
+import { Pill } from '../ui/Pill';
 import { QueryFallback } from '../ui/QueryBoundary';
 import { Sheet } from '../ui/Sheet';
 
@@ -25,6 +29,7 @@ function SubjectList({ onSelect }: { onSelect(subject: PostSubject): void }) {
   const formatter = useFormatter();
   const currentTimeMs = useCurrentTime();
   const result = useShareableSubjects();
+  const { data: ownPosts = [] } = useOwnPosts(result.data ?? []);
   if (!result.data) return <QueryFallback result={result} />;
   if (result.data.length === 0) return <EmptyCard icon={Trophy} message={t('feed.share.pickerEmpty')} />;
   return (
@@ -38,12 +43,14 @@ function SubjectList({ onSelect }: { onSelect(subject: PostSubject): void }) {
             key={index}
             title={describeAchievement(achievement, t, formatter).title}
             subtitle={joinParts([
-              reachedAt && formatter.formatDay(reachedAt, currentTimeMs),
+              achievement.type !== 'streak' && formatter.formatDay(reachedAt, currentTimeMs),
               achievement.type === 'run' && formatter.formatDistance(achievement.distanceM),
               achievement.type === 'personalBest' && formatter.formatDuration(achievement.durationSec),
             ])}
             leading={<IconTile {...getAchievementAppearance(achievement)} />}
-            onPress={() => onSelect(subject)}
+            {...(isSubjectShared({ subject, reachedAt }, ownPosts)
+              ? { trailing: <Pill icon={Check} color="done" label={t('feed.share.shared')} /> }
+              : { onPress: () => onSelect(subject) })}
           />
         );
       }}

@@ -23,7 +23,7 @@ import { Sheet } from '../ui/Sheet';
 
 const formSchema = postSchema.pick({ text: true });
 
-interface SharePostSheetProps extends PostSubject {
+export interface SharePostSheetProps extends PostSubject {
   onClose(): void;
   /** Runs before the post is queued, such as saving the run. If it rejects, nothing is posted. */
   onBeforeShare?(): unknown;

@@ -3,8 +3,6 @@ import { postSchema, type PostStats, reactionSchema } from '@/logic/model/post';
 import { createCollectionQuery, createTeamCollectionQuery } from '../liveQuery';
 import { createPageQuery } from '../pageQuery';
 
-const RECENT_OWN_POST_COUNT = 20;
-
 export function createPostsQuery(teamId: string, limit: number) {
   return createPageQuery(
     createTeamCollectionQuery(teamId, 'posts', {
@@ -26,13 +24,16 @@ export function createPostStatsQuery(teamId: string, limit: number) {
   });
 }
 
-export function createRecentOwnPostsQuery(teamId: string, userId: string) {
-  return createTeamCollectionQuery(teamId, 'posts', {
-    schema: postSchema,
-    filters: [['authorId', '==', userId]],
-    orderBy: ['createdAt', 'desc'],
-    limit: RECENT_OWN_POST_COUNT,
-  });
+export function createOwnPostsQuery(teamId: string, userId: string, limit: number) {
+  return createPageQuery(
+    createTeamCollectionQuery(teamId, 'posts', {
+      schema: postSchema,
+      filters: [['authorId', '==', userId]],
+      orderBy: ['createdAt', 'desc'],
+      limit,
+      cacheName: 'own',
+    }),
+  );
 }
 
 export function createOwnReactionsQuery(teamId: string, userId: string, startMs: number) {

@@ -1,10 +1,12 @@
+import { max } from 'd3-array';
+
 import {
   createBestSubject,
   createRunSubject,
   createStreakSubject,
   createTaskSubject,
+  type DatedSubject,
 } from '@/logic/feed/postSubjects';
-import type { PostSubject } from '@/logic/model/post';
 import { sortByValue } from '@/logic/sorting';
 import { computeStreakLength, MIN_STREAK_LENGTH } from '@/logic/statistics/streak';
 
@@ -14,14 +16,8 @@ import { useRunHistory } from '../progress/useRunHistory';
 import { useActiveTeam } from '../useActiveTeam';
 import { combineQueryResults, type QueryResult } from '../useLiveQuery';
 
-interface ShareableSubject {
-  subject: PostSubject;
-  /** null for the streak, which is ongoing. */
-  reachedAt: number | null;
-}
-
 /** The player's streak and personal bests, then their runs and completed tasks, latest first. */
-export function useShareableSubjects(): QueryResult<ShareableSubject[]> {
+export function useShareableSubjects(): QueryResult<DatedSubject[]> {
   const scope = { userId: useActiveTeam().userId, teamId: null };
   const result = combineQueryResults({
     assignments: useOwnAssignmentHistory().result,
@@ -32,6 +28,7 @@ export function useShareableSubjects(): QueryResult<ShareableSubject[]> {
 
   const { assignments, runs, bests } = result.data;
   const streakLength = computeStreakLength(assignments);
+  const lastCompletedAt = max(assignments, ({ completedAt }) => completedAt) ?? 0;
   const sessions = [
     ...runs.flatMap((run) => {
       const subject = createRunSubject(run);
@@ -39,12 +36,12 @@ export function useShareableSubjects(): QueryResult<ShareableSubject[]> {
     }),
     ...assignments.flatMap((assignment) => {
       const subject = assignment.runId === null && createTaskSubject(assignment);
-      return subject ? { subject, reachedAt: assignment.completedAt } : [];
+      return subject ? { subject, reachedAt: assignment.completedAt ?? 0 } : [];
     }),
   ];
   const data = [
     ...(streakLength >= MIN_STREAK_LENGTH
-      ? [{ subject: createStreakSubject(streakLength), reachedAt: null }]
+      ? [{ subject: createStreakSubject(streakLength), reachedAt: lastCompletedAt }]
       : []),
     ...bests.map((best) => ({ subject: createBestSubject(best), reachedAt: best.run.endedAt })),
     ...sortByValue(sessions, ({ reachedAt }) => reachedAt, 'descending'),

@@ -12,6 +12,8 @@ export const feed: typeof en.feed = {
   react_one: 'Daumen hoch, {{count}} Reaktion',
   react_other: 'Daumen hoch, {{count}} Reaktionen',
   share: {
+    action: 'Im Team teilen',
+    shared: 'Geteilt',
     title: 'Mit deinem Team teilen',
     textLabel: 'Ein paar Worte dazu (optional)',
     privacyHint: 'Dein Team sieht diese Karte und deinen Text. Strecke und Notizen werden nie gepostet.',

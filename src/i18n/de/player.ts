@@ -90,7 +90,6 @@ export const player: typeof en.player = {
     exercises: 'Das hast du gemacht',
     note: 'Deine Notiz',
     noFigures: 'Zu dieser Aufgabe sind keine Werte eingetragen.',
-    share: 'Teilen',
   },
   correction: {
     start: 'Korrigieren',

@@ -68,7 +68,6 @@ export const runSummary: typeof en.runSummary = {
   },
   attach: 'Diesen Lauf verwenden',
   attached: 'Dein Lauf zählt wieder für diese Aufgabe',
-  share: 'Im Team teilen',
   saved: 'Lauf gespeichert',
   savedToTask: 'Lauf gespeichert und Aufgabe erledigt',
   savedAsFreeRun: 'Als freier Lauf gespeichert',

@@ -9,6 +9,8 @@ export const feed = {
   react_one: 'Thumbs up, {{count}} reaction',
   react_other: 'Thumbs up, {{count}} reactions',
   share: {
+    action: 'Share to team',
+    shared: 'Shared',
     title: 'Share with your team',
     textLabel: 'Add a few words (optional)',
     privacyHint: 'Your team sees this card and your words. Your route and notes are never posted.',

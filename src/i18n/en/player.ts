@@ -84,7 +84,6 @@ export const player = {
     exercises: 'What you did',
     note: 'Your note',
     noFigures: 'No figures were entered for this task.',
-    share: 'Share to team',
   },
   correction: {
     start: 'Correct',

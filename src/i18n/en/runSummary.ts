@@ -66,7 +66,6 @@ export const runSummary = {
   },
   attach: 'Use your recorded run',
   attached: 'Your run counts for this task again',
-  share: 'Share to team',
   saved: 'Run saved',
   savedToTask: 'Run saved and task completed',
   savedAsFreeRun: 'Saved as a free run',

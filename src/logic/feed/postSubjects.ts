@@ -1,10 +1,15 @@
 import { KIND_DEFINITIONS } from '../kinds';
 import type { Assignment } from '../model/assignment';
-import { achievementSchema, type PostSubject } from '../model/post';
+import { achievementSchema, type Post, type PostSubject } from '../model/post';
 import type { Run } from '../model/run';
 import type { PersonalBest } from '../statistics/personalBests';
 import { computeRunPace, isMeasurableDistance } from '../statistics/runTotals';
 import { isCompletedStatus } from '../status';
+
+export interface DatedSubject {
+  subject: PostSubject;
+  reachedAt: number;
+}
 
 /** null for a run without a measurable distance. */
 export function createRunSubject(run: Run): PostSubject | null {
@@ -17,15 +22,17 @@ export function createRunSubject(run: Run): PostSubject | null {
   };
 }
 
-/** null for an assignment that is not completed or is of a medical kind. */
-export function createTaskSubject({ id, status, taskContent }: Assignment): PostSubject | null {
-  const { title, kind } = taskContent;
+/** An assignment with a run result shows that run. null for one that is not completed or is of a medical kind. */
+export function createTaskSubject(assignment: Assignment): PostSubject | null {
+  const { id: assignmentId, status, taskContent, runResult, runId, metrics } = assignment;
+  const { title: taskTitle, kind } = taskContent;
   if (!isCompletedStatus(status) || KIND_DEFINITIONS[kind].isMedical) return null;
-  return {
-    achievement: achievementSchema.parse({ type: 'task', taskTitle: title, kind }),
-    runId: null,
-    assignmentId: id,
-  };
+  const achievement = achievementSchema.parse(
+    runResult
+      ? { ...runResult, type: 'run', taskTitle, paceSecPerKm: metrics.paceSecPerKm ?? null }
+      : { type: 'task', taskTitle, kind },
+  );
+  return { achievement, runId, assignmentId };
 }
 
 export function createBestSubject({ run, ...best }: PersonalBest): PostSubject {
@@ -34,4 +41,32 @@ export function createBestSubject({ run, ...best }: PersonalBest): PostSubject {
 
 export function createStreakSubject(streakLength: number): PostSubject {
   return { achievement: { type: 'streak', streakLength }, runId: null, assignmentId: null };
+}
+
+export function isSelfReported({ achievement, runId }: PostSubject): boolean {
+  return achievement.type === 'run' && runId === null;
+}
+
+function isPostOfSubject(post: Post, { subject, reachedAt }: DatedSubject): boolean {
+  const { achievement, runId, assignmentId } = subject;
+  const posted = post.achievement;
+  switch (achievement.type) {
+    case 'streak':
+      return posted.type === 'streak' && post.createdAt >= reachedAt;
+    case 'personalBest':
+      return (
+        posted.type === 'personalBest' && post.runId === runId && posted.distanceM === achievement.distanceM
+      );
+    case 'run':
+    case 'task':
+      if (posted.type !== 'run' && posted.type !== 'task') return false;
+      // A run and the task that it completed are one session; two runs of one task are two.
+      return runId !== null && post.runId !== null
+        ? post.runId === runId
+        : assignmentId !== null && post.assignmentId === assignmentId;
+  }
+}
+
+export function isSubjectShared(datedSubject: DatedSubject, ownPosts: readonly Post[]): boolean {
+  return ownPosts.some((post) => isPostOfSubject(post, datedSubject));
 }

@@ -1,17 +1,14 @@
 import type { Assignment } from '../model/assignment';
-import type { Post, PostSubject } from '../model/post';
 import { sortByValue } from '../sorting';
 import type { PersonalBest } from '../statistics/personalBests';
 import { findStreakMilestone } from '../statistics/streak';
 import { DAY_MS } from '../time';
-import { createBestSubject, createStreakSubject } from './postSubjects';
+import { createBestSubject, createStreakSubject, type DatedSubject } from './postSubjects';
 
 const OFFER_DURATION_MS = 7 * DAY_MS;
 
-export interface ShareOffer {
+export interface ShareOffer extends DatedSubject {
   id: string;
-  subject: PostSubject;
-  reachedAt: number;
 }
 
 /** The personal bests and the streak milestone that were reached in the last 7 days, latest first. */
@@ -38,13 +35,4 @@ export function listShareOffers(
     (offer) => offer.reachedAt,
     'descending',
   );
-}
-
-export function isOfferShared({ subject, reachedAt }: ShareOffer, ownPosts: readonly Post[]): boolean {
-  const offered = subject.achievement;
-  return ownPosts.some(({ achievement, runId, createdAt }) => {
-    if (offered.type === 'personalBest' && achievement.type === 'personalBest')
-      return runId === subject.runId && achievement.distanceM === offered.distanceM;
-    return offered.type === 'streak' && achievement.type === 'streak' && createdAt >= reachedAt;
-  });
 }

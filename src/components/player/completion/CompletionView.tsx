@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useState } from 'react';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -15,7 +14,7 @@ import { getPainLimit } from '@/logic/results/resultMetrics';
 
 import { CompletionCard } from './CompletionCard';
 import { CompletionRun } from './CompletionRun';
-import { SharePostSheet } from '../../feed/SharePostSheet';
+import { ShareSubjectButton } from '../../feed/ShareSubjectButton';
 import { Screen } from '../../shell/Screen';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -77,7 +76,6 @@ interface CompletionViewProps {
 /** Task Detail for a completed assignment. */
 export function CompletionView({ assignment, onCorrect, onUndo }: CompletionViewProps) {
   const { t } = useTranslation();
-  const [isSharing, setIsSharing] = useState(false);
   const { taskContent, pain, completedBy } = assignment;
   const postSubject = createTaskSubject(assignment);
   return (
@@ -92,12 +90,7 @@ export function CompletionView({ assignment, onCorrect, onUndo }: CompletionView
             onPress={onCorrect}
           />
           {postSubject && (
-            <Button
-              fill
-              icon={Share2}
-              label={t('player.completion.share')}
-              onPress={() => setIsSharing(true)}
-            />
+            <ShareSubjectButton subject={postSubject} reachedAt={assignment.completedAt ?? 0} icon={Share2} />
           )}
         </>
       }
@@ -118,7 +111,6 @@ export function CompletionView({ assignment, onCorrect, onUndo }: CompletionView
       {completedBy === 'player' && !assignment.staffCompletion && (
         <Button variant="dangerText" label={t('player.undo.action')} onPress={onUndo} />
       )}
-      {isSharing && postSubject && <SharePostSheet {...postSubject} onClose={() => setIsSharing(false)} />}
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
+import { range } from 'd3-array';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { AppError } from '@/logic/errors';
+import { createRunSubject } from '@/logic/feed/postSubjects';
 import { createRunDocuments, getRunDetailPath } from '@/logic/run/documents';
 import { summarizeRun } from '@/logic/run/summary';
 import { updatePreferences } from '@/store/preferences';
@@ -9,7 +11,7 @@ import { simulateRun } from '@dev/simulation/simulateRun';
 import { renderApp } from '@test/support/renderApp';
 import { buildFixes, FOUR_BY_400_PLAN, STARTED_AT } from '@test/support/runFixes';
 import { createRunTestServices } from '@test/support/runServices';
-import { buildRunDocument } from '@test/support/statisticsDocuments';
+import { buildPostDocument, buildRunDocument } from '@test/support/statisticsDocuments';
 import { buildTaskDocuments, buildTeamDocuments, TEAM_ID } from '@test/support/teamDocuments';
 
 const MEMBERSHIP_PATH = `teams/${TEAM_ID}/memberships/player`;
@@ -248,6 +250,38 @@ describe('changing the report of a saved run', () => {
     await openPath(taskPath);
     await pressButton('Use your recorded run');
     expect(listCompletions(backend)).toMatchObject([{ runId: listRuns(backend)[0].id, completedAt }]);
+  });
+});
+
+describe('sharing', () => {
+  test('a run task posts its figures once, and is then marked as shared everywhere', async () => {
+    const { backend } = await saveRatedTaskRun();
+    await pressButton('Share to team');
+    await pressButton('Post to feed');
+    expect(listDocuments(backend, /\/posts\//)).toMatchObject([
+      { achievement: { type: 'run', distanceM: 360, movingSec: 90, paceSecPerKm: 250 } },
+    ]);
+    expect(screen.getByRole('button', { name: 'Shared' })).toBeDisabled();
+    await pressButton(/^Your recorded run/);
+    expect(screen.getByRole('button', { name: 'Shared' })).toBeDisabled();
+    await openPath('/feed');
+    await pressButton('Share');
+    expect(screen.getByText('Shared')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Track session/ })).toBeNull();
+  });
+
+  test('a post beyond the first page counts until it is deleted', async () => {
+    const run = buildRunDocument({ id: 'run', endedAt: STARTED_AT });
+    const postEntries = range(25).map((index) => [
+      `teams/${TEAM_ID}/posts/${index}`,
+      buildPostDocument({ ...(index === 0 && createRunSubject(run)), createdAt: STARTED_AT + index }),
+    ]);
+    const { backend } = await renderApp('player', '/runs/run', {
+      documents: { 'runs/run': run, ...Object.fromEntries(postEntries) },
+    });
+    expect(screen.getByRole('button', { name: 'Shared' })).toBeDisabled();
+    await act(async () => backend.applyWrites([{ type: 'delete', path: postEntries[0][0] }]));
+    expect(screen.getByRole('button', { name: 'Share to team' })).toBeEnabled();
   });
 });
 

@@ -3,13 +3,14 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import { exportRunAsGpx, getRunTitle } from '@/hooks/run/runActions';
 import { useRunDeletion } from '@/hooks/run/useRunDeletion';
+import { useRunSubject } from '@/hooks/run/useRunSubject';
 import { useRunDetails } from '@/hooks/run/useSavedRun';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Run } from '@/logic/model/run';
 import { requestConfirmation, showToast } from '@/store/overlays';
 
 import { SavedRunReport } from './SavedRunReport';
-import { ShareRunButton, useCanShareRun } from './ShareRunButton';
+import { ShareSubjectButton } from '../../feed/ShareSubjectButton';
 import { Screen } from '../../shell/Screen';
 import { navigateBack } from '../../shell/ScreenHeader';
 import { MenuButton } from '../../ui/MenuSheet';
@@ -18,7 +19,7 @@ export function OwnRunScreen({ run }: { run: Run }) {
   const { t } = useTranslation();
   const details = useRunDetails(run);
   const deleteRun = useRunDeletion(run);
-  const canShare = useCanShareRun(run);
+  const runSubject = useRunSubject(run);
   const route = details.routeResult.data;
 
   async function confirmDeletion(): Promise<void> {
@@ -54,7 +55,7 @@ export function OwnRunScreen({ run }: { run: Run }) {
           ]}
         />
       }
-      footer={canShare && <ShareRunButton run={run} />}
+      footer={runSubject && <ShareSubjectButton {...runSubject} variant="secondary" />}
     >
       <SavedRunReport run={run} {...details} />
     </Screen>

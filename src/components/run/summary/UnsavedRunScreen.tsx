@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { useRunSubject } from '@/hooks/run/useRunSubject';
 import { useUnsavedRun } from '@/hooks/run/useUnsavedRun';
 import { waitForRunCompletion } from '@/hooks/run/waitForRunCompletion';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -10,7 +11,7 @@ import { useIsOffline } from '@/store/syncState';
 
 import { RouteCard } from './RouteCard';
 import { RunReport } from './RunReport';
-import { ShareRunButton, useCanShareRun } from './ShareRunButton';
+import { ShareSubjectButton } from '../../feed/ShareSubjectButton';
 import { Screen } from '../../shell/Screen';
 import { EffortFields } from '../../task/EffortFields';
 import { Button } from '../../ui/Button';
@@ -26,7 +27,7 @@ export function UnsavedRunScreen({ liveRun }: { liveRun: LiveRun }) {
   const isOffline = useIsOffline();
   const { run, summary, rating, hasLeftTeam, isTooShort, canSave, updateRating, saveRun, discardRun } =
     useUnsavedRun(liveRun);
-  const canShare = useCanShareRun(run);
+  const runSubject = useRunSubject(run);
 
   async function describeSavedRun(): Promise<string> {
     if (isOffline) return t('runSummary.savedOffline');
@@ -61,8 +62,14 @@ export function UnsavedRunScreen({ liveRun }: { liveRun: LiveRun }) {
       headerActions={<Button variant="dangerText" label={t('runSummary.discard')} onPress={confirmDiscard} />}
       footer={
         <>
-          {canShare && (
-            <ShareRunButton run={run} disabled={!canSave} onBeforeShare={saveRun} onShared={returnToTasks} />
+          {runSubject && (
+            <ShareSubjectButton
+              {...runSubject}
+              variant="secondary"
+              disabled={!canSave}
+              onBeforeShare={saveRun}
+              onShared={returnToTasks}
+            />
           )}
           <Button fill label={t('common.save')} disabled={!canSave} onPress={saveAndLeave} />
         </>

@@ -5,8 +5,8 @@ import { buildPostDocument, buildRunDocument } from '@test/support/statisticsDoc
 import { buildTaskDocuments } from '@test/support/teamDocuments';
 
 import { buildFeedEntries } from '../feedEntries';
-import { createRunSubject, createTaskSubject } from '../postSubjects';
-import { isOfferShared, listShareOffers } from '../shareOffers';
+import { createRunSubject, createTaskSubject, isSelfReported, isSubjectShared } from '../postSubjects';
+import { listShareOffers } from '../shareOffers';
 
 function buildStats({ id, createdAt }: Post, fields: Partial<PostStats>): PostStats {
   return { id, createdAt, postedAt: createdAt, reactions: 0, reactorIds: [], removed: false, ...fields };
@@ -57,6 +57,44 @@ describe('post subjects', () => {
     expect(createRunSubject(buildRunDocument({ id: 'run', distanceM: 50 }))?.runId).toBe('run');
   });
 
+  test.each([
+    ['recorded', 'run', [{ sec: 96, meters: 400 }], 240, false],
+    ['typed', null, [], 250, true],
+  ])(
+    'a task with a %s run contributes the totals of that run',
+    (_description, runId, workIntervals, paceSecPerKm, isTyped) => {
+      const runResult = { planned: null, distanceM: 1600, movingSec: 400, workIntervals };
+      const [assignment] = buildTaskDocuments({
+        title: 'Laps',
+        kind: 'run',
+        reportsByPlayerId: { player: { runId, runResult } },
+      }).assignments;
+      const subject = createTaskSubject(assignment!)!;
+      expect(subject).toEqual({
+        achievement: { type: 'run', taskTitle: 'Laps', distanceM: 1600, movingSec: 400, paceSecPerKm },
+        runId,
+        assignmentId: assignment!.id,
+      });
+      expect(isSelfReported(subject)).toBe(isTyped);
+    },
+  );
+
+  test.each<[string, Partial<Post>, boolean]>([
+    ['the run', {}, true],
+    ['its task', { achievement: { type: 'task', taskTitle: 'Laps', kind: 'run' }, runId: null }, true],
+    ['another run of its task', { runId: 'other' }, false],
+    [
+      'its personal best',
+      { achievement: { type: 'personalBest', distanceM: 1000, durationSec: 240, previousDurationSec: null } },
+      false,
+    ],
+  ])('whether a post of %s marks a run as shared', (_description, postFields, isShared) => {
+    const subject = createRunSubject(buildRunDocument({ assignmentId: 'assignment' }))!;
+    expect(
+      isSubjectShared({ subject, reachedAt: 0 }, [buildPostDocument({ ...subject, ...postFields })]),
+    ).toBe(isShared);
+  });
+
   test('only a completed task that is not rehab can be shared', () => {
     const listAchievements = (kind: 'strength' | 'rehab') =>
       buildTaskDocuments({
@@ -92,14 +130,14 @@ describe('share offers', () => {
       buildPostDocument(offers[0]!.subject),
       buildPostDocument({ ...offers[1]!.subject, runId: 'other' }),
     ];
-    expect(offers.map((offer) => isOfferShared(offer, posts))).toEqual([true, false]);
+    expect(offers.map((offer) => isSubjectShared(offer, posts))).toEqual([true, false]);
   });
 
   test('a streak milestone is settled by a streak post made after it', () => {
     const [assignment] = buildTaskDocuments({ reportsByPlayerId: { player: {} } }).assignments;
     const [offer] = listShareOffers(Array(6).fill({ ...assignment, completedAt: endedAt }), [], endedAt);
     expect(offer?.subject.achievement).toEqual({ type: 'streak', streakLength: 5 });
-    expect(isOfferShared(offer!, [buildPostDocument({ createdAt: endedAt - 1 })])).toBe(false);
-    expect(isOfferShared(offer!, [buildPostDocument({ createdAt: endedAt + 1 })])).toBe(true);
+    expect(isSubjectShared(offer!, [buildPostDocument({ createdAt: endedAt - 1 })])).toBe(false);
+    expect(isSubjectShared(offer!, [buildPostDocument({ createdAt: endedAt + 1 })])).toBe(true);
   });
 });
