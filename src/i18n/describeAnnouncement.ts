@@ -45,10 +45,12 @@ export function describeAnnouncement(announcement: Announcement, t: TFunction, f
         number: announcement.km,
         duration: spellDuration(announcement.splitSec, t),
       });
-    case 'targetReached':
+    case 'targetReached': {
+      const { unit, amount } = announcement.target;
       return t('recorder.speech.targetReached', {
-        distance: spellDistance(announcement.targetMeters, t, formatter),
+        amount: unit === 'm' ? spellDistance(amount, t, formatter) : spellDuration(amount, t),
       });
+    }
     case 'intervalsFinished':
     case 'timeLimitReached':
       return t(`recorder.speech.${announcement.type}`);

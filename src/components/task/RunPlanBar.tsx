@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import type { RunPlan } from '@/logic/model/taskContent';
-import { estimateWorkSec, expandIntervals } from '@/logic/runPlan';
+import { estimateWorkSec, expandIntervals, getRunPlanTotals } from '@/logic/runPlan';
 import { createStyles, SPACING } from '@/theme';
 
 const DENSE_INTERVAL_COUNT = 12;
@@ -10,7 +10,8 @@ const DENSE_INTERVAL_COUNT = 12;
 /** Work and rest intervals to scale. Decorative: show `describeRunPlan` beside it. */
 export function RunPlanBar({ plan }: { plan: RunPlan }) {
   const styles = useStyles();
-  const blocks = plan.targetMeters ? [{ workMeters: plan.targetMeters, restSec: 0 }] : expandIntervals(plan);
+  const intervals = expandIntervals(plan);
+  const blocks = intervals.length > 0 ? intervals : [getRunPlanTotals(plan)];
   return (
     <View aria-hidden style={[styles.bar, { gap: blocks.length > DENSE_INTERVAL_COUNT ? 1 : 3 }]}>
       {blocks.map((block, index) => (

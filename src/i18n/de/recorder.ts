@@ -94,7 +94,7 @@ export const recorder: typeof en.recorder = {
     rest: '{{duration}} Pause',
     intervalsFinished: 'Alle Intervalle geschafft',
     kilometer: 'Kilometer {{number}}, {{duration}}',
-    targetReached: 'Ziel erreicht, du hast {{distance}} geschafft',
+    targetReached: 'Ziel erreicht, du hast {{amount}} geschafft',
     timeLimitReached: 'Sechs Stunden sind um. Dein Lauf wurde beendet und bleibt erhalten.',
     meters: '{{value}} Meter',
     kilometers_one: 'einen Kilometer',

@@ -85,7 +85,7 @@ export const recorder = {
     rest: 'Rest {{duration}}',
     intervalsFinished: 'All intervals done',
     kilometer: 'Kilometre {{number}} in {{duration}}',
-    targetReached: 'Target reached, {{distance}}',
+    targetReached: 'Target reached, {{amount}}',
     timeLimitReached: 'Six hours are up. Your run has been finished and kept.',
     meters: '{{value}} metres',
     kilometers_one: '{{value}} kilometre',

@@ -73,6 +73,17 @@ test('a recorded interval run is measured by its work intervals, a typed one by 
   ).toMatchObject({ paceSecPerKm: 225, planRatio: 0.5, intervalPaces: [200, 250] });
 });
 
+test('a recorded run with a target time is measured by its moving time', () => {
+  const planned = { intervals: [{ workSec: 1800, restSec: 0 }], repeats: 1 };
+  const runResult = { planned, distanceM: 5400, movingSec: 1620, workIntervals: [] };
+  expect(computeMetrics({ ...EMPTY_REPORT, runId: 'run', runResult })).toEqual({
+    distanceM: 5400,
+    durationSec: 1620,
+    paceSecPerKm: 300,
+    planRatio: 0.9,
+  });
+});
+
 test.each([
   [
     '50 intervals',

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import type { Announcement, GpsFix, RunEvent } from './events';
+import type { Announcement, GpsFix, RunEvent, RunTarget } from './events';
 import { createFixFilter, filterFix, type FixFilter } from './fixFilter';
 import {
   advanceIntervals,
@@ -20,6 +20,7 @@ import {
   type Track,
 } from './track';
 import type { RunPlan } from '../model/taskContent';
+import { getTargetSec } from '../runPlan';
 
 export interface RunState {
   status: 'recording' | 'paused' | 'finished';
@@ -108,9 +109,29 @@ function advanceSplits(state: RunState, liveTrack: Track): RunState['splits'] {
   return advanceSplits({ ...state, splits: [...state.splits, { ...range, sec }] }, liveTrack);
 }
 
+/** The time since `startMs` without manual pauses. */
+export function getActiveSec({ currentTimeMs, manualPauses }: RunState, startMs: number): number {
+  return getUnpausedMs({ startMs, endMs: currentTimeMs }, manualPauses) / 1000;
+}
+
+/** undefined for a free run and for an interval plan. */
+export function getRunTarget({ plan }: RunState): RunTarget | undefined {
+  if (plan?.targetMeters) return { unit: 'm', amount: plan.targetMeters };
+  const targetSec = plan && getTargetSec(plan);
+  return targetSec ? { unit: 'sec', amount: targetSec } : undefined;
+}
+
+function hasReachedTarget(state: RunState, liveTrack: Track): boolean {
+  const target = getRunTarget(state);
+  if (!target) return false;
+  return target.unit === 'm'
+    ? findCrossingTime(liveTrack, target.amount) !== null
+    : getActiveSec(state, state.startedAt) >= target.amount;
+}
+
 /** Passes the interval, kilometre and target boundaries that the clock and the live distance have reached. */
 function advanceBoundaries(state: RunState): RunState {
-  const { plan, manualPauses, currentTimeMs } = state;
+  const { manualPauses, currentTimeMs } = state;
   const track = flushTrack(state.track);
   const intervalProgress = advanceIntervals(state.intervalProgress, {
     track,
@@ -123,8 +144,7 @@ function advanceBoundaries(state: RunState): RunState {
     intervalProgress,
     splits: advanceSplits(state, track),
     announcedPhaseIndex: intervalProgress.phases.length > 0 ? intervalProgress.phaseEnds.length : null,
-    isTargetReached:
-      state.isTargetReached || findCrossingTime(track, plan?.targetMeters ?? Infinity) !== null,
+    isTargetReached: state.isTargetReached || hasReachedTarget(state, track),
   };
 }
 
@@ -162,8 +182,9 @@ function listAnnouncements(previousState: RunState, state: RunState): Announceme
   const announcements: Announcement[] = [];
   const newSplit = state.splits.slice(previousState.splits.length).at(-1);
   if (newSplit) announcements.push({ type: 'kilometer', km: state.splits.length, splitSec: newSplit.sec });
-  if (state.plan?.targetMeters && state.isTargetReached && !previousState.isTargetReached)
-    announcements.push({ type: 'targetReached', targetMeters: state.plan.targetMeters });
+  const target = getRunTarget(state);
+  if (target && state.isTargetReached && !previousState.isTargetReached)
+    announcements.push({ type: 'targetReached', target });
   return announcements;
 }
 

@@ -21,10 +21,16 @@ export type RunEvent =
   /** `steps` appends readings; `stepHistory` replaces all of them. */
   | { type: 'steps' | 'stepHistory'; t: number; samples: StepSample[] };
 
+/** The length of a phase or of a whole run. */
+export interface RunTarget {
+  unit: 'm' | 'sec';
+  amount: number;
+}
+
 export type Announcement =
   | { type: 'work'; idx: number; workIntervalCount: number; block: IntervalBlock }
   | { type: 'rest'; restSec: number }
   | { type: 'intervalsFinished' }
   | { type: 'kilometer'; km: number; splitSec: number }
-  | { type: 'targetReached'; targetMeters: number }
+  | { type: 'targetReached'; target: RunTarget }
   | { type: 'timeLimitReached' };

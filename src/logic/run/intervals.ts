@@ -1,6 +1,6 @@
 import type { IntervalBlock, RunPlan } from '../model/taskContent';
 import { expandIntervals } from '../runPlan';
-import type { Announcement } from './events';
+import type { Announcement, RunTarget } from './events';
 import type { TimeRange } from './series';
 import { findCrossingTime, getDistanceAtTime, getDistanceM, type Track } from './track';
 
@@ -42,7 +42,7 @@ export function getCurrentPhase({ phases, phaseEnds }: IntervalProgress): Phase 
   return phases[phaseEnds.length];
 }
 
-export function getPhaseTarget({ kind, block }: Phase): { unit: 'm' | 'sec'; amount: number } {
+export function getPhaseTarget({ kind, block }: Phase): RunTarget {
   if (kind === 'rest') return { unit: 'sec', amount: block.restSec };
   return block.workMeters
     ? { unit: 'm', amount: block.workMeters }

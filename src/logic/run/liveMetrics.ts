@@ -1,10 +1,9 @@
 import { AUTO_PAUSE_SPEED_MPS } from './autoPause';
-import type { RunState } from './engine';
-import type { GpsFix } from './events';
+import { getActiveSec, getRunTarget, type RunState } from './engine';
+import type { GpsFix, RunTarget } from './events';
 import { MAX_ACCURACY_M } from './fixFilter';
 import { getCurrentPhase, getPhaseStartDistanceM, getPhaseTarget } from './intervals';
 import { listValues } from './linkedList';
-import { getUnpausedMs } from './series';
 import { getTotalSteps } from './steps';
 import { flushTrack, getDistanceM, type Track } from './track';
 
@@ -25,9 +24,7 @@ export function getGpsQuality(fix: GpsFix | null, currentTimeMs: number): GpsQua
   return accuracyM <= GOOD_ACCURACY_M ? 'good' : 'fair';
 }
 
-interface Countdown {
-  unit: 'm' | 'sec';
-  amount: number;
+interface Countdown extends RunTarget {
   remainingAmount: number;
 }
 
@@ -38,7 +35,7 @@ export interface LiveMetrics {
   paceSecPerKm: number | null;
   steps: number | null;
   isAutoPaused: boolean;
-  /** Of the current interval or the target distance. */
+  /** Of the current interval or the run's target. */
   countdown: Countdown | null;
 }
 
@@ -52,15 +49,12 @@ function computeCurrentPace(track: Track, currentTimeMs: number): number | null 
   return speedMps < AUTO_PAUSE_SPEED_MPS ? null : 1000 / speedMps;
 }
 
-function getActiveSec({ currentTimeMs, manualPauses }: RunState, startMs: number): number {
-  return getUnpausedMs({ startMs, endMs: currentTimeMs }, manualPauses) / 1000;
-}
-
 function computeCountdown(state: RunState, track: Track): Countdown | null {
-  const { intervalProgress, plan, isTargetReached } = state;
+  const { intervalProgress, isTargetReached } = state;
   const phase = getCurrentPhase(intervalProgress);
-  const { unit, amount } = phase ? getPhaseTarget(phase) : { unit: 'm' as const, amount: plan?.targetMeters };
-  if (!amount || isTargetReached) return null;
+  const target = phase ? getPhaseTarget(phase) : getRunTarget(state);
+  if (!target || isTargetReached) return null;
+  const { unit, amount } = target;
   const completedAmount =
     unit === 'm'
       ? getDistanceM(track) - getPhaseStartDistanceM(intervalProgress, track)

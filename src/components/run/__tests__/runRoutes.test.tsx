@@ -2,6 +2,7 @@ import { range } from 'd3-array';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { ProgressRing } from '@/components/ui/ProgressRing';
 import { AppError } from '@/logic/errors';
 import { createRunSubject } from '@/logic/feed/postSubjects';
 import { createRunDocuments, getRunDetailPath } from '@/logic/run/documents';
@@ -350,6 +351,43 @@ test('case 20: each kilometre is spoken with its own split, in the current langu
     ['Kilometer 2, 5 Minuten 30 Sekunden', 'de'],
   ]);
 });
+
+test.each([
+  [
+    'a target time',
+    { intervals: [{ workSec: 120, restSec: 0 }], repeats: 1 },
+    'Easy run',
+    'Target reached, 2 minutes',
+  ],
+  [
+    'a target distance',
+    { targetMeters: 400, intervals: [], repeats: 1 },
+    'Easy run',
+    'Target reached, 400 metres',
+  ],
+  [
+    'intervals',
+    { intervals: [{ workSec: 60, restSec: 0 }], repeats: 2 },
+    'Interval 1 of 2',
+    'All intervals done',
+  ],
+])(
+  'the end of %s is spoken and leaves the ring full',
+  async (_description, runPlan, expectedTitle, expectedSpeech) => {
+    const { documents, assignments } = buildTaskDocuments({ title: 'Easy run', kind: 'run', runPlan });
+    const { locationSource, speechOutput } = await renderApp(
+      'player',
+      `/runs/record?assignmentId=${assignments[0].id}`,
+      { documents },
+    );
+    locationSource.setCurrentTimeMs(STARTED_AT);
+    await pressButton('Start');
+    expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+    await act(() => locationSource.deliverFixes(buildFixes([130, 4])));
+    expect(speechOutput.speakText).toHaveBeenLastCalledWith(expectedSpeech, 'en');
+    expect(screen.UNSAFE_getByType(ProgressRing).props.progress).toBe(1);
+  },
+);
 
 test('staff see the trimmed route and the interval history, but no actions', async () => {
   const summary = summarizeRun(

@@ -10,6 +10,7 @@ import type { LiveRun } from '@/recorder/runJournal';
 import { getServices } from '@/services';
 import { getRunRecorder } from '@/store/liveRun';
 import { requestConfirmation } from '@/store/overlays';
+import { SPACING } from '@/theme';
 
 import { LiveMetricsCard } from './LiveMetricsCard';
 import { RecorderHeader } from './RecorderHeader';
@@ -84,5 +85,5 @@ export function ActiveRunScreen({ run }: { run: LiveRun }) {
 }
 
 const styles = StyleSheet.create({
-  control: { flex: 1, minHeight: 64 },
+  control: { flex: 1, minHeight: 64, paddingHorizontal: SPACING.sm },
 });

@@ -38,10 +38,10 @@ function describeTitle({ session, state }: LiveRun, t: TFunction): string {
   return session.assignment?.taskContent.title ?? t('recorder.freeRun');
 }
 
-/** Without a countdown, the ring fills once per kilometre. */
-function describeRing({ countdown, distanceM }: LiveMetrics, formatter: Formatter) {
+/** Without a plan, the ring fills once per kilometre. After a plan's end it stays full. */
+function describeRing({ plan }: RunState, { countdown, distanceM }: LiveMetrics, formatter: Formatter) {
   if (!countdown) {
-    const progress = (distanceM % 1000) / 1000;
+    const progress = plan ? 1 : (distanceM % 1000) / 1000;
     return { progress, value: formatter.formatKilometers(distanceM), unitKey: 'kilometersCovered' } as const;
   }
   const progress = 1 - countdown.remainingAmount / countdown.amount;
@@ -75,7 +75,7 @@ export function RunDial({ run, metrics }: { run: LiveRun; metrics: LiveMetrics }
   const phase = getCurrentPhase(run.state.intervalProgress);
   const activeColor = phase?.kind === 'rest' ? 'accent' : 'run';
   const color = run.state.status === 'paused' ? 'textSecondary' : activeColor;
-  const { progress, value, unitKey } = describeRing(metrics, formatter);
+  const { progress, value, unitKey } = describeRing(run.state, metrics, formatter);
   return (
     <Column justify="center" style={DIAL_STYLE}>
       <AppText role="heading" variant="title" align="center" numberOfLines={2}>

@@ -8,6 +8,7 @@ import { useRunAccess } from '@/hooks/run/useRunAccess';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Assignment } from '@/logic/model/assignment';
+import { expandIntervals } from '@/logic/runPlan';
 import { getRunRecorder } from '@/store/liveRun';
 
 import { AccessNotices } from './AccessNotices';
@@ -29,6 +30,7 @@ export function RunStartScreen({ assignment }: { assignment: Assignment | null }
   const canStart = access?.location === 'granted';
   const gpsQuality = useGpsPreview(useIsFocused() && canStart);
   const plan = assignment?.taskContent.runPlan;
+  const hasIntervals = plan ? expandIntervals(plan).length > 0 : false;
 
   return (
     <Screen
@@ -56,9 +58,7 @@ export function RunStartScreen({ assignment }: { assignment: Assignment | null }
           <EmptyState
             icon={Footprints}
             title={t('recorder.ready.title')}
-            message={t(
-              plan?.intervals.length ? 'recorder.ready.intervalHint' : 'recorder.ready.kilometerHint',
-            )}
+            message={t(hasIntervals ? 'recorder.ready.intervalHint' : 'recorder.ready.kilometerHint')}
           >
             <AppText variant="caption" color="textSecondary" align="center">
               {t('recorder.ready.signalHint')}

@@ -148,6 +148,29 @@ describe('kilometres and limits', () => {
     expect(listTimes(result)).toEqual(['250 kilometer', '375 targetReached']);
   });
 
+  describe('a target time', () => {
+    const plan = { intervals: [{ workSec: 300, restSec: 0 }], repeats: 1 };
+
+    test('is announced after the kilometres and gives no intervals', () => {
+      const result = recordRun(buildFixes([320, 4]), plan);
+      expect(listTimes(result)).toEqual(['250 kilometer', '300 targetReached']);
+      expect(result.metrics.intervals).toEqual([]);
+    });
+
+    test('counts down outside manual pauses', () => {
+      const { state } = recordRun(
+        [buildEvent('pause', 100), buildEvent('resume', 250), buildEvent('tick', 310)],
+        plan,
+      );
+      expect(computeLiveMetrics(state).countdown).toEqual({ unit: 'sec', amount: 300, remainingAmount: 140 });
+    });
+
+    test('ends a simulated run', () => {
+      const state = simulateRun({ startedAt: STARTED_AT, paceSecPerKm: 240, plan });
+      expect(state.currentTimeMs).toBe(STARTED_AT + 300_000);
+    });
+  });
+
   test('a run finishes after six hours and is kept', () => {
     const result = recordRun([
       ...buildFixes([100, 3]),
