@@ -1,12 +1,17 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useOwnPosts } from '@/hooks/feed/useOwnPosts';
 import { useTranslation } from '@/hooks/useTranslation';
 import { type DatedSubject, isSubjectShared } from '@/logic/feed/postSubjects';
+import { LAYOUT } from '@/theme';
 
 import { SharePostSheet, type SharePostSheetProps } from './SharePostSheet';
+import { AppText } from '../ui/AppText';
 import { Button, type ButtonProps } from '../ui/Button';
+import { Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
 
 type ShareSubjectButtonProps = DatedSubject &
   Pick<ButtonProps, 'variant' | 'icon' | 'disabled'> &
@@ -25,13 +30,28 @@ export function ShareSubjectButton({
   const [isOpen, setIsOpen] = useState(false);
   const datedSubject = { subject, reachedAt };
   const { data: ownPosts = [] } = useOwnPosts([datedSubject]);
-  const buttonProps = isSubjectShared(datedSubject, ownPosts)
-    ? ({ variant: 'secondary', icon: Check, label: t('feed.share.shared'), disabled: true } as const)
-    : { variant, icon, label: t('feed.share.action'), disabled };
   return (
     <>
-      <Button {...buttonProps} fill onPress={() => setIsOpen(true)} />
+      {isSubjectShared(datedSubject, ownPosts) ? (
+        <Row fill role="status" justify="center" style={styles.status}>
+          <Icon icon={Check} color="done" size={18} />
+          <AppText variant="button" color="done">
+            {t('feed.share.shared')}
+          </AppText>
+        </Row>
+      ) : (
+        <Button
+          fill
+          variant={variant}
+          icon={icon}
+          label={t('feed.share.action')}
+          disabled={disabled}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
       {isOpen && <SharePostSheet {...subject} {...sheetProps} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ status: { minHeight: LAYOUT.buttonHeight } });

@@ -7,6 +7,7 @@ import { AppError } from '@/logic/errors';
 import { createRunSubject } from '@/logic/feed/postSubjects';
 import { createRunDocuments, getRunDetailPath } from '@/logic/run/documents';
 import { summarizeRun } from '@/logic/run/summary';
+import { MINUTE_MS } from '@/logic/time';
 import { updatePreferences } from '@/store/preferences';
 import { simulateRun } from '@dev/simulation/simulateRun';
 import { renderApp } from '@test/support/renderApp';
@@ -163,6 +164,8 @@ describe('saving', () => {
     await correctRating(3, '');
     expect(listRuns(backend)).toMatchObject([{ effort: 3 }]);
     await act(async () => connectivityMonitor.setConnected(false));
+    // Closes the idle listeners, so that only SQLite holds the run.
+    await act(async () => jest.advanceTimersByTime(3 * MINUTE_MS));
     await openPath('/progress');
     await pressButton(/360\sm/);
     expect(screen.getByRole('button', { name: 'Open the route full screen' })).toBeOnTheScreen();
@@ -262,12 +265,12 @@ describe('sharing', () => {
     expect(listDocuments(backend, /\/posts\//)).toMatchObject([
       { achievement: { type: 'run', distanceM: 360, movingSec: 90, paceSecPerKm: 250 } },
     ]);
-    expect(screen.getByRole('button', { name: 'Shared' })).toBeDisabled();
+    expect(screen.getByText('Shared')).toBeOnTheScreen();
     await pressButton(/^Your recorded run/);
-    expect(screen.getByRole('button', { name: 'Shared' })).toBeDisabled();
+    expect(screen.getByText('Shared')).toBeOnTheScreen();
     await openPath('/feed');
     await pressButton('Share');
-    expect(screen.getByText('Shared')).toBeOnTheScreen();
+    expect(await screen.findByText('Shared')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Track session/ })).toBeNull();
   });
 
@@ -280,7 +283,7 @@ describe('sharing', () => {
     const { backend } = await renderApp('player', '/runs/run', {
       documents: { 'runs/run': run, ...Object.fromEntries(postEntries) },
     });
-    expect(screen.getByRole('button', { name: 'Shared' })).toBeDisabled();
+    expect(screen.getByText('Shared')).toBeOnTheScreen();
     await act(async () => backend.applyWrites([{ type: 'delete', path: postEntries[0][0] }]));
     expect(screen.getByRole('button', { name: 'Share to team' })).toBeEnabled();
   });
