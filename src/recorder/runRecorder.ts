@@ -67,6 +67,8 @@ export function createRunRecorder(options: RunRecorderOptions) {
       journal.updateRun({ isInterrupted: true });
     }
     onRunChanged(journal?.getRun() ?? null);
+    // The app can be closed before the events of the previous run are deleted.
+    storage.deleteOrphanedEvents().catch(onError);
     return journal;
   }
 
@@ -158,9 +160,10 @@ export function createRunRecorder(options: RunRecorderOptions) {
       runWithJournal(async (journal) => {
         if (!journal) return;
         await stopSensors();
-        await storage.deleteRun(journal.getRun().session.runId);
+        await storage.deleteSession(journal.getRun().session.runId);
         currentJournal = null;
         onRunChanged(null);
+        storage.deleteOrphanedEvents().catch(onError);
       }),
 
     /** Stops recording and leaves the stored run as it is. */

@@ -2,6 +2,10 @@ import type { Assignment } from '@/logic/model/assignment';
 import type { RunEvent } from '@/logic/run/events';
 import type { SqlDatabase, SqlStatement } from '@/services/storage';
 
+const DELETION_BATCH_SIZE = 250;
+const ORPHANED_EVENTS_SQL =
+  'SELECT sequence FROM run_events WHERE run_id NOT IN (SELECT run_id FROM run_sessions) ORDER BY sequence LIMIT ?';
+
 export interface RunSession {
   runId: string;
   teamId: string | null;
@@ -61,12 +65,21 @@ export function createRunStorage(userId: string, getDatabase: () => Promise<SqlD
         })),
       ),
 
-    deleteRun: (runId: string) =>
-      runStatements(
-        ['run_events', 'run_sessions'].map((table) => ({
-          sql: `DELETE FROM ${table} WHERE run_id = ?`,
-          params: [runId],
-        })),
-      ),
+    /** Its cost does not depend on the length of the run: the events are left to `deleteOrphanedEvents`. */
+    deleteSession: (runId: string) =>
+      runStatements([{ sql: 'DELETE FROM run_sessions WHERE run_id = ?', params: [runId] }]),
+
+    /** Deletes in batches, because one transaction for a long run blocks a browser's database for seconds. */
+    async deleteOrphanedEvents(): Promise<void> {
+      const database = await getDatabase();
+      while ((await database?.selectRows(ORPHANED_EVENTS_SQL, [1]))?.length) {
+        await runStatements([
+          {
+            sql: `DELETE FROM run_events WHERE sequence IN (${ORPHANED_EVENTS_SQL})`,
+            params: [DELETION_BATCH_SIZE],
+          },
+        ]);
+      }
+    },
   };
 }

@@ -150,6 +150,33 @@ test('a finished run is offered again, with its step history, until it is cleare
   expect(await database.selectRows('SELECT * FROM run_events')).toEqual([]);
 });
 
+describe('deleting events', () => {
+  async function countEvents() {
+    const [{ rowCount }] = await database.selectRows('SELECT count(*) AS rowCount FROM run_events');
+    return rowCount;
+  }
+
+  test('clearing a long run resolves first, and its events are deleted afterwards', async () => {
+    const app = await startRun(FREE_RUN);
+    await locationSource.deliverFixes(buildFixes([3600, 3]));
+    await app.recorder.clearRun();
+    expect(app.run).toBeNull();
+    expect(await countEvents()).toBeGreaterThan(0);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(await countEvents()).toBe(0);
+  });
+
+  test('a launch finishes an interrupted deletion and keeps the run of another user', async () => {
+    await startRun(FREE_RUN, buildFixes([10, 3]));
+    await createRunStorage('teammate', async () => database).appendEvents('cleared', [
+      { type: 'tick', t: STARTED_AT },
+    ]);
+    await relaunchAt(20, 'teammate');
+    await jest.advanceTimersByTimeAsync(0);
+    expect(await database.selectRows('SELECT DISTINCT run_id FROM run_events')).toEqual([{ run_id: 'run' }]);
+  });
+});
+
 test('a second start does not replace the active run', async () => {
   const app = await startRun(FREE_RUN);
   await app.recorder.startRun({ ...FREE_RUN, runId: 'second' });
