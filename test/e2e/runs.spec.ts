@@ -88,12 +88,25 @@ test('acceptance 5: an interval run announces four work and four rest intervals 
     .getByRole('row', { name: /^\d 400 m 1:\d\d \d:\d\d \d{3}$/ });
   await expect(intervalRows).toHaveCount(4);
   await page.getByRole('radio', { name: 'Effort 7' }).click();
+  await page.getByRole('textbox', { name: 'Note for your coach' }).fill('Knee hurt');
   await getButton(page, 'Save').click();
   await expect.poll(readAssignment).toMatchObject({ status: 'done', effort: 7, metrics: { planRatio: 1 } });
 
   const coachPage = await openApp(coach, `/runs/${(await readAssignment())!.runId}`);
   await expect(coachPage.getByRole('heading', { name: 'Mia Kern' })).toBeVisible();
   await expect(getVisibleText(coachPage, /the first and last 200 m are not shown/)).toBeVisible();
+
+  await test.step('a correction of the report reaches the summary', async () => {
+    await expect(getVisibleText(coachPage, 'Knee hurt')).toBeVisible();
+    await page.getByRole('button', { name: /Track session/ }).click();
+    await getButton(page, 'Correct').click();
+    await page.getByRole('radio', { name: 'Effort 3' }).click();
+    await page.getByRole('textbox', { name: 'Note for your coach' }).clear();
+    await getButton(page, 'Save').click();
+    await expect(getVisibleText(coachPage, 'Effort 3 of 10')).toBeVisible();
+    await expect(coachPage.getByText('Knee hurt')).toHaveCount(0);
+  });
+
   await getButton(coachPage, 'Interval history').click();
   await expect(coachPage.getByRole('dialog').getByRole('group', { name: /^Interval \d$/ })).toHaveCount(4);
 
