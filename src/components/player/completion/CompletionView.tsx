@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useState } from 'react';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -14,7 +13,8 @@ import type { ExerciseResult } from '@/logic/model/completion';
 import { getPainLimit } from '@/logic/results/resultMetrics';
 
 import { CompletionCard } from './CompletionCard';
-import { SharePostSheet } from '../../feed/SharePostSheet';
+import { CompletionRun } from './CompletionRun';
+import { ShareSubjectButton } from '../../feed/ShareSubjectButton';
 import { Screen } from '../../shell/Screen';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -23,7 +23,6 @@ import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
-import { RecordedRunLink } from '../RecordedRunLink';
 import { TaskOverview } from '../TaskOverview';
 
 function ExerciseResultRow({ result }: { result: ExerciseResult }) {
@@ -77,7 +76,6 @@ interface CompletionViewProps {
 /** Task Detail for a completed assignment. */
 export function CompletionView({ assignment, onCorrect, onUndo }: CompletionViewProps) {
   const { t } = useTranslation();
-  const [isSharing, setIsSharing] = useState(false);
   const { taskContent, pain, completedBy } = assignment;
   const postSubject = createTaskSubject(assignment);
   return (
@@ -92,12 +90,7 @@ export function CompletionView({ assignment, onCorrect, onUndo }: CompletionView
             onPress={onCorrect}
           />
           {postSubject && (
-            <Button
-              fill
-              icon={Share2}
-              label={t('player.completion.share')}
-              onPress={() => setIsSharing(true)}
-            />
+            <ShareSubjectButton subject={postSubject} reachedAt={assignment.completedAt ?? 0} icon={Share2} />
           )}
         </>
       }
@@ -112,13 +105,12 @@ export function CompletionView({ assignment, onCorrect, onUndo }: CompletionView
       )}
       <Section title={t('player.completion.title')}>
         <CompletionCard assignment={assignment} />
-        <RecordedRunLink assignment={assignment} />
+        <CompletionRun assignment={assignment} />
       </Section>
       <ExerciseSummary assignment={assignment} />
       {completedBy === 'player' && !assignment.staffCompletion && (
         <Button variant="dangerText" label={t('player.undo.action')} onPress={onUndo} />
       )}
-      {isSharing && postSubject && <SharePostSheet {...postSubject} onClose={() => setIsSharing(false)} />}
     </Screen>
   );
 }

@@ -8,14 +8,18 @@ import { describeRunPlan, joinParts } from '@/i18n/describeTask';
 import { computePace } from '@/logic/metrics';
 import type { Assignment } from '@/logic/model/assignment';
 import type { ReportValues } from '@/logic/player/reportValues';
+import { useUnsavedRunId } from '@/store/liveRun';
 
 import { ReportNumberField } from './ReportNumberField';
+import { SubmitReportButton } from './SubmitReportButton';
 import { StartRunButton } from '../../run/StartRunButton';
+import { UnsavedRunNotice } from '../../run/UnsavedRunNotice';
 import { RunPlanBar } from '../../task/RunPlanBar';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Flex';
 import { Section } from '../../ui/Section';
+import { DetachedRunCard } from '../DetachedRunCard';
 import { RecordedRunLink } from '../RecordedRunLink';
 
 function RunTotalsFields() {
@@ -57,7 +61,8 @@ function RunTotalsFields() {
 export function RunFields({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { confirmDueDate } = useCompletionActions(assignment);
+  const { confirmDueDate, completeWithRun } = useCompletionActions(assignment);
+  const hasUnsavedRun = useUnsavedRunId(assignment.id) !== null;
   const { runPlan } = assignment.taskContent;
   return (
     <>
@@ -67,11 +72,24 @@ export function RunFields({ assignment }: { assignment: Assignment }) {
             {runPlan ? describeRunPlan(runPlan, t, formatter) : t('player.run.anyDistance')}
           </AppText>
           {runPlan && <RunPlanBar plan={runPlan} />}
-          {assignment.completedAt === null && (
+          {assignment.completedAt === null && !hasUnsavedRun && (
             <StartRunButton assignmentId={assignment.id} confirmStart={confirmDueDate} />
           )}
         </Column>
       </Card>
+      <UnsavedRunNotice assignmentId={assignment.id} />
+      {assignment.completedAt === null && (
+        <DetachedRunCard assignment={assignment}>
+          {(run) => (
+            <SubmitReportButton
+              assignment={assignment}
+              variant="secondary"
+              label={t('runSummary.attach')}
+              onSubmit={(report) => completeWithRun(report, run)}
+            />
+          )}
+        </DetachedRunCard>
+      )}
       {assignment.runId ? <RecordedRunLink assignment={assignment} /> : <RunTotalsFields />}
     </>
   );
