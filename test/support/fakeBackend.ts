@@ -80,6 +80,8 @@ export function createFakeBackend({ userId = null, documents = {}, isFailingSour
       ),
     signInWithToken: setUser,
     signInWithProvider: ({ idToken }) => setUser(idToken),
+    listProviderIds: jest.fn(async () => []),
+    revokeProviderToken: jest.fn(async () => {}),
     signOut: () => setUser(null),
     subscribeToQuery: (source, observer) =>
       addListener(queryListeners, () =>

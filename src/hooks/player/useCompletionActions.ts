@@ -1,18 +1,20 @@
 import { describeCompletion } from '@/i18n/describeCompletion';
 import type { Assignment } from '@/logic/model/assignment';
 import type { CompletionReport } from '@/logic/model/completion';
+import type { Run } from '@/logic/model/run';
 import { findEarlierUpcomingAssignment } from '@/logic/player/assignmentGroups';
+import { attachRun } from '@/logic/run/documents';
 import { requestConfirmation, showToast, showUndoToast } from '@/store/overlays';
-import { enqueueUpload } from '@/store/session';
 
 import { useTranslation } from '../useTranslation';
 import { getAssignmentDraftKey } from './draftKeys';
 import { createReportValues } from './reportSchema';
+import { submitCompletion } from './submitCompletion';
 import { useReportDraft } from './useReportDraft';
 import { useUndoneCompletion } from './useUndoneCompletion';
 import { useDraftAccess } from '../useDraft';
 import { useFormatter } from '../useFormatter';
-import { createCompletionUpload, useOwnAssignments } from '../useOwnAssignments';
+import { useOwnAssignments } from '../useOwnAssignments';
 
 export function useCompletionActions(assignment: Assignment) {
   const { t } = useTranslation();
@@ -24,11 +26,17 @@ export function useCompletionActions(assignment: Assignment) {
   const sessionDraft = useDraftAccess(getAssignmentDraftKey(assignment.id, 'session'));
   const undoneCompletion = useUndoneCompletion(assignment);
 
+  function discardDrafts(): void {
+    formDraft.writeDraft(undefined);
+    sessionDraft.writeDraft(undefined);
+    undoneCompletion.discardCompletion();
+  }
+
   /** The report returns to the draft, so that undoing loses nothing that was typed. */
   async function reopenAssignment(completedAssignment: Assignment): Promise<void> {
     undoneCompletion.storeCompletion(completedAssignment);
     reportDraft.writeDraft(createReportValues(completedAssignment));
-    await enqueueUpload(createCompletionUpload(completedAssignment, null));
+    await submitCompletion(completedAssignment, null);
     correctionDraft.writeDraft(undefined);
   }
 
@@ -52,10 +60,8 @@ export function useCompletionActions(assignment: Assignment) {
     /** Resolves to false if `confirmDueDate` does. */
     async completeAssignment(report: CompletionReport): Promise<boolean> {
       if (!(await confirmDueDate())) return false;
-      await enqueueUpload(createCompletionUpload(assignment, report));
-      formDraft.writeDraft(undefined);
-      sessionDraft.writeDraft(undefined);
-      undoneCompletion.discardCompletion();
+      await submitCompletion(assignment, report);
+      discardDrafts();
       showUndoToast(describeCompletion(assignment.taskContent, report, t), () =>
         reopenAssignment({ ...assignment, ...report, completionRevision: assignment.completionRevision + 1 }),
       );
@@ -64,9 +70,17 @@ export function useCompletionActions(assignment: Assignment) {
 
     /** Keeps `completedAt`, also that of a completion by staff. */
     async correctCompletion(report: CompletionReport): Promise<void> {
-      await enqueueUpload(createCompletionUpload(assignment, report, assignment.completedAt ?? undefined));
+      await submitCompletion(assignment, report, assignment.completedAt ?? undefined);
       formDraft.writeDraft(undefined);
       showToast({ message: t('player.correction.saved') });
+    },
+
+    /** An open assignment is completed as of the end of `run`; a completed one keeps `completedAt`. */
+    async completeWithRun(report: CompletionReport, run: Run): Promise<void> {
+      const runReport = attachRun(report, run, assignment.taskContent.runPlan);
+      await submitCompletion(assignment, runReport, assignment.completedAt ?? run.endedAt);
+      discardDrafts();
+      showToast({ message: t('runSummary.attached') });
     },
 
     hasCorrectionDraft: () => correctionDraft.readDraft() !== undefined,

@@ -1,10 +1,9 @@
 import type { Assignment } from '@/logic/model/assignment';
 import { type CompletionReport, pickReport } from '@/logic/model/completion';
-import { enqueueUpload } from '@/store/session';
 
 import { getAssignmentDraftKey } from './draftKeys';
+import { submitCompletion } from './submitCompletion';
 import { useDraft } from '../useDraft';
-import { createCompletionUpload } from '../useOwnAssignments';
 
 interface UndoneCompletion extends Pick<Assignment, 'completedAt'> {
   report: CompletionReport;
@@ -18,7 +17,7 @@ export function useUndoneCompletion(assignment: Assignment) {
   const [completion, writeDraft] = useDraft<UndoneCompletion>(getAssignmentDraftKey(assignment.id, 'undone'));
 
   async function restoreCompletion({ report, completedAt }: UndoneCompletion): Promise<void> {
-    await enqueueUpload(createCompletionUpload(assignment, report, completedAt ?? undefined));
+    await submitCompletion(assignment, report, completedAt ?? undefined);
     writeDraft(undefined);
   }
 

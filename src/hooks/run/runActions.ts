@@ -2,15 +2,19 @@ import { i18n } from '@/i18n';
 import type { Assignment } from '@/logic/model/assignment';
 import type { CompletionReport } from '@/logic/model/completion';
 import type { Run } from '@/logic/model/run';
-import { createRunReport, type RunDocuments } from '@/logic/run/documents';
+import { getRunPath } from '@/logic/paths';
+import { attachRun, type RunDocuments } from '@/logic/run/documents';
 import { createGpx } from '@/logic/run/gpx';
+import type { RunRating } from '@/logic/run/rating';
 import { decodeRoute, type EncodedRoute } from '@/logic/run/route';
 import { moment } from '@/logic/time';
 import { getServices } from '@/services';
 import { getRunRecorder } from '@/store/liveRun';
 import { enqueueUpload } from '@/store/session';
-import { createFreeRunFallback, createRunUpload } from '@/sync/runUploads';
+import { findPendingItem } from '@/store/syncState';
+import { createFreeRunFallback, createRatingUpload, createRunUpload } from '@/sync/runUploads';
 
+import { replaceCachedRun, updateCachedRating } from './runCache';
 import { createCompletionUpload } from '../useOwnAssignments';
 
 export function getRunTitle({ taskTitle }: Run): string {
@@ -27,14 +31,24 @@ export async function saveRecordedRun(
   const label = getRunTitle(run);
   await enqueueUpload(createRunUpload(documents, label));
   if (assignment) {
-    const runReport = createRunReport(run, assignment.taskContent.runPlan);
-    const report = { ...baseReport, durationSec: null, ...runReport };
+    const ratedReport = { ...baseReport, effort: run.effort, note: run.note };
+    const report = attachRun(ratedReport, run, assignment.taskContent.runPlan);
     await enqueueUpload({
       ...createCompletionUpload(assignment, report, run.endedAt),
       fallback: createFreeRunFallback(run.id, label),
     });
   }
+  await replaceCachedRun(run, documents);
   await getRunRecorder().clearRun();
+}
+
+export async function updateRunRating(
+  runId: string,
+  rating: Partial<RunRating>,
+  label: string,
+): Promise<void> {
+  await enqueueUpload(createRatingUpload(runId, rating, label, findPendingItem(getRunPath(runId))));
+  await updateCachedRating(runId, rating);
 }
 
 export function exportRunAsGpx(run: Run, route: EncodedRoute): Promise<void> {

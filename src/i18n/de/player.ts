@@ -112,7 +112,6 @@ export const player: typeof en.player = {
       items_other: 'Punkte',
     },
     noFigures: 'Zu dieser Aufgabe sind keine Werte eingetragen.',
-    share: 'Teilen',
   },
   correction: {
     start: 'Korrigieren',
@@ -131,7 +130,7 @@ export const player: typeof en.player = {
     message:
       'Die Aufgabe ist wieder offen und behält deine Eingaben. Erledigst du sie nach der Frist, zählt sie als verspätet.',
     messageWithRun:
-      'Die Aufgabe ist wieder offen. Dein Lauf bleibt in deinem Verlauf, erledigt sie aber nicht mehr.',
+      'Die Aufgabe ist wieder offen. Dein Lauf bleibt in deinem Verlauf, und du kannst ihn wieder dafür verwenden.',
     confirm: 'Aufgabe wieder öffnen',
     unavailable:
       'Dein Trainerteam hat die Aufgabe von deiner Liste genommen. Sie lässt sich nicht wieder öffnen, dein Ergebnis zählt weiter.',

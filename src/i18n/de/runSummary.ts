@@ -57,7 +57,18 @@ export const runSummary: typeof en.runSummary = {
     message:
       'Ein Lauf braucht mindestens {{seconds}} Sekunden in Bewegung und {{meters}} Meter, um eine Aufgabe zu erledigen. Du kannst ihn als freien Lauf speichern.',
   },
-  share: 'Im Team teilen',
+  leftTeam: {
+    title: 'Du bist nicht mehr in diesem Team',
+    message: 'Du kannst den Lauf als freien Lauf speichern, den nur du siehst.',
+  },
+  unsaved: {
+    title: 'Du hast dafür einen Lauf aufgezeichnet',
+    message: 'Dein Trainerteam sieht ihn, sobald du ihn speicherst.',
+    action: 'Ansehen und speichern',
+  },
+  attach: 'Diesen Lauf verwenden',
+  attached: 'Dein Lauf zählt wieder für diese Aufgabe',
+  saved: 'Lauf gespeichert',
   savedToTask: 'Lauf gespeichert und Aufgabe erledigt',
   savedAsFreeRun: 'Als freier Lauf gespeichert',
   savedOffline: 'Lauf gespeichert. Er wird hochgeladen, sobald du wieder online bist.',

@@ -106,7 +106,6 @@ export const player = {
       items_other: 'Items',
     },
     noFigures: 'No figures were entered for this task.',
-    share: 'Share to team',
   },
   correction: {
     start: 'Correct',
@@ -125,7 +124,7 @@ export const player = {
     message:
       'The task opens again and keeps your entries. If you finish it after the due time, it counts as late.',
     messageWithRun:
-      'The task opens again. Your recorded run stays in your history but no longer completes it.',
+      'The task opens again. Your recorded run stays in your history, and you can use it for the task again.',
     confirm: 'Reopen task',
     unavailable:
       'Your coach has taken this task off your list, so it can’t be reopened. Your result still counts.',

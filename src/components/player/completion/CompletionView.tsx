@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useState } from 'react';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -14,9 +13,10 @@ import type { ExerciseResult } from '@/logic/model/completion';
 import { getPainLimit } from '@/logic/results/resultMetrics';
 
 import { CompletionCard } from './CompletionCard';
+import { CompletionRun } from './CompletionRun';
 import { UndoCompletionButton } from './UndoCompletionButton';
 import { UnsentReportNotice } from './UnsentReportNotice';
-import { SharePostSheet } from '../../feed/SharePostSheet';
+import { ShareSubjectButton } from '../../feed/ShareSubjectButton';
 import { Screen } from '../../shell/Screen';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -25,7 +25,6 @@ import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
-import { RecordedRunLink } from '../RecordedRunLink';
 import { TaskOverview } from '../TaskOverview';
 
 function ExerciseResultRow({ result }: { result: ExerciseResult }) {
@@ -79,7 +78,6 @@ interface CompletionViewProps {
 /** Task Detail for a completed assignment. */
 export function CompletionView({ assignment, onCorrect, onUndo }: CompletionViewProps) {
   const { t } = useTranslation();
-  const [isSharing, setIsSharing] = useState(false);
   const { taskContent, pain, completedBy } = assignment;
   const postSubject = createTaskSubject(assignment);
   return (
@@ -94,12 +92,7 @@ export function CompletionView({ assignment, onCorrect, onUndo }: CompletionView
             onPress={onCorrect}
           />
           {postSubject && (
-            <Button
-              fill
-              icon={Share2}
-              label={t('player.completion.share')}
-              onPress={() => setIsSharing(true)}
-            />
+            <ShareSubjectButton subject={postSubject} reachedAt={assignment.completedAt ?? 0} icon={Share2} />
           )}
         </>
       }
@@ -115,11 +108,10 @@ export function CompletionView({ assignment, onCorrect, onUndo }: CompletionView
       )}
       <Section title={t('player.completion.title')}>
         <CompletionCard assignment={assignment} />
-        <RecordedRunLink assignment={assignment} />
+        <CompletionRun assignment={assignment} />
       </Section>
       <ExerciseSummary assignment={assignment} />
       <UndoCompletionButton assignment={assignment} onPress={onUndo} />
-      {isSharing && postSubject && <SharePostSheet {...postSubject} onClose={() => setIsSharing(false)} />}
     </Screen>
   );
 }
