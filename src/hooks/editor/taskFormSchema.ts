@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import { i18n } from '@/i18n';
@@ -9,6 +8,7 @@ import { buildSchedule, findScheduleIssue } from '@/logic/editor/scheduleValues'
 import { KIND_DEFINITIONS } from '@/logic/kinds';
 import type { Assignees, TaskSchedule } from '@/logic/model/task';
 import { type TaskContent, taskContentSchema } from '@/logic/model/taskContent';
+import { mergeTaskContent } from '@/logic/planning/mergeEdits';
 import type { TaskDefinition } from '@/logic/planning/taskEdits';
 
 import { createContentValues } from './createFormValues';
@@ -42,13 +42,12 @@ export const contentFormSchema = contentValuesSchema.transform(pickActiveContent
 );
 
 /**
- * The form normalizes content, for example `sets: 1` to no `sets`. Content without a change by the user
- * must stay identical, or the server would replace the content of individually edited dates.
+ * The form normalizes content, for example `sets: 1` to no `sets`. A field without a change by the user
+ * must stay identical, or it would replace that field of individually edited dates and concurrent edits.
  */
 function restoreUnchangedContent(taskContent: TaskContent, savedContent?: TaskContent): TaskContent {
-  const isUnchanged =
-    savedContent && isEqual(contentFormSchema.safeParse(createContentValues(savedContent)).data, taskContent);
-  return isUnchanged ? savedContent : taskContent;
+  const base = savedContent && contentFormSchema.safeParse(createContentValues(savedContent)).data;
+  return base ? mergeTaskContent({ base, preferred: taskContent, other: savedContent }) : taskContent;
 }
 
 interface TaskFormOptions extends AssigneeOptions {

@@ -228,7 +228,7 @@ export const editor: typeof en.editor = {
     oneDate: 'Nur dieser Termin ändert sich. Der Rest der Serie bleibt, wie er ist.',
     allUpcoming: 'Alle kommenden Termine ändern sich. Vergangenes und Erledigtes bleibt, wie es ist.',
     overriddenDates:
-      'Alle kommenden Termine ändern sich. Neue Inhalte, Spieler oder eine neue Uhrzeit ersetzen auch, was für den {{dates}} einzeln festgelegt wurde.',
+      'Alle kommenden Termine ändern sich. Nur die Felder, die du hier änderst, ersetzen, was für den {{dates}} einzeln festgelegt wurde.',
   },
   conflict: {
     title: 'Die Aufgabe wurde geändert',

@@ -223,7 +223,7 @@ export const editor = {
     oneDate: 'Only this date changes. The rest of the series stays as it is.',
     allUpcoming: 'All upcoming dates change. Whatever is past or completed stays as it is.',
     overriddenDates:
-      'All upcoming dates change. New content, players or a new time also replace what was set separately for {{dates}}.',
+      'All upcoming dates change. Only the fields that you change here replace what was set separately for {{dates}}.',
   },
   conflict: {
     title: 'This task was changed',

@@ -1,7 +1,7 @@
 import type { Task } from '../model/task';
 import { pickTaskContent } from '../model/taskContent';
 import { planOccurrences } from '../planning/planOccurrences';
-import type { TaskDefinition, TeamClock } from '../planning/taskEdits';
+import { getOccurrenceDefinition, type TaskDefinition, type TeamClock } from '../planning/taskEdits';
 import type { LocalDate } from '../time';
 
 export interface EditTarget {
@@ -52,11 +52,7 @@ export function getEditTarget(
     taskId,
     revision,
     localDate: repeatDays ? localDate : null,
-    savedDefinition: {
-      taskContent: occurrence.taskContent,
-      schedule: { dueAt: occurrence.dueAt, repeatDays: null, repeatUntil: null },
-      assignees: occurrence.assignees,
-    },
+    savedDefinition: getOccurrenceDefinition(occurrence),
     skippedDates: [],
     overriddenDates: [],
   };

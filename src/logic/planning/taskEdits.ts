@@ -2,11 +2,12 @@ import isEqual from 'fast-deep-equal';
 
 import { AppError } from '../errors';
 import type { Assignees, OccurrenceOverride, Task, TaskSchedule } from '../model/task';
-import { pickTaskContent, type TaskContent } from '../model/taskContent';
-import { omitNullish } from '../objects';
+import type { TaskContent } from '../model/taskContent';
+import { mapValues } from '../objects';
 import { expandSchedule } from '../schedule';
 import { DAY_MS, getLocalDate, getLocalTime, getTimeMs, type LocalDate } from '../time';
-import { planOccurrences, swapOccurrenceIds } from './planOccurrences';
+import { mergeDefinitions } from './mergeEdits';
+import { type PlannedOccurrence, planOccurrences, swapOccurrenceIds } from './planOccurrences';
 
 export interface TaskDefinition {
   taskContent: TaskContent;
@@ -78,31 +79,49 @@ function adoptMovedDates(previousTask: Task, task: Task, { timeZone, currentTime
   }, task);
 }
 
-/** An upcoming date keeps its own content, assignees or due time unless the edit changes that part of the series. */
+/** One date of a task as a one-off task. */
+export function getOccurrenceDefinition({
+  taskContent,
+  dueAt,
+  assignees,
+}: Pick<PlannedOccurrence, 'taskContent' | 'dueAt' | 'assignees'>): TaskDefinition {
+  return { taskContent, schedule: { dueAt, repeatDays: null, repeatUntil: null }, assignees };
+}
+
+/** An upcoming date keeps each field that was set for it alone, unless the edit changes that field of the series. */
 function retainOverrides(
   previousTask: Task,
   task: Task,
   { timeZone, currentTimeMs }: TeamClock,
 ): Task['overridesByLocalDate'] {
-  const isContentKept = isEqual(pickTaskContent(previousTask), pickTaskContent(task));
-  const areAssigneesKept = isEqual(previousTask.assignees, task.assignees);
-  const isTimeKept = getLocalTime(previousTask.dueAt, timeZone) === getLocalTime(task.dueAt, timeZone);
-  const plan = planOccurrences({ ...task, overridesByLocalDate: {} }, timeZone, currentTimeMs);
+  const planSeries = (series: Task) =>
+    planOccurrences({ ...series, overridesByLocalDate: {} }, timeZone, currentTimeMs);
+  const basePlan = planSeries(previousTask);
+  const plan = planSeries(task);
   const overrides: Task['overridesByLocalDate'] = {};
   for (const [localDate, previous] of planOccurrences(previousTask, timeZone, currentTimeMs)) {
+    const base = basePlan.get(localDate);
     const planned = plan.get(localDate);
-    if (!planned || (previous.dueAt <= currentTimeMs && !previous.skipped)) continue;
-    const { skipped, taskContent, assignees, dueAt } = previousTask.overridesByLocalDate[localDate] ?? {};
-    const override = omitNullish({
-      skipped,
-      taskContent: isContentKept ? taskContent : null,
-      assignees: areAssigneesKept ? assignees : null,
-      // A date whose new time has already passed today stays at its previous time.
-      dueAt: planned.dueAt <= currentTimeMs && !skipped ? previous.dueAt : isTimeKept ? dueAt : null,
-    });
+    const { skipped } = previous;
+    if (!base || !planned || (previous.dueAt <= currentTimeMs && !skipped)) continue;
+    const { taskContent, assignees, schedule } = mergeDefinitions(
+      mapValues({ base, preferred: planned, other: previous }, getOccurrenceDefinition),
+      timeZone,
+    ).definition;
+    // A date whose new time has already passed today stays at its previous time.
+    const dueAt = schedule.dueAt <= currentTimeMs && !skipped ? previous.dueAt : schedule.dueAt;
+    const override = omitUnchanged({ skipped, taskContent, assignees, dueAt }, planned);
     if (Object.keys(override).length > 0) overrides[localDate] = override;
   }
   return overrides;
+}
+
+function omitUnchanged(changes: OccurrenceOverride, planned: PlannedOccurrence): OccurrenceOverride {
+  return Object.fromEntries(
+    Object.entries(changes).filter(
+      ([field, value]) => !isEqual(planned[field as keyof OccurrenceOverride], value),
+    ),
+  );
 }
 
 /** Changes a one-off task, or all upcoming dates of a repeat. */
@@ -147,22 +166,15 @@ export function editOccurrence(
   const planned = planOccurrences(task, clock.timeZone, clock.currentTimeMs).get(localDate);
   if (!planned)
     throw new AppError('notFound', `taskId ${task.id} has no occurrence with localDate ${localDate}`);
-  const changedEntries = Object.entries(changes).filter(
-    ([field, value]) => !isEqual(planned[field as keyof OccurrenceOverride], value),
-  );
-  if (changedEntries.length === 0) return task;
+  const changedFields = omitUnchanged(changes, planned);
+  if (Object.keys(changedFields).length === 0) return task;
 
-  const { dueAt, taskContent, assignees } = { ...planned, ...changes };
+  const changedOccurrence = { ...planned, ...changes };
   assertNotPassed(planned.dueAt, clock);
-  assertFutureDueAt(dueAt, clock);
-  if (!task.repeatDays && changes.skipped === undefined) {
-    return editTask(
-      task,
-      { taskContent, assignees, schedule: { dueAt, repeatDays: null, repeatUntil: null } },
-      clock,
-    );
-  }
-  const override = { ...task.overridesByLocalDate[localDate], ...Object.fromEntries(changedEntries) };
+  assertFutureDueAt(changedOccurrence.dueAt, clock);
+  if (!task.repeatDays && changes.skipped === undefined)
+    return editTask(task, getOccurrenceDefinition(changedOccurrence), clock);
+  const override = { ...task.overridesByLocalDate[localDate], ...changedFields };
   return { ...task, overridesByLocalDate: { ...task.overridesByLocalDate, [localDate]: override } };
 }
 

@@ -175,14 +175,18 @@ describe('whole form', () => {
     ]);
   });
 
-  test('unchanged content is saved exactly as it was stored', () => {
-    const savedContent = buildTaskContent({ exercises: [{ name: 'Plank', sets: 1, cue: '' }] });
-    const values = createFormValues({
-      taskContent: savedContent,
-      schedule: { dueAt: Date.now() + DAY_MS, repeatDays: null, repeatUntil: null },
-    });
-    expect(createTaskFormSchema({ ...options, savedContent }).parse(values).taskContent).toStrictEqual(
-      savedContent,
-    );
-  });
+  test.each([{}, { title: 'Core' }])(
+    'with the changes %j, other content is saved exactly as it was stored',
+    (changes) => {
+      const savedContent = buildTaskContent({ exercises: [{ name: 'Plank', sets: 1, cue: '' }] });
+      const taskContent = { ...savedContent, ...changes };
+      const values = createFormValues({
+        taskContent,
+        schedule: { dueAt: Date.now() + DAY_MS, repeatDays: null, repeatUntil: null },
+      });
+      expect(createTaskFormSchema({ ...options, savedContent }).parse(values).taskContent).toStrictEqual(
+        taskContent,
+      );
+    },
+  );
 });
