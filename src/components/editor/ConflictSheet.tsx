@@ -1,10 +1,9 @@
+import type { EditConflict } from '@/hooks/editor/useTaskEditor';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeTaskVersion, type VersionRow } from '@/i18n/describeTaskVersion';
 import type { AssigneeOptions } from '@/logic/editor/assigneeValues';
-import type { EditTarget } from '@/logic/editor/editTarget';
-import type { TaskDefinition } from '@/logic/planning/taskEdits';
 
 import { EditScopeNotice } from './EditScopeNotice';
 import { AppText } from '../ui/AppText';
@@ -43,14 +42,8 @@ function VersionCard({
   );
 }
 
-interface ConflictSheetProps {
-  ownDefinition: TaskDefinition;
-  /** null until the other version has loaded. */
-  savedTarget: EditTarget | null;
+interface ConflictSheetProps extends EditConflict {
   assigneeOptions: AssigneeOptions;
-  onKeepOwn(): Promise<void>;
-  onKeepSaved(): void;
-  onClose(): void;
 }
 
 /** Shows where the user's edit differs from the version that someone else saved meanwhile. */
@@ -58,6 +51,7 @@ export function ConflictSheet({
   ownDefinition,
   savedTarget,
   assigneeOptions,
+  onKeepBoth,
   onKeepOwn,
   onKeepSaved,
   onClose,
@@ -67,15 +61,24 @@ export function ConflictSheet({
   const team = { ...assigneeOptions, timeZone: useActiveTeam().timeZone };
   const ownRows = describeTaskVersion(ownDefinition, team, t, formatter);
   const savedRows = savedTarget && describeTaskVersion(savedTarget.savedDefinition, team, t, formatter);
+  const canMerge = onKeepBoth !== null;
   return (
     <Sheet
       title={t('editor.conflict.title')}
       onClose={onClose}
       footer={
         <Column fill gap="sm">
-          <Button label={t('editor.conflict.keepOwn')} disabled={!savedTarget} onPress={onKeepOwn} />
+          {onKeepBoth && <Button label={t('editor.conflict.keepBoth')} onPress={onKeepBoth} />}
+          <Button
+            variant={canMerge ? 'secondary' : 'primary'}
+            isCompact={canMerge}
+            label={t('editor.conflict.keepOwn')}
+            disabled={!savedTarget}
+            onPress={onKeepOwn}
+          />
           <Button
             variant="secondary"
+            isCompact={canMerge}
             label={t('editor.conflict.keepSaved')}
             disabled={!savedTarget}
             onPress={onKeepSaved}
@@ -83,7 +86,9 @@ export function ConflictSheet({
         </Column>
       }
     >
-      <AppText color="textSecondary">{t('editor.conflict.message')}</AppText>
+      <AppText color="textSecondary">
+        {t(canMerge ? 'editor.conflict.mergeMessage' : 'editor.conflict.message')}
+      </AppText>
       {savedRows ? (
         // Focusable, so that keyboard users can scroll the comparison.
         <Column tabIndex={0}>

@@ -37,6 +37,7 @@ function createPristineDraft(source: EditorSource, timeZone: string): TaskDraft 
   return {
     taskId: editTarget?.taskId ?? randomUUID(),
     expectedRevision: editTarget?.revision ?? 0,
+    baseDefinition: editTarget?.savedDefinition,
     requestedDate,
     values: createFormValues(
       editTarget?.savedDefinition ?? {
@@ -72,7 +73,7 @@ export function useTaskDraft(source: EditorSource, assigneeOptions: AssigneeOpti
   const schema = createTaskFormSchema({
     ...assigneeOptions,
     timeZone,
-    savedContent: source.editTarget?.savedDefinition.taskContent,
+    savedContent: (initialDraft.baseDefinition ?? source.editTarget?.savedDefinition)?.taskContent,
   });
   const form = useForm({
     defaultValues: initialDraft.values,
@@ -105,6 +106,7 @@ export function useTaskDraft(source: EditorSource, assigneeOptions: AssigneeOpti
     form,
     taskId: initialDraft.taskId,
     expectedRevision: initialDraft.expectedRevision,
+    baseDefinition: initialDraft.baseDefinition,
     isRestored,
     /** Resets the form to the current source. Returns a function that reverses this. */
     discardDraft(): () => void {

@@ -3,8 +3,10 @@ import { useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 
 import type { AssigneeOptions } from '@/logic/editor/assigneeValues';
+import type { EditTarget } from '@/logic/editor/editTarget';
 import type { TaskFormValues } from '@/logic/editor/formValues';
 import { getErrorReason } from '@/logic/errors';
+import { mergeDefinitions } from '@/logic/planning/mergeEdits';
 import type { TaskDefinition } from '@/logic/planning/taskEdits';
 import { requestConfirmation, showToast, showUndoToast } from '@/store/overlays';
 
@@ -19,10 +21,21 @@ interface TaskEditorOptions {
   onSaved(): void;
 }
 
+export interface EditConflict {
+  ownDefinition: TaskDefinition;
+  /** null until the other version has loaded. */
+  savedTarget: EditTarget | null;
+  /** null if the two edits cannot be merged. */
+  onKeepBoth: (() => Promise<void>) | null;
+  onKeepOwn(): Promise<void>;
+  onKeepSaved(): void;
+  onClose(): void;
+}
+
 /** The editor's draft, with saving and the resolution of a conflicting edit. */
 export function useTaskEditor({ source, assigneeOptions, onSaved }: TaskEditorOptions) {
   const { t } = useTranslation();
-  const { teamId } = useActiveTeam();
+  const { teamId, timeZone } = useActiveTeam();
   const draft = useTaskDraft(source, assigneeOptions);
   const [conflictingDefinition, setConflictingDefinition] = useState<TaskDefinition | null>(null);
   const { editTarget } = source;
@@ -73,22 +86,33 @@ export function useTaskEditor({ source, assigneeOptions, onSaved }: TaskEditorOp
     showUndoToast(t('editor.draft.discarded'), draft.discardDraft());
   }
 
+  function getConflict(): EditConflict | null {
+    if (!editTarget || !conflictingDefinition) return null;
+    const { taskId, revision, savedDefinition } = editTarget;
+    const { baseDefinition: base } = draft;
+    // The refusal can arrive before the snapshot of the newer revision.
+    const savedTarget = revision === draft.expectedRevision ? null : editTarget;
+    const merge =
+      savedTarget &&
+      base &&
+      mergeDefinitions({ base, preferred: conflictingDefinition, other: savedDefinition }, timeZone);
+    return {
+      ownDefinition: conflictingDefinition,
+      savedTarget,
+      onKeepBoth:
+        merge && !merge.hasConflict ? () => saveDefinition(merge.definition, taskId, revision) : null,
+      onKeepOwn: () => saveDefinition(conflictingDefinition, taskId, revision),
+      onKeepSaved: discardDraft,
+      onClose: () => setConflictingDefinition(null),
+    };
+  }
+
   return {
     form: draft.form,
     isDraftRestored: draft.isRestored,
     discardDraft,
     submitForm: (onInvalid: (errors: FieldErrors<TaskFormValues>) => void) =>
       draft.form.handleSubmit(saveDraft, onInvalid)(),
-    conflict:
-      editTarget && conflictingDefinition
-        ? {
-            ownDefinition: conflictingDefinition,
-            // The refusal can arrive before the snapshot of the newer revision.
-            savedTarget: editTarget.revision === draft.expectedRevision ? null : editTarget,
-            onKeepOwn: () => saveDefinition(conflictingDefinition, editTarget.taskId, editTarget.revision),
-            onKeepSaved: discardDraft,
-            onClose: () => setConflictingDefinition(null),
-          }
-        : null,
+    conflict: getConflict(),
   };
 }

@@ -234,10 +234,13 @@ export const editor: typeof en.editor = {
     title: 'Die Aufgabe wurde geändert',
     message:
       'Jemand hat sie gespeichert, während du sie bearbeitet hast. Dein Entwurf ist sicher. Welche Version soll gelten?',
+    mergeMessage:
+      'Jemand hat sie inzwischen gespeichert. Ihr habt Verschiedenes geändert, also kann beides gelten.',
     savedVersion: 'Andere Version',
     ownVersion: 'Deine Version',
     exercise: 'Übung {{position}}',
     cue: 'Hinweis zu Übung {{position}}',
+    keepBoth: 'Beides übernehmen',
     keepOwn: 'Meine Version speichern',
     keepSaved: 'Andere Version nehmen',
   },

@@ -228,10 +228,13 @@ export const editor = {
   conflict: {
     title: 'This task was changed',
     message: 'Someone else saved it while you were editing. Your draft is safe. Which version should apply?',
+    mergeMessage:
+      'Someone else saved it while you were editing. You changed different things, so both changes can apply.',
     savedVersion: 'Their version',
     ownVersion: 'Your version',
     exercise: 'Exercise {{position}}',
     cue: 'Cue for exercise {{position}}',
+    keepBoth: 'Keep both',
     keepOwn: 'Save my version',
     keepSaved: 'Use their version',
   },

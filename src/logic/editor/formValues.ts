@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { localDateSchema } from '../model/common';
 import { EXERCISE_SIDES, exerciseSchema, taskKindSchema } from '../model/taskContent';
+import type { TaskDefinition } from '../planning/taskEdits';
 
 // These schemas check only the shape of the Task Editor's state, which can hold invalid text.
 // The state has the fields of every kind and option, so that switching between them loses nothing.
@@ -83,6 +84,8 @@ export const taskDraftSchema = z.object({
   taskId: z.string(),
   /** The revision that the draft is based on; 0 for a new task. */
   expectedRevision: z.int(),
+  /** The task at `expectedRevision`, for merging. Absent for a new task and in drafts of earlier app versions. */
+  baseDefinition: z.custom<TaskDefinition>().optional(),
   /** The date that the editor was opened for. */
   requestedDate: localDateSchema.nullable(),
   values: taskFormValuesSchema,

@@ -79,6 +79,40 @@ test('an assistant edits a task at its current revision', async () => {
   );
 });
 
+describe('after someone else saved the task', () => {
+  async function saveConflictingTitle(otherChanges: object) {
+    const { backend } = await renderApp('coach', '/tasks/task/edit', {
+      documents: buildTaskDocuments().documents,
+    });
+    await typeTitle('Hips only');
+    const data = { ...otherChanges, revision: 2 };
+    await act(async () => backend.applyWrites([{ type: 'merge', path: 'teams/u17/tasks/task', data }]));
+    backend.callFunction
+      .mockRejectedValueOnce(new AppError('staleRevision', 'expectedRevision must be 2, received 1'))
+      .mockResolvedValueOnce({ revision: 3 });
+    await pressButton('Save changes');
+    return backend;
+  }
+
+  test('"Keep both" saves changes to different fields at the new revision', async () => {
+    const backend = await saveConflictingTitle({ description: 'Bring a mat' });
+    await pressButton('Keep both');
+    expect(backend.callFunction).toHaveBeenCalledWith(
+      'saveTask',
+      expect.objectContaining({
+        expectedRevision: 2,
+        taskContent: expect.objectContaining({ title: 'Hips only', description: 'Bring a mat' }),
+      }),
+    );
+  });
+
+  test('changes to the same field leave the choice of one version', async () => {
+    await saveConflictingTitle({ title: 'Hamstrings only' });
+    expect(await screen.findByRole('button', { name: 'Save my version' })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: 'Keep both' })).toBeNull();
+  });
+});
+
 test.each([
   ['/tasks/task/edit', 'This is already past'],
   ['/tasks/unknown/edit', 'Off the track'],
