@@ -211,7 +211,13 @@ test('a coach reuses, reschedules, archives and restores a task', async ({ openA
   await pressButton(page, 'Reschedule for 3 players');
   await expect(getVisibleText(page, 'Rescheduled for 3 players')).toBeVisible();
   await expect(getTaskCards(page, 'Winter mobility').filter({ hasText: 'Tomorrow' })).toContainText('0/3');
-  await expect(getTaskCards(page, 'Winter mobility').filter({ hasText: '3 missed' })).toContainText('21/24');
+  await expect(getTaskCards(page, 'Winter mobility').filter({ hasText: '3 missed' })).toContainText(
+    /Rescheduled to .*21\/24/,
+  );
+  await page.getByRole('button', { name: 'More actions for Winter mobility' }).last().click();
+  await expect(page.getByRole('dialog').getByRole('button', { name: /^Rescheduled to/ })).toBeVisible();
+  await pressButton(page, 'Reschedule again');
+  await pressButton(page.getByRole('dialog', { name: 'Reschedule again?' }), 'Cancel');
 
   const playerPage = await openApp(squad.players[0]);
   await expect(getVisibleText(playerPage, 'Second round')).toBeVisible();

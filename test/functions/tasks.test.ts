@@ -205,6 +205,40 @@ test('rescheduling assigns a new task to those who have not completed the date',
   await scenario.callAsCoach('rescheduleOccurrence', input);
   expect(await listAssignments(scenario, 'mia')).toEqual(['01-06 18:00 A']);
   expect(await listAssignments(scenario, 'ada')).toEqual(['01-06 18:00 A', '01-10 10:00 A']);
+  expect(await scenario.readAssignment('task_2026-01-06_ada')).toMatchObject({
+    status: 'missed',
+    excusal: null,
+  });
+});
+
+test('rescheduling an overdue date links both dates and excuses the open assignments', async () => {
+  const scenario = await createTaskScenario();
+  const rescheduleTo = (newTaskId, due) =>
+    scenario.callAsCoach('rescheduleOccurrence', {
+      taskId: 'task',
+      localDate: '2026-01-06',
+      newTaskId,
+      dueAt: parseBerlinTime(due),
+    });
+  await scenario.saveTask({ title: 'A' });
+  await scenario.completeAssignment('task_2026-01-06_mia');
+  scenario.setTime('2026-01-07T09:00');
+  await rescheduleTo('first', '2026-01-08T10:00');
+  // A retry with another time leaves the stored copy, and the link to it, unchanged.
+  await rescheduleTo('first', '2026-01-09T10:00');
+  scenario.setTime('2026-01-08T09:00');
+  await scenario.runJobs();
+  expect((await scenario.readState()).occurrences).toMatchObject([
+    { id: 'first_2026-01-08', rescheduledFromId: 'task_2026-01-06' },
+    {
+      rescheduledToId: 'first_2026-01-08',
+      resultsByPlayerId: { mia: { status: 'done' }, ada: { status: 'excused' }, lea: { status: 'excused' } },
+    },
+  ]);
+
+  await scenario.completeAssignment('first_2026-01-08_ada');
+  expect(await rescheduleTo('second', '2026-01-11T10:00')).toEqual({ playerCount: 1 });
+  expect(await listAssignments(scenario, 'lea')).toContain('01-11 10:00 A');
 });
 
 test('copying a week copies its one-off tasks once, however often it is requested', async () => {

@@ -3,12 +3,13 @@ import isEqual from 'fast-deep-equal';
 
 import { AppError } from '@/logic/errors';
 import type { Occurrence } from '@/logic/model/assignment';
-import type { Assignees } from '@/logic/model/task';
-import { getOccurrenceId } from '@/logic/paths';
+import type { Task } from '@/logic/model/task';
+import { getAssignmentId, getOccurrenceId } from '@/logic/paths';
+import { excuseIfOverdue, listUncompletedPlayerIds } from '@/logic/planning/reschedule';
 import { createTask } from '@/logic/planning/taskEdits';
-import { isCompletedStatus } from '@/logic/status';
 import { addDays, getDayStartMs, getLocalDate, getLocalTime, getTimeMs } from '@/logic/time';
 
+import { syncAssignment } from '../assignments/syncAssignment';
 import type { TeamCaller } from '../authorization';
 import { runConcurrently } from '../concurrency';
 import type { ServerContext } from '../context';
@@ -20,16 +21,15 @@ import { storeTask } from './storeTask';
 
 const COPY_ID_LENGTH = 32;
 
-interface TaskCopy extends Pick<Occurrence, 'taskId' | 'taskContent' | 'dueAt' | 'assignees'> {
-  copyRequestId: string | null;
-}
+type TaskCopy = Pick<Occurrence, 'taskId' | 'taskContent' | 'dueAt' | 'assignees'> &
+  Pick<Task, 'copyRequestId' | 'rescheduledFromId'>;
 
 function storeTaskCopy(
   context: ServerContext,
   { team, userId }: TeamCaller,
-  { taskId, taskContent, dueAt, assignees, copyRequestId }: TaskCopy,
+  { taskId, taskContent, dueAt, assignees, ...origin }: TaskCopy,
 ) {
-  const identity = { id: taskId, teamId: team.id, createdBy: userId, copyRequestId };
+  const identity = { id: taskId, teamId: team.id, createdBy: userId, ...origin };
   const definition = { taskContent, assignees, schedule: { dueAt, repeatDays: null, repeatUntil: null } };
   return storeTask(context, { team, taskId, buildTask: (clock) => createTask(identity, definition, clock) });
 }
@@ -39,9 +39,8 @@ export const rescheduleOccurrence: CallableHandler<'rescheduleOccurrence'> = asy
   { teamId, taskId, localDate, newTaskId, dueAt },
   caller,
 ) => {
-  const occurrence = await readDocument(
-    getTeamCollection(context, teamId, 'occurrences').doc(getOccurrenceId(taskId, localDate)),
-  );
+  const collection = getTeamCollection(context, teamId, 'occurrences');
+  const occurrence = await readDocument(collection.doc(getOccurrenceId(taskId, localDate)));
   if (!occurrence)
     throw new AppError('notFound', `taskId ${taskId} has no occurrence with localDate ${localDate}`);
   if (occurrence.dueAt > context.currentTimeMs)
@@ -50,18 +49,31 @@ export const rescheduleOccurrence: CallableHandler<'rescheduleOccurrence'> = asy
       `The occurrence with localDate ${localDate} is upcoming; move it with saveOccurrence`,
     );
 
-  const playerIds = Object.entries(occurrence.resultsByPlayerId).flatMap(([playerId, { status }]) =>
-    isCompletedStatus(status) ? [] : playerId,
-  );
-  const assignees: Assignees = await requireAssignees(context, teamId, { type: 'players', playerIds });
+  const { id, taskContent, rescheduledToId } = occurrence;
+  const previousCopy = rescheduledToId ? await readDocument(collection.doc(rescheduledToId)) : undefined;
+  const playerIds = listUncompletedPlayerIds(occurrence, previousCopy);
   await storeTaskCopy(context, caller, {
     taskId: newTaskId,
-    taskContent: occurrence.taskContent,
+    taskContent,
     dueAt,
-    assignees,
+    assignees: await requireAssignees(context, teamId, { type: 'players', playerIds }),
     copyRequestId: null,
+    rescheduledFromId: id,
   });
-  return { playerCount: assignees.type === 'players' ? assignees.playerIds.length : 0 };
+
+  // A retry can carry another dueAt than the stored copy, so its id cannot be derived from the input.
+  const [copy] = await readDocuments(collection.where('taskId', '==', newTaskId).orderBy('dueAt').limit(1));
+  if (!copy) throw new AppError('notFound', `newTaskId ${newTaskId} has no occurrence`);
+  await collection.doc(id).update({ rescheduledToId: copy.id });
+  const assignedPlayerIds = Object.keys(copy.resultsByPlayerId);
+  await runConcurrently(
+    assignedPlayerIds.filter((playerId) => occurrence.resultsByPlayerId[playerId]?.status === 'open'),
+    (playerId) =>
+      syncAssignment(context, teamId, getAssignmentId(id, playerId), (assignment) =>
+        excuseIfOverdue(assignment, context.currentTimeMs),
+      ),
+  );
+  return { playerCount: assignedPlayerIds.length };
 };
 
 /** Leaves out archived tasks, times that have passed, and copies that a target week already has. */

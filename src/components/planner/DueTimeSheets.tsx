@@ -2,15 +2,17 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { callFunction } from '@/hooks/callFunction';
+import { useReschedule } from '@/hooks/planner/useReschedule';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
-import { useCurrentDate, useCurrentTime } from '@/hooks/useCurrentTime';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRoster } from '@/hooks/useRoster';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeTeamTime } from '@/i18n/describeSchedule';
 import type { Occurrence } from '@/logic/model/assignment';
 import { countUncompletedPlayers } from '@/logic/planner/taskActions';
-import { addDays, getLocalTime, getTimeMs } from '@/logic/time';
+import { countOccurrenceStatuses } from '@/logic/planner/taskFilter';
+import { addDays, getLocalDate, getLocalTime, getTimeMs } from '@/logic/time';
 import { showToast } from '@/store/overlays';
 
 import { DueTimeFields } from '../editor/DueTimeFields';
@@ -109,11 +111,14 @@ export function MoveSheet({ taskRevision, ...sheetProps }: OccurrenceSheetProps 
 export function RescheduleSheet(sheetProps: OccurrenceSheetProps) {
   const { t } = useTranslation();
   const { timeZone } = useActiveTeam();
-  const currentDate = useCurrentDate(timeZone);
+  const currentTimeMs = useCurrentTime();
   const players = useRoster().data?.players ?? [];
   const [newTaskId] = useState(randomUUID);
   const { occurrence } = sheetProps;
   const { teamId, taskId, localDate } = occurrence;
+  const previousCopy = useReschedule(occurrence)?.copy;
+  const initialDate = addDays(getLocalDate(Math.max(currentTimeMs, previousCopy?.dueAt ?? 0), timeZone), 1);
+  const isOverdue = countOccurrenceStatuses(occurrence).open > 0;
 
   async function rescheduleOccurrence(dueAt: number): Promise<string> {
     const { playerCount } = await callFunction('rescheduleOccurrence', {
@@ -130,10 +135,10 @@ export function RescheduleSheet(sheetProps: OccurrenceSheetProps) {
     <DueTimeSheet
       {...sheetProps}
       title={t('planner.reschedule.title', { title: occurrence.taskContent.title })}
-      message={t('planner.reschedule.message')}
-      initialDueAt={getTimeMs(addDays(currentDate, 1), getLocalTime(occurrence.dueAt, timeZone), timeZone)}
+      message={t(isOverdue ? 'planner.reschedule.overdueMessage' : 'planner.reschedule.message')}
+      initialDueAt={getTimeMs(initialDate, getLocalTime(occurrence.dueAt, timeZone), timeZone)}
       getSubmitLabel={() =>
-        t('planner.reschedule.submit', { count: countUncompletedPlayers(occurrence, players) })
+        t('planner.reschedule.submit', { count: countUncompletedPlayers(occurrence, players, previousCopy) })
       }
       onSubmit={rescheduleOccurrence}
     />

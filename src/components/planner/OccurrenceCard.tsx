@@ -21,7 +21,7 @@ import { Touchable } from '../ui/Touchable';
 export const OccurrenceCard = memo(function OccurrenceCard({ occurrence }: { occurrence: Occurrence }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { counts, cancellationText, dueText, assigneesText, ratioText, accessibleName } =
+  const { counts, cancellationText, rescheduleText, dueText, assigneesText, ratioText, accessibleName } =
     useOccurrenceSummary(occurrence);
   const { id, repeatDays, taskContent } = occurrence;
   return (
@@ -49,6 +49,11 @@ export const OccurrenceCard = memo(function OccurrenceCard({ occurrence }: { occ
               counts.excused && t('planner.card.excusedCount', { number: counts.excused }),
             ])}
           </AppText>
+          {rescheduleText && (
+            <AppText variant="captionBold" color="accent">
+              {rescheduleText}
+            </AppText>
+          )}
         </View>
         <Row gap="md">
           <Column fill>

@@ -7,11 +7,13 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Copy from 'lucide-react-native/icons/copy';
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 
 import { saveTemplate } from '@/hooks/editor/useTemplates';
 import { archiveTask, restoreDate, restoreTask, skipDate } from '@/hooks/planner/taskCommands';
+import { useReschedule } from '@/hooks/planner/useReschedule';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -21,7 +23,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { Occurrence } from '@/logic/model/assignment';
 import type { Task } from '@/logic/model/task';
 import { countUncompletedPlayers, listTaskActions, type TaskAction } from '@/logic/planner/taskActions';
-import { showToast } from '@/store/overlays';
+import { requestConfirmation, showToast } from '@/store/overlays';
 import { useIsOffline } from '@/store/syncState';
 
 import { type MenuItem, MenuSheet } from '../ui/MenuSheet';
@@ -49,11 +51,24 @@ export function TaskMenuSheet({
   const currentTimeMs = useCurrentTime();
   const players = useRoster().data?.players ?? [];
   const isOffline = useIsOffline();
+  const reschedule = useReschedule(occurrence);
   const { teamId, taskId, localDate, taskContent } = occurrence;
   const { title } = taskContent;
   const taskTitle = taskResult.data?.title ?? title;
   const dueText = formatter.formatDueAt(occurrence.dueAt, timeZone, currentTimeMs);
   const editPath = `/tasks/${taskId}/edit` as const;
+  const rescheduleHint = t('planner.actionHints.reschedule', {
+    count: countUncompletedPlayers(occurrence, players, reschedule?.copy),
+  });
+
+  async function rescheduleAgain(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('planner.reschedule.againTitle'),
+      message: t('planner.reschedule.againMessage'),
+      confirmLabel: t('planner.actions.rescheduleAgain'),
+    });
+    if (isConfirmed) onReschedule();
+  }
 
   async function saveAsTemplate(): Promise<void> {
     await saveTemplate(teamId, taskContent);
@@ -62,13 +77,8 @@ export function TaskMenuSheet({
 
   const itemByAction: Record<TaskAction, Omit<MenuItem, 'label'>> = {
     restoreDate: { icon: CalendarCheck, description: dueText, onPress: () => restoreDate(occurrence) },
-    reschedule: {
-      icon: CalendarSync,
-      description: t('planner.actionHints.reschedule', {
-        count: countUncompletedPlayers(occurrence, players),
-      }),
-      onPress: onReschedule,
-    },
+    reschedule: { icon: CalendarSync, description: rescheduleHint, onPress: onReschedule },
+    rescheduleAgain: { icon: CalendarSync, description: rescheduleHint, onPress: rescheduleAgain },
     editTask: { icon: Pencil, onPress: () => router.push(editPath) },
     editDate: {
       icon: Pencil,
@@ -95,18 +105,28 @@ export function TaskMenuSheet({
       onPress: () => restoreTask(teamId, taskId, taskTitle),
     },
   };
-  const taskItems = listTaskActions(occurrence, taskResult.data ?? null, players, currentTimeMs).map(
-    (action) => ({
-      ...itemByAction[action],
-      label: t(`planner.actions.${action}`),
-    }),
-  );
+  const taskItems = listTaskActions(
+    occurrence,
+    taskResult.data ?? null,
+    players,
+    currentTimeMs,
+    reschedule?.copy,
+  ).map((action) => ({
+    ...itemByAction[action],
+    label: t(`planner.actions.${action}`),
+  }));
+  const copyItem = reschedule !== undefined && {
+    icon: CornerDownRight,
+    label: reschedule.label,
+    description: t('planner.actionHints.openCopy'),
+    onPress: () => router.push(`/results/${reschedule.copy.id}`),
+  };
 
   return (
     <MenuSheet
       title={title}
       isLoading={taskResult.data === undefined && !taskResult.error && !isOffline}
-      items={[...leadingItems, ...taskItems]}
+      items={[...leadingItems, copyItem, ...taskItems]}
       onClose={onClose}
     />
   );

@@ -31,7 +31,7 @@ export function WeekCard({ occurrence, isNarrow }: WeekCardProps) {
   const styles = useStyles();
   const formatter = useFormatter();
   const { timeZone } = useActiveTeam();
-  const { counts, cancellationText, assigneesText, ratioText, accessibleName } =
+  const { counts, cancellationText, rescheduleText, assigneesText, ratioText, accessibleName } =
     useOccurrenceSummary(occurrence);
   const { title, kind } = occurrence.taskContent;
   const isCancelled = Boolean(cancellationText);
@@ -57,6 +57,11 @@ export function WeekCard({ occurrence, isNarrow }: WeekCardProps) {
         {isNarrow && (
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {cancellationText ?? assigneesText}
+          </AppText>
+        )}
+        {rescheduleText && (
+          <AppText variant="caption" color="accent">
+            {rescheduleText}
           </AppText>
         )}
         {!isCancelled && <RatioBar counts={counts} />}

@@ -8,6 +8,7 @@ import { useCurrentTime } from '../useCurrentTime';
 import { useFormatter } from '../useFormatter';
 import { useGroups } from '../useRoster';
 import { useTranslation } from '../useTranslation';
+import { useReschedule } from './useReschedule';
 
 /** The counts and texts that the cards of the list and of the week show for an occurrence. */
 export function useOccurrenceSummary(occurrence: Occurrence) {
@@ -16,6 +17,7 @@ export function useOccurrenceSummary(occurrence: Occurrence) {
   const { timeZone } = useActiveTeam();
   const currentTimeMs = useCurrentTime();
   const { data: groups } = useGroups();
+  const rescheduleText = useReschedule(occurrence)?.label;
   const { title, kind } = occurrence.taskContent;
   const counts = countOccurrenceStatuses(occurrence);
   const { completedCount, totalCount } = getProgressRatio(counts);
@@ -27,9 +29,12 @@ export function useOccurrenceSummary(occurrence: Occurrence) {
   return {
     counts,
     cancellationText,
+    rescheduleText,
     dueText,
     assigneesText,
     ratioText: `${completedCount}/${totalCount}`,
-    accessibleName: [title, t(`task.kinds.${kind}`), dueText, assigneesText, stateText].join(', '),
+    accessibleName: [title, t(`task.kinds.${kind}`), dueText, assigneesText, rescheduleText, stateText]
+      .filter(Boolean)
+      .join(', '),
   };
 }

@@ -60,6 +60,7 @@ export const planner: typeof en.planner = {
     move: 'Verschieben',
     skip: 'Termin ausfallen lassen',
     reschedule: 'Neu ansetzen',
+    rescheduleAgain: 'Noch einmal ansetzen',
     duplicate: 'Duplizieren',
     saveTemplate: 'Als Vorlage speichern',
     archive: 'Aufgabe archivieren',
@@ -69,6 +70,7 @@ export const planner: typeof en.planner = {
     move: 'Anderer Tag oder andere Uhrzeit',
     reschedule_one: 'Für den Spieler, der sie nicht erledigt hat',
     reschedule_other: 'Für die {{count}} Spieler, die sie nicht erledigt haben',
+    openCopy: 'Öffnet die neue Aufgabe',
     archive: 'Entfernt sie bei allen, die sie noch offen haben',
     restoreTask: 'Holt die kommenden Termine zurück',
   },
@@ -95,6 +97,12 @@ export const planner: typeof en.planner = {
     title: 'Neu ansetzen: {{title}}',
     message:
       'Wer sie nicht erledigt hat, bekommt sie als neue Aufgabe. Die bisherigen Ergebnisse bleiben, wie sie sind.',
+    overdueMessage:
+      'Wer sie nicht erledigt hat, bekommt sie als neue Aufgabe und wird für diesen Termin entschuldigt. So hat sie niemand doppelt.',
+    target: 'Neu angesetzt für {{dueTime}}',
+    againTitle: 'Noch einmal ansetzen?',
+    againMessage:
+      'Dieser Termin ist schon neu angesetzt. Die Spieler bekämen eine weitere Aufgabe. Wenn du nur einen anderen Tag möchtest, verschiebe die neu angesetzte Aufgabe.',
     submit_one: 'Für {{count}} Spieler neu ansetzen',
     submit_other: 'Für {{count}} Spieler neu ansetzen',
   },

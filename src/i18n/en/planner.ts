@@ -57,6 +57,7 @@ export const planner = {
     move: 'Move',
     skip: 'Skip this date',
     reschedule: 'Reschedule',
+    rescheduleAgain: 'Reschedule again',
     duplicate: 'Duplicate',
     saveTemplate: 'Save as template',
     archive: 'Archive task',
@@ -66,6 +67,7 @@ export const planner = {
     move: 'To another day or time',
     reschedule_one: 'For the player who hasn’t completed it',
     reschedule_other: 'For the {{count}} players who haven’t completed it',
+    openCopy: 'Opens the new task',
     archive: 'Removes it for players who haven’t done it',
     restoreTask: 'Brings back its upcoming dates',
   },
@@ -92,6 +94,12 @@ export const planner = {
     title: 'Reschedule “{{title}}”',
     message:
       'Players who haven’t completed it get it again as a new task. The results so far stay as they are.',
+    overdueMessage:
+      'Players who haven’t completed it get it again as a new task. They are excused from this date, so that they don’t have it twice.',
+    target: 'Rescheduled to {{dueTime}}',
+    againTitle: 'Reschedule again?',
+    againMessage:
+      'This date is already rescheduled. Doing it again gives the players another task. If you only want a different day, move the rescheduled task instead.',
     submit_one: 'Reschedule for {{count}} player',
     submit_other: 'Reschedule for {{count}} players',
   },

@@ -91,6 +91,10 @@ export interface Occurrence {
   cancelReason: 'archived' | 'skipped' | 'removed' | null;
   /** Set when the date was skipped, removed or archived and holds no result. */
   cancelledAt: number | null;
+  /** The task's `rescheduledFromId`. */
+  rescheduledFromId?: string;
+  /** The id of the occurrence that the latest reschedule of this one created. */
+  rescheduledToId?: string;
   /** One entry per assignment that is not cancelled. */
   resultsByPlayerId: Record<string, PlayerResult>;
   /** When the server last received a completion after `dueAt`. */

@@ -64,6 +64,8 @@ export interface Task extends TaskContent, TaskSchedule {
   endsAt: number;
   /** Shared by the tasks that one `copyWeek` call created. */
   copyRequestId: string | null;
+  /** For a task that `rescheduleOccurrence` created, the id of the original occurrence. */
+  rescheduledFromId?: string;
 }
 
 export const templateSchema = z.object({

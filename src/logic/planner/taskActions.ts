@@ -1,11 +1,12 @@
 import type { Occurrence } from '../model/assignment';
 import type { Task } from '../model/task';
 import type { Membership } from '../model/team';
-import { isCompletedStatus } from '../status';
+import { listUncompletedPlayerIds } from '../planning/reschedule';
 
 export type TaskAction =
   | 'restoreDate'
   | 'reschedule'
+  | 'rescheduleAgain'
   | 'editTask'
   | 'editDate'
   | 'editUpcoming'
@@ -22,13 +23,12 @@ export function canRestoreDate({ cancelReason, dueAt }: Occurrence, currentTimeM
 
 /** The number of players that a reschedule is for. Former players keep their results but are not in `activePlayers`. */
 export function countUncompletedPlayers(
-  { resultsByPlayerId }: Occurrence,
+  occurrence: Occurrence,
   activePlayers: readonly Membership[],
+  rescheduledCopy?: Occurrence,
 ): number {
-  return activePlayers.filter(({ userId }) => {
-    const result = resultsByPlayerId[userId];
-    return result !== undefined && !isCompletedStatus(result.status);
-  }).length;
+  const playerIds = new Set(listUncompletedPlayerIds(occurrence, rescheduledCopy));
+  return activePlayers.filter(({ userId }) => playerIds.has(userId)).length;
 }
 
 /** What staff can do with `occurrence`, in menu order. With a null `task`, only its content can be reused. */
@@ -37,15 +37,18 @@ export function listTaskActions(
   task: Task | null,
   activePlayers: readonly Membership[],
   currentTimeMs: number,
+  rescheduledCopy?: Occurrence,
 ): TaskAction[] {
   if (!task) return ['duplicate', 'saveTemplate'];
   const isRepeat = task.repeatDays !== null;
   const isPastDue = occurrence.dueAt <= currentTimeMs;
   const isTaskEditable = !task.archived && task.endsAt > currentTimeMs;
   const isDateEditable = !task.archived && !isPastDue && !occurrence.cancelReason;
+  const canReschedule = isPastDue && countUncompletedPlayers(occurrence, activePlayers, rescheduledCopy) > 0;
   const isAvailableByAction: Record<TaskAction, boolean> = {
     restoreDate: canRestoreDate(occurrence, currentTimeMs),
-    reschedule: isPastDue && countUncompletedPlayers(occurrence, activePlayers) > 0,
+    reschedule: canReschedule && !rescheduledCopy,
+    rescheduleAgain: canReschedule && rescheduledCopy !== undefined,
     editTask: isTaskEditable && !isRepeat,
     editDate: isDateEditable && isRepeat,
     editUpcoming: isTaskEditable && isRepeat,

@@ -7,6 +7,7 @@ import type { Assignment, Occurrence } from '../model/assignment';
 import type { Task } from '../model/task';
 import type { Exercise, TaskContent } from '../model/taskContent';
 import { type Absence, type Group, isActivePlayer, type Membership } from '../model/team';
+import { omitNullish } from '../objects';
 import { getOccurrenceId } from '../paths';
 import {
   createAssignment,
@@ -74,7 +75,7 @@ function buildUpcomingOccurrence({
   if (!planned || planned.skipped || task.archived || planned.dueAt <= currentTimeMs) return undefined;
   if (stored?.cancelledAt === null && stored.dueAt <= currentTimeMs) return undefined;
   const { localDate, dueAt, taskContent, assignees } = planned;
-  const { id: taskId, teamId, repeatDays } = task;
+  const { id: taskId, teamId, repeatDays, rescheduledFromId } = task;
   const id = getOccurrenceId(taskId, localDate);
   const replacedTests = listReplacedTests(stored, taskContent);
   return {
@@ -86,6 +87,7 @@ function buildUpcomingOccurrence({
     taskContent,
     assignees,
     repeatDays,
+    ...omitNullish({ rescheduledFromId }),
     cancelReason: null,
     cancelledAt: null,
     resultsByPlayerId: {},

@@ -37,7 +37,7 @@ function getFirstDueAt(schedule: TaskSchedule, { timeZone }: TeamClock): number 
 
 /** A task at revision 0. Storing it sets its revision and reconciliation state. */
 export function createTask(
-  identity: Pick<Task, 'id' | 'teamId' | 'createdBy' | 'copyRequestId'>,
+  identity: Pick<Task, 'id' | 'teamId' | 'createdBy' | 'copyRequestId' | 'rescheduledFromId'>,
   { taskContent, schedule, assignees }: TaskDefinition,
   clock: TeamClock,
 ): Task {

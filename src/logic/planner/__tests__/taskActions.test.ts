@@ -85,3 +85,20 @@ test('a reschedule excludes former players and players who joined later', () => 
     listTaskActions(occurrence, buildTask(null, PAST), activePlayers, Date.parse(CURRENT)),
   ).not.toContain('reschedule');
 });
+
+test.each([
+  ['open', ['rescheduleAgain']],
+  ['done', []],
+])('with a rescheduled copy that is %s, the date offers %j', (status, expectedActions) => {
+  const occurrence = buildDate(PAST, { statuses: ['missed'] });
+  const copy = buildDate(FUTURE, { statuses: [status] });
+  expect(
+    listTaskActions(occurrence, buildTask(null, PAST), listPlayers(occurrence), Date.parse(CURRENT), copy),
+  ).toEqual([...expectedActions, ...REUSE_ACTIONS, 'archive']);
+});
+
+test('a cancelled copy does not narrow the next reschedule', () => {
+  const occurrence = buildDate(PAST, { statuses: ['missed', 'excused'] });
+  const copy = buildDate(FUTURE, { statuses: [], cancelledAt: 1 });
+  expect(countUncompletedPlayers(occurrence, listPlayers(occurrence), copy)).toBe(2);
+});
