@@ -2,22 +2,26 @@ import type { TFunction } from 'i18next';
 
 import type { AssigneeOptions } from '@/logic/editor/assigneeValues';
 import type { Assignees } from '@/logic/model/task';
-import type { Group } from '@/logic/model/team';
 
 import type { Formatter } from './formatter';
 
-/** "Whole team", "Goalkeepers and Defence" or "3 players". Empty for groups while `groups` is undefined. */
+/**
+ * "Whole team", "Goalkeepers and Defence", "Mia Kern", or "5 players" unless `players` holds all of them.
+ * Empty for groups while `groups` is undefined.
+ */
 export function describeAssignees(
   assignees: Assignees,
-  groups: readonly Group[] | undefined,
+  { groups, players = [] }: Partial<AssigneeOptions>,
   t: TFunction,
   formatter: Formatter,
 ): string {
   if (assignees.type === 'team') return t('planner.assignees.team');
-  if (assignees.type === 'players') return t('common.playerCount', { count: assignees.playerIds.length });
-  if (!groups) return '';
-  const groupNames = getAssigneeNames(assignees, { players: [], groups }, t);
-  return formatter.formatList(groupNames) || t('planner.card.deletedGroup');
+  const names = getAssigneeNames(assignees, { players, groups: groups ?? [] }, t);
+  if (assignees.type === 'groups')
+    return groups ? formatter.formatList(names) || t('planner.card.deletedGroup') : '';
+  const count = assignees.playerIds.length;
+  if (count === 0) return t('planner.card.unassigned');
+  return names.length === count ? formatter.formatList(names) : t('common.playerCount', { count });
 }
 
 /** The names of the selected groups or players, or "Whole team". */

@@ -81,10 +81,11 @@ export const SummaryCard = memo(function SummaryCard({ assigneeOptions, editTarg
   }
 
   const scheduleText = describeSchedule(schedule, timeZone, t, formatter);
+  const isIndividual = assignees.type === 'players' && playerCount === 1;
   const assigneeText = joinParts([
-    assignees.type !== 'players' &&
+    (assignees.type !== 'players' || isIndividual) &&
       abbreviateNames(getAssigneeNames(assignees, assigneeOptions, t), t, formatter),
-    playerCount && t('common.playerCount', { count: playerCount }),
+    !isIndividual && playerCount && t('common.playerCount', { count: playerCount }),
     awayCount && t('editor.summary.away', { awayCount }),
   ]);
 

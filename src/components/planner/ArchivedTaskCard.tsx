@@ -2,11 +2,10 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { StyleSheet } from 'react-native';
 
 import { restoreTask } from '@/hooks/planner/taskCommands';
+import { useAssigneesText } from '@/hooks/planner/useAssigneesText';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useGroups } from '@/hooks/useRoster';
 import { useTranslation } from '@/hooks/useTranslation';
-import { describeAssignees } from '@/i18n/describeAssignees';
 import { describeDateRange, describeRepeatDays, describeTeamTime } from '@/i18n/describeSchedule';
 import { joinParts } from '@/i18n/describeTask';
 import type { Task } from '@/logic/model/task';
@@ -23,7 +22,7 @@ export function ArchivedTaskCard({ task }: { task: Task }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { teamId, timeZone } = useActiveTeam();
-  const { data: groups } = useGroups();
+  const assigneesText = useAssigneesText(task.assignees);
   const { id, title, kind, dueAt, repeatDays, repeatUntil } = task;
   return (
     <Card stripColor={kind} style={styles.card}>
@@ -34,7 +33,7 @@ export function ArchivedTaskCard({ task }: { task: Task }) {
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {joinParts([
-            describeAssignees(task.assignees, groups, t, formatter),
+            assigneesText,
             repeatDays && describeRepeatDays(repeatDays, t, formatter),
             repeatUntil
               ? describeDateRange(getLocalDate(dueAt, timeZone), repeatUntil, formatter)

@@ -41,7 +41,7 @@ export function WeekCard({ occurrence, isNarrow }: WeekCardProps) {
       <Column gap="xs" fill={!isNarrow}>
         <Row gap="xs" wrap={isNarrow}>
           <Icon icon={ICON_BY_KIND[kind]} color={isCancelled ? 'textSecondary' : kind} size={14} />
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {joinParts([formatter.formatTime(occurrence.dueAt, timeZone), !isNarrow && assigneesText])}
           </AppText>
           {occurrence.repeatDays && <Icon icon={Repeat} size={12} />}

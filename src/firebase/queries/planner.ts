@@ -66,3 +66,10 @@ export function createAnyPlayerQuery(teamId: string) {
     limit: 1,
   });
 }
+
+/** A few members, former ones included, to name them without reading the roster. */
+export function createSelectedMembershipsQuery(teamId: string, userIds: string[]) {
+  return createTeamCollectionQuery<Membership>(teamId, 'memberships', {
+    filters: [['id', 'in', userIds]],
+  });
+}

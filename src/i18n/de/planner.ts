@@ -26,6 +26,7 @@ export const planner: typeof en.planner = {
     cancelReasons: { skipped: 'Fällt aus', archived: 'Archiviert', removed: 'Entfernt' },
     daily: 'Täglich',
     weekly: 'Jeden {{days}}',
+    unassigned: 'Niemandem zugewiesen',
     deletedGroup: 'Gelöschte Gruppe',
   },
   assignees: { team: 'Ganzes Team', players: 'Einzelne Spieler' },

@@ -24,6 +24,7 @@ export const planner = {
     cancelReasons: { skipped: 'Skipped', archived: 'Archived', removed: 'Removed' },
     daily: 'Daily',
     weekly: 'Every {{days}}',
+    unassigned: 'Nobody assigned',
     deletedGroup: 'Deleted group',
   },
   assignees: { team: 'Whole team', players: 'Selected players' },

@@ -44,6 +44,22 @@ test('an open task moves to Overdue when its due time passes', async () => {
   expect(screen.getByRole('heading', { name: 'Overdue' })).toBeOnTheScreen();
 });
 
+test.each([
+  [{ type: 'players', playerIds: ['player'] }, ['player'], 'Mia Kern'],
+  [{ type: 'players', playerIds: ['player', 'teammate'] }, ['player', 'teammate'], 'Mia Kern and Ada Obi'],
+  [{ type: 'players', playerIds: ['player', 'teammate'] }, ['teammate'], 'Ada Obi'],
+  [{ type: 'players', playerIds: ['a', 'b', 'c', 'd'] }, ['a', 'b', 'c', 'd'], '4 players'],
+  [{ type: 'players', playerIds: ['player'] }, [], 'Nobody assigned'],
+  [{ type: 'groups', groupIds: ['deleted'] }, [], 'Deleted group · Nobody assigned'],
+])('a card for %j with assignments for %j says "%s"', async (assignees, playerIds, expectedText) => {
+  const { documents, occurrence } = buildTaskDocuments();
+  occurrence.assignees = assignees;
+  occurrence.resultsByPlayerId = Object.fromEntries(playerIds.map((id) => [id, { status: 'open' }]));
+  await renderApp('coach', '/', { documents });
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.queryByText('0/0')).toBeNull();
+});
+
 describe('history beyond the first page', () => {
   const buildHistory = () =>
     Object.assign(
