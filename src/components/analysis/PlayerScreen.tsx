@@ -10,15 +10,18 @@ import { combineQueryResults } from '@/hooks/useLiveQuery';
 import { useRoster } from '@/hooks/useRoster';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeLoadSpike } from '@/i18n/describeLoadSpike';
+import type { Assignment } from '@/logic/model/assignment';
 import { isActivePlayer, type Membership } from '@/logic/model/team';
 import { findLoadSpike } from '@/logic/statistics/loadSpike';
 import type { PeriodDayCount } from '@/logic/statistics/periods';
 import { computeWeeklyVolumes, listSessions } from '@/logic/statistics/volume';
 
 import { AbsencesSection } from './AbsencesSection';
+import { AssignTaskButton } from './AssignTaskButton';
 import { KindRatesSection } from './KindRatesSection';
 import { PainTrendSection } from './PainTrendSection';
 import { PeriodControl } from './PeriodControl';
+import { UpcomingTasksSection } from './UpcomingTasksSection';
 import { WeeklyVolumeSection } from '../charts/WeeklyVolumeSection';
 import { ExerciseProgressSection } from '../progress/ExerciseProgressSection';
 import { PersonalBestsSection } from '../progress/PersonalBestsSection';
@@ -61,6 +64,8 @@ function PlayerSections({
   const sessions = listSessions(assignments, freeRuns);
   const volumes = computeWeeklyVolumes(sessions, period.weeks);
   const loadSpike = isActive && findLoadSpike({ joinedAt, assignments, sessions }, period.weeks);
+  const getResultsHref = ({ occurrenceId }: Assignment) =>
+    `/results/${occurrenceId}?playerId=${userId}` as const;
   return (
     <>
       {!isActive && <Notice title={t('common.formerPlayer')} message={t('analysis.player.formerPlayer')} />}
@@ -72,6 +77,7 @@ function PlayerSections({
           <>
             <PeriodControl value={dayCount} onChange={setDayCount} />
             <ProgressSummary assignments={assignments} period={period} />
+            {isActive && <UpcomingTasksSection assignments={assignments} getHref={getResultsHref} />}
             <KindRatesSection assignments={assignments} period={period} />
             <WeeklyVolumeSection volumes={volumes} />
             <PainTrendSection assignments={assignments} />
@@ -80,10 +86,7 @@ function PlayerSections({
         }
         secondary={
           <>
-            <TaskHistorySection
-              history={assignmentHistory}
-              getHref={({ occurrenceId }) => `/results/${occurrenceId}?playerId=${userId}`}
-            />
+            <TaskHistorySection history={assignmentHistory} getHref={getResultsHref} />
             {isActive && <PersonalBestsSection bests={bests} />}
             {isActive && <RunHistorySection history={runHistory} />}
             <ExerciseProgressSection assignments={assignments} />
@@ -110,6 +113,7 @@ export function PlayerScreen({
       isFullWidth
       title={data?.displayName ?? t('common.roles.player')}
       headerActions={data && <Avatar name={data.displayName} />}
+      footer={data && isActivePlayer(data) && <AssignTaskButton playerId={playerId} />}
       onBack={() => navigateBack('/progress')}
     >
       <QueryBoundary result={{ ...rosterResult, data }}>

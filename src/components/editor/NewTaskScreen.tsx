@@ -8,12 +8,14 @@ import { QueryFallback } from '../ui/QueryBoundary';
 
 interface NewTaskScreenProps {
   requestedDate?: LocalDate;
+  requestedPlayerId?: string;
   duplicateOccurrenceId?: string;
   showsTemplatesInitially: boolean;
 }
 
 export function NewTaskScreen({
   requestedDate,
+  requestedPlayerId,
   duplicateOccurrenceId,
   showsTemplatesInitially,
 }: NewTaskScreenProps) {
@@ -29,9 +31,9 @@ export function NewTaskScreen({
   }
   return (
     <TaskEditor
-      key={`${duplicateOccurrenceId}:${requestedDate}`}
+      key={`${duplicateOccurrenceId}:${requestedDate}:${requestedPlayerId}`}
       title={title}
-      source={{ requestedDate, duplicatedOccurrence: occurrenceResult.data ?? undefined }}
+      source={{ requestedDate, requestedPlayerId, duplicatedOccurrence: occurrenceResult.data ?? undefined }}
       showsTemplatesInitially={showsTemplatesInitially}
     />
   );

@@ -1,4 +1,4 @@
-import { type Href, router } from 'expo-router';
+import type { Href } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -8,12 +8,10 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { joinParts } from '@/i18n/describeTask';
 import type { Assignment } from '@/logic/model/assignment';
 import { sortByValue } from '@/logic/sorting';
-import { getDisplayStatus, isCompletedStatus } from '@/logic/status';
+import { isCompletedStatus } from '@/logic/status';
 
-import { KindTile } from '../task/KindLabel';
-import { AppText } from '../ui/AppText';
+import { AssignmentStatusRow } from './AssignmentStatusRow';
 import { EmptyCard } from '../ui/EmptyCard';
-import { ListRow } from '../ui/ListRow';
 import { PagedList } from '../ui/PagedList';
 import { Section } from '../ui/Section';
 
@@ -26,10 +24,10 @@ function getHistoryTime({ completedAt, dueAt }: Assignment): number {
   return completedAt ?? dueAt;
 }
 
-/** The assignments that are past due or completed, dated as on the Tasks tab. */
+/** The assignments that are past due or completed, by day of completion, with the due date where it differs. */
 export function TaskHistorySection({ history, getHref }: TaskHistorySectionProps) {
   const { t } = useTranslation();
-  const { formatDay } = useFormatter();
+  const { formatDate, formatDay } = useFormatter();
   const currentTimeMs = useCurrentTime();
   const assignments = sortByValue(
     (history.result.data ?? []).filter(
@@ -40,24 +38,15 @@ export function TaskHistorySection({ history, getHref }: TaskHistorySectionProps
   );
 
   function renderAssignment(assignment: Assignment) {
-    const { id, taskContent, effort } = assignment;
+    const { id, dueAt, effort } = assignment;
     const day = formatDay(getHistoryTime(assignment), currentTimeMs);
-    const status = getDisplayStatus(assignment);
+    const caption = joinParts([
+      day,
+      day !== formatDay(dueAt, currentTimeMs) && t('progress.tasks.dueDate', { date: formatDate(dueAt) }),
+      effort && t('progress.tasks.effort', { effort }),
+    ]);
     return (
-      <ListRow
-        key={id}
-        title={taskContent.title}
-        leading={<KindTile kind={taskContent.kind} />}
-        subtitle={
-          <AppText variant="caption" color="textSecondary">
-            <AppText variant="captionBold" color={status}>
-              {t(`common.statuses.${status}`)}
-            </AppText>
-            {` · ${joinParts([day, effort && t('progress.tasks.effort', { effort })])}`}
-          </AppText>
-        }
-        onPress={() => router.push(getHref(assignment))}
-      />
+      <AssignmentStatusRow key={id} assignment={assignment} caption={caption} href={getHref(assignment)} />
     );
   }
 

@@ -24,15 +24,21 @@ export interface EditorSource {
   editTarget?: EditTarget;
   duplicatedOccurrence?: Occurrence;
   requestedDate?: LocalDate;
+  /** The player who is preselected for a new task. */
+  requestedPlayerId?: string;
 }
 
-function getDraftKey(teamId: string, { editTarget, duplicatedOccurrence }: EditorSource): string {
+function getDraftKey(
+  teamId: string,
+  { editTarget, duplicatedOccurrence, requestedPlayerId }: EditorSource,
+): string {
   if (editTarget) return `taskEditor:${teamId}:edit:${editTarget.taskId}:${editTarget.localDate ?? 'all'}`;
+  if (requestedPlayerId) return `taskEditor:${teamId}:player:${requestedPlayerId}`;
   return `taskEditor:${teamId}:${duplicatedOccurrence ? `duplicate:${duplicatedOccurrence.id}` : 'new'}`;
 }
 
 function createPristineDraft(source: EditorSource, timeZone: string): TaskDraft {
-  const { editTarget, duplicatedOccurrence, requestedDate = null } = source;
+  const { editTarget, duplicatedOccurrence, requestedDate = null, requestedPlayerId } = source;
   const dueAt = getDefaultDueAt(requestedDate, timeZone, Date.now());
   return {
     taskId: editTarget?.taskId ?? randomUUID(),
@@ -41,6 +47,7 @@ function createPristineDraft(source: EditorSource, timeZone: string): TaskDraft 
     requestedDate,
     values: createFormValues(
       editTarget?.savedDefinition ?? {
+        assignees: requestedPlayerId ? { type: 'players', playerIds: [requestedPlayerId] } : undefined,
         ...duplicatedOccurrence,
         schedule: { dueAt, repeatDays: null, repeatUntil: null },
       },

@@ -68,6 +68,9 @@ export const analysis: typeof en.analysis = {
       'Die Quote ist erledigt plus verspätet, geteilt durch erledigt, verspätet und verpasst. Belastung ist Anstrengung × Minuten.',
   },
   player: {
+    assignTask: 'Aufgabe zuweisen',
+    upcoming: 'Kommende Aufgaben',
+    noUpcoming: 'Für diesen Spieler ist noch nichts geplant.',
     rateByKind: 'Quote nach Art',
     formerPlayer: 'Frühere Ergebnisse bleiben beim Team. Läufe und Bestzeiten werden nicht mehr angezeigt.',
   },

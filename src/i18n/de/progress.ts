@@ -50,6 +50,7 @@ export const progress: typeof en.progress = {
   },
   tasks: {
     title: 'Bisherige Aufgaben',
+    dueDate: 'fällig am {{date}}',
     empty: 'Aufgaben stehen hier, sobald sie erledigt oder fällig sind.',
     effort: 'Anstrengung\u00A0{{effort}}',
   },

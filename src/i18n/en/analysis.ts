@@ -64,6 +64,9 @@ export const analysis = {
     footnote: 'Completion rate is done plus late, over done, late and missed. Load is effort × minutes.',
   },
   player: {
+    assignTask: 'Assign task',
+    upcoming: 'Upcoming tasks',
+    noUpcoming: 'Nothing is planned for this player yet.',
     rateByKind: 'Rate by kind',
     formerPlayer: 'Past results stay with the team. Runs and personal bests are no longer shown.',
   },

@@ -48,6 +48,7 @@ export const progress = {
   },
   tasks: {
     title: 'Task history',
+    dueDate: 'due {{date}}',
     empty: 'Tasks are listed here once they are done or past due.',
     effort: 'Effort\u00A0{{effort}}',
   },

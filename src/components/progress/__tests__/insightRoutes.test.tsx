@@ -95,6 +95,23 @@ test('a row of Team Analysis opens the player page on the same period', async ()
   expect(screen.getByLabelText('2 of 2 in 7 days: 100%')).toBeOnTheScreen();
 });
 
+test('the player page lists upcoming tasks, dates a late one, and starts a task for that player', async () => {
+  const lateTask = buildTaskDocuments({ taskId: 'late', dueAt: Date.parse('2025-03-05T11:00Z') });
+  Object.assign(lateTask.assignments[0], { status: 'late', completedAt: Date.now() });
+  const documents = { ...lateTask.documents, ...buildTaskDocuments({ title: 'Sprints' }).documents };
+  const { backend } = await renderApp('coach', '/players/player', { documents });
+  expect(screen.getByText(/^Late · .+ · due Wed, 5 Mar$/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Sprints/ })).toHaveTextContent(/Open · /);
+
+  backend.callFunction.mockResolvedValue({ revision: 1 });
+  await pressButton('Assign task');
+  await pressButton('Assign to 1 player');
+  expect(backend.callFunction).toHaveBeenCalledWith(
+    'saveTask',
+    expect.objectContaining({ assignees: { type: 'players', playerIds: ['player'] } }),
+  );
+});
+
 test('the page of a former player keeps results and leaves out runs', async () => {
   const path = getTeamDocumentPath(TEAM_ID, 'memberships', 'player');
   const documents = { ...buildHistory(2), [path]: { ...buildTeamDocuments()[path], active: false } };
@@ -102,4 +119,5 @@ test('the page of a former player keeps results and leaves out runs', async () =
   expect(screen.getByLabelText('2 of 2 in 30 days: 100%')).toBeOnTheScreen();
   expect(screen.getByText('Former player')).toBeOnTheScreen();
   expect(screen.queryByText('Personal bests')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Assign task' })).toBeNull();
 });

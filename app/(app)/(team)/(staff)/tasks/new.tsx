@@ -1,17 +1,19 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { NewTaskScreen } from '@/components/editor/NewTaskScreen';
-import { localDateSchema } from '@/logic/model/common';
+import { documentIdSchema, localDateSchema } from '@/logic/model/common';
 
 export default function NewTaskRoute() {
-  const { date, duplicateOccurrenceId, showTemplates } = useLocalSearchParams<{
+  const { date, playerId, duplicateOccurrenceId, showTemplates } = useLocalSearchParams<{
     date?: string;
+    playerId?: string;
     duplicateOccurrenceId?: string;
     showTemplates?: string;
   }>();
   return (
     <NewTaskScreen
       requestedDate={localDateSchema.safeParse(date).data}
+      requestedPlayerId={documentIdSchema.safeParse(playerId).data}
       duplicateOccurrenceId={duplicateOccurrenceId}
       showsTemplatesInitially={showTemplates === '1'}
     />
