@@ -257,6 +257,19 @@ test('copying a week copies its one-off tasks once, however often it is requeste
   ]);
 });
 
+test('copying a week with taskIds copies only those tasks', async () => {
+  const scenario = await createTaskScenario(['mia']);
+  await scenario.saveTask({ title: 'A' });
+  await scenario.saveTask({ taskId: 'other', title: 'B' });
+  await scenario.callAsCoach('copyWeek', {
+    requestId: 'first',
+    weekStart: '2026-01-05',
+    weekCount: 1,
+    taskIds: ['other'],
+  });
+  expect(await listAssignments(scenario, 'mia')).toEqual(['01-06 18:00 A', '01-06 18:00 B', '01-13 18:00 B']);
+});
+
 test('a new time zone keeps the wall-clock time of upcoming dates', async () => {
   const scenario = await createTaskScenario(['mia']);
   await scenario.saveTask({ ...TUESDAYS, title: 'A', repeatUntil: '2026-01-13' });

@@ -79,7 +79,7 @@ export const rescheduleOccurrence: CallableHandler<'rescheduleOccurrence'> = asy
 /** Leaves out archived tasks, times that have passed, and copies that a target week already has. */
 export const copyWeek: CallableHandler<'copyWeek'> = async (
   context,
-  { teamId, requestId, weekStart, weekCount },
+  { teamId, requestId, weekStart, weekCount, taskIds },
   caller,
 ) => {
   const { timeZone } = caller.team;
@@ -92,7 +92,10 @@ export const copyWeek: CallableHandler<'copyWeek'> = async (
   );
 
   const copies: TaskCopy[] = [];
-  const sources = occurrences.filter(({ dueAt, repeatDays }) => !repeatDays && dueAt < getWeekStartMs(1));
+  const sources = occurrences.filter(
+    ({ taskId, dueAt, repeatDays }) =>
+      !repeatDays && dueAt < getWeekStartMs(1) && (taskIds?.includes(taskId) ?? true),
+  );
   await runConcurrently(sources, async (source) => {
     const [task, assignees] = await Promise.all([
       readDocument(getTeamCollection(context, teamId, 'tasks').doc(source.taskId)),

@@ -3,28 +3,28 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { useState } from 'react';
 
 import { callFunction } from '@/hooks/callFunction';
+import { useCopySelection } from '@/hooks/planner/useCopySelection';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
-import { describeDateRange, describeTeamTime } from '@/i18n/describeSchedule';
+import { describeDateRange } from '@/i18n/describeSchedule';
 import { MAX_COPIED_WEEKS } from '@/logic/api/tasks';
 import type { Occurrence } from '@/logic/model/assignment';
 import { DAYS_PER_WEEK } from '@/logic/planner/week';
 import { addDays, type LocalDate } from '@/logic/time';
 import { showToast } from '@/store/overlays';
 
-import { KindTile } from '../task/KindLabel';
+import { CopyWeekRow } from './CopyWeekRow';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card, ListCard } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { ListRow } from '../ui/ListRow';
+import { QueryBoundary } from '../ui/QueryBoundary';
 import { Sheet } from '../ui/Sheet';
 import { Stepper } from '../ui/Stepper';
 
 interface CopyWeekSheetProps {
   weekStart: LocalDate;
-  /** The week's one-off occurrences. */
   occurrences: readonly Occurrence[];
   onClose(): void;
 }
@@ -32,14 +32,21 @@ interface CopyWeekSheetProps {
 export function CopyWeekSheet({ weekStart, occurrences, onClose }: CopyWeekSheetProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { teamId, timeZone } = useActiveTeam();
+  const { teamId } = useActiveTeam();
+  const { result, taskIds, setTaskSelected } = useCopySelection(occurrences);
   const [requestId] = useState(randomUUID);
   const [weekCount, setWeekCount] = useState(1);
   const targetStart = addDays(weekStart, DAYS_PER_WEEK);
   const targetEnd = addDays(targetStart, weekCount * DAYS_PER_WEEK - 1);
 
   async function copyWeek(): Promise<void> {
-    const { taskCount } = await callFunction('copyWeek', { teamId, requestId, weekStart, weekCount });
+    const { taskCount } = await callFunction('copyWeek', {
+      teamId,
+      requestId,
+      weekStart,
+      weekCount,
+      taskIds,
+    });
     onClose();
     showToast({
       message:
@@ -47,7 +54,7 @@ export function CopyWeekSheet({ weekStart, occurrences, onClose }: CopyWeekSheet
     });
   }
 
-  if (occurrences.length === 0) {
+  if (result.data?.length === 0) {
     return (
       <Sheet title={t('planner.copy.title')} onClose={onClose}>
         <EmptyState
@@ -66,7 +73,7 @@ export function CopyWeekSheet({ weekStart, occurrences, onClose }: CopyWeekSheet
         <Button
           fill
           label={t('planner.copy.submit', { count: weekCount })}
-
+          disabled={taskIds.length === 0}
           onPress={copyWeek}
         />
       }
@@ -84,16 +91,20 @@ export function CopyWeekSheet({ weekStart, occurrences, onClose }: CopyWeekSheet
         </AppText>
       </Card>
       <AppText color="textSecondary">{t('planner.copy.message')}</AppText>
-      <ListCard>
-        {occurrences.map(({ id, dueAt, taskContent }) => (
-          <ListRow
-            key={id}
-            leading={<KindTile kind={taskContent.kind} />}
-            title={taskContent.title}
-            subtitle={describeTeamTime(dueAt, timeZone, formatter)}
-          />
-        ))}
-      </ListCard>
+      <QueryBoundary result={result}>
+        {(copyableOccurrences) => (
+          <ListCard>
+            {copyableOccurrences.map((occurrence) => (
+              <CopyWeekRow
+                key={occurrence.id}
+                occurrence={occurrence}
+                isChecked={taskIds.includes(occurrence.taskId)}
+                onChange={(isChecked) => setTaskSelected(occurrence.taskId, isChecked)}
+              />
+            ))}
+          </ListCard>
+        )}
+      </QueryBoundary>
       <AppText variant="caption" color="textSecondary">
         {t('planner.copy.exceptions')}
       </AppText>

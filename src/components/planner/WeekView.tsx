@@ -12,7 +12,7 @@ import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeDateRange } from '@/i18n/describeSchedule';
 import { filterOccurrences, isFilterActive, type TaskFilter } from '@/logic/planner/taskFilter';
-import { DAYS_PER_WEEK, groupByDay, selectCopyableOccurrences } from '@/logic/planner/week';
+import { DAYS_PER_WEEK, groupByDay } from '@/logic/planner/week';
 import { getGenerationEndDate } from '@/logic/schedule';
 import { addDays, getLocalDate, getWeekStart } from '@/logic/time';
 
@@ -123,7 +123,7 @@ export function WeekView({ filter, searchText, onClearFilters }: WeekViewProps) 
       {isCopySheetOpen && (
         <CopyWeekSheet
           weekStart={weekStart}
-          occurrences={selectCopyableOccurrences(result.data ?? [])}
+          occurrences={result.data ?? []}
           onClose={() => setIsCopySheetOpen(false)}
         />
       )}

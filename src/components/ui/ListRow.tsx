@@ -85,12 +85,17 @@ interface ToggleRowProps extends RowContentProps {
   onChange(isChecked: boolean): unknown;
 }
 
-export function CheckboxRow({ isChecked, onChange, ...content }: ToggleRowProps) {
+export function CheckboxRow({
+  isChecked,
+  onChange,
+  accessibleName,
+  ...content
+}: ToggleRowProps & { accessibleName?: string }) {
   const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
-      aria-label={content.title}
+      aria-label={accessibleName ?? content.title}
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
       style={styles.row}

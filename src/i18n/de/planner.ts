@@ -119,14 +119,15 @@ export const planner: typeof en.planner = {
   copy: {
     title: 'Woche kopieren',
     message:
-      'Diese einmaligen Aufgaben werden mit Wochentag, Uhrzeit und Spielern kopiert. Wiederkehrende Aufgaben laufen von selbst weiter.',
+      'Die ausgewählten Aufgaben werden mit Wochentag, Uhrzeit und Spielern kopiert. Wiederkehrende Aufgaben laufen von selbst weiter.',
     emptyTitle: 'Keine einmaligen Aufgaben',
     emptyMessage:
       'Plane welche in dieser Woche und kopiere sie dann in die Folgewochen. Wiederkehrende Aufgaben laufen von selbst weiter.',
+    rescheduled: 'Neu angesetzt',
     weekCount: 'Folgewochen',
     target: 'Ziel: {{dateRange}}',
     exceptions:
-      'Ausgelassen werden archivierte Aufgaben, vergangene Termine und Aufgaben, die eine Woche schon hat.',
+      'Ausgelassen werden archivierte Aufgaben, Kopien, die in der Vergangenheit fällig wären, und Aufgaben, die es in der Zielwoche schon gibt.',
     submit_one: 'In die Folgewoche kopieren',
     submit_other: 'In {{count}} Wochen kopieren',
   },

@@ -116,13 +116,15 @@ export const planner = {
   copy: {
     title: 'Copy week',
     message:
-      'These one-off tasks are copied with the same weekday, time and players. Repeating tasks carry on by themselves.',
+      'The ticked tasks are copied with the same weekday, time and players. Repeating tasks carry on by themselves.',
     emptyTitle: 'No one-off tasks',
     emptyMessage:
       'Add some to this week, then copy them to the following weeks. Repeating tasks carry on by themselves.',
+    rescheduled: 'Rescheduled',
     weekCount: 'Following weeks',
     target: 'Copies to {{dateRange}}',
-    exceptions: 'Archived tasks, dates that have passed and tasks that a week already has are left out.',
+    exceptions:
+      'Left out are archived tasks, copies that would be due in the past, and tasks that the target week already has.',
     submit_one: 'Copy to the following week',
     submit_other: 'Copy to {{count}} weeks',
   },

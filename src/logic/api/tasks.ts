@@ -59,6 +59,8 @@ export const taskContracts = {
       requestId: documentIdSchema,
       weekStart: localDateSchema,
       weekCount: z.int().min(1).max(MAX_COPIED_WEEKS),
+      /** The tasks to copy; all of them if omitted. */
+      taskIds: z.array(taskIdSchema).optional(),
     }),
     output: z.custom<{ taskCount: number }>(),
   },

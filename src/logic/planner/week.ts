@@ -1,5 +1,11 @@
 import { group, range } from 'd3-array';
 
+import {
+  type AssigneeOptions,
+  buildAssignees,
+  createAssigneeValues,
+  findEmptySelectionField,
+} from '../editor/assigneeValues';
 import type { Occurrence } from '../model/assignment';
 import { addDays, getLocalDate, type LocalDate } from '../time';
 import { canRestoreDate } from './taskActions';
@@ -34,7 +40,15 @@ export function groupByDay(
   });
 }
 
-/** The one-off occurrences that are still assigned. */
-export function selectCopyableOccurrences(occurrences: readonly Occurrence[]): Occurrence[] {
-  return occurrences.filter(({ repeatDays, cancelReason }) => !repeatDays && !cancelReason);
+/** The one-off occurrences that are still assigned, each with the groups or players that the team still has. */
+export function selectCopyableOccurrences(
+  occurrences: readonly Occurrence[],
+  options: AssigneeOptions,
+): Occurrence[] {
+  return occurrences.flatMap((occurrence) => {
+    if (occurrence.repeatDays || occurrence.cancelReason) return [];
+    const values = createAssigneeValues(occurrence.assignees);
+    const assignees = buildAssignees(values, occurrence.taskContent.kind, options);
+    return findEmptySelectionField(assignees) ? [] : { ...occurrence, assignees };
+  });
 }

@@ -126,6 +126,23 @@ test('a failed week copy is retried with the same request id', async () => {
   expect(screen.getByText('1 task added')).toBeOnTheScreen();
 });
 
+test('a week copy starts without rescheduled tasks and sends the ticked ones', async () => {
+  const copy = buildTaskDocuments({ taskId: 'copy', title: 'Sprints', dueAt: Date.now() });
+  copy.occurrence.rescheduledFromId = 'original_2025-03-05';
+  const documents = { ...copy.documents, ...buildTaskDocuments({ dueAt: Date.now() }).documents };
+  const { backend } = await renderApp('coach', '/', { documents });
+  fireEvent.press(screen.getByRole('radio', { name: 'Week' }));
+  await pressButton('Copy week');
+  fireEvent.press(await screen.findByRole('checkbox', { name: /^Hips/, checked: true }));
+  expect(queryButton('Copy to the following week')).toBeDisabled();
+  fireEvent.press(screen.getByRole('checkbox', { name: /^Sprints, Rescheduled/, checked: false }));
+  await pressButton('Copy to the following week');
+  expect(backend.callFunction).toHaveBeenLastCalledWith(
+    'copyWeek',
+    expect.objectContaining({ taskIds: ['copy'] }),
+  );
+});
+
 test('the archive lists only archived tasks and restores one', async () => {
   const archived = buildTaskDocuments({ taskId: 'archived', title: 'Old plan' });
   archived.task.archived = true;

@@ -43,11 +43,18 @@ test('of the cancelled dates, the week keeps only skipped ones that are still up
   ]);
 });
 
-test('repeats and archived tasks are not copyable', () => {
+test('repeats, archived tasks and tasks whose assignees are all gone are not copyable', () => {
+  const dueTime = '2027-01-15T17:00Z';
   const occurrences = [
-    buildOccurrence('oneOff', '2027-01-15T17:00Z'),
-    buildOccurrence('repeat', '2027-01-15T17:00Z', { repeatDays: [5] }),
-    buildOccurrence('archived', '2027-01-15T17:00Z', { cancelReason: 'archived' }),
+    buildOccurrence('oneOff', dueTime),
+    buildOccurrence('repeat', dueTime, { repeatDays: [5] }),
+    buildOccurrence('archived', dueTime, { cancelReason: 'archived' }),
+    buildOccurrence('deletedGroup', dueTime, { assignees: { type: 'groups', groupIds: ['deleted'] } }),
+    buildOccurrence('formerPlayer', dueTime, { assignees: { type: 'players', playerIds: ['zoe'] } }),
+    buildOccurrence('twoPlayers', dueTime, { assignees: { type: 'players', playerIds: ['mia', 'zoe'] } }),
   ];
-  expect(listIds(selectCopyableOccurrences(occurrences))).toEqual(['oneOff']);
+  expect(selectCopyableOccurrences(occurrences, { players: [{ id: 'mia' }], groups: [] })).toMatchObject([
+    { id: 'oneOff' },
+    { id: 'twoPlayers', assignees: { playerIds: ['mia'] } },
+  ]);
 });
