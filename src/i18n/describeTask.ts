@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Exercise, IntervalBlock, RunPlan, TestUnit } from '@/logic/model/taskContent';
+import { getTargetSec } from '@/logic/runPlan';
 
 import type { Formatter } from './formatter';
 
@@ -35,18 +36,20 @@ export function describeWork({ workMeters, workSec = 0 }: IntervalBlock, formatt
   return workMeters ? formatter.formatDistance(workMeters) : formatter.formatSeconds(workSec);
 }
 
-/** "5 km", "4 × 400 m · rest 60 s" or "3 × (400 m + 200 m)". */
-export function describeRunPlan(
-  { targetMeters, intervals, repeats }: RunPlan,
-  t: TFunction,
-  formatter: Formatter,
-): string {
+/** "5 km", "30 min", "4 × 400 m" or "3 × (400 m + 200 m)". */
+export function describeRunAmount(plan: RunPlan, formatter: Formatter): string {
+  const { targetMeters, intervals, repeats } = plan;
   if (targetMeters) return formatter.formatDistance(targetMeters);
   const workText = intervals.map((block) => describeWork(block, formatter)).join(' + ');
   if (intervals.length > 1) return repeats > 1 ? `${repeats} × (${workText})` : workText;
-  const restSec = intervals[0]?.restSec;
+  return getTargetSec(plan) ? workText : `${repeats} × ${workText}`;
+}
+
+/** The amount, with the rest if the plan has one block: "4 × 400 m · rest 60 s". */
+export function describeRunPlan(plan: RunPlan, t: TFunction, formatter: Formatter): string {
+  const restSec = plan.intervals.length === 1 && plan.intervals[0]?.restSec;
   return joinParts([
-    `${repeats} × ${workText}`,
+    describeRunAmount(plan, formatter),
     restSec && t('task.rest', { duration: formatter.formatSeconds(restSec) }),
   ]);
 }

@@ -20,7 +20,7 @@ export function FormTextField({ name, ...fieldProps }: FormFieldProps) {
 }
 
 interface FormNumberFieldProps extends FormFieldProps {
-  format: 'integer' | 'seconds' | 'meters' | 'kilometers' | 'kilograms';
+  format: 'integer' | 'seconds' | 'minutes' | 'meters' | 'kilometers' | 'kilograms';
 }
 
 export function FormNumberField({ name, format, ...fieldProps }: FormNumberFieldProps) {

@@ -3,6 +3,7 @@ import { useTaskForm, useTaskFormValue } from '@/hooks/editor/useTaskForm';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeRunPlan, joinParts } from '@/i18n/describeTask';
+import { RUN_PLAN_TYPES } from '@/logic/editor/formValues';
 import type { RunPlan } from '@/logic/model/taskContent';
 import { estimateWorkSec, getRunPlanTotals } from '@/logic/runPlan';
 
@@ -14,8 +15,6 @@ import { Card } from '../ui/Card';
 import { SegmentedControl } from '../ui/Chip';
 import { Column } from '../ui/Flex';
 import { Section } from '../ui/Section';
-
-const PLAN_TYPES = ['distance', 'intervals'] as const;
 
 function RunPlanPreview({ plan }: { plan: RunPlan }) {
   const { t } = useTranslation();
@@ -53,20 +52,26 @@ export function RunPlanFields() {
     <Section title={t('editor.fields.runPlan')}>
       <SegmentedControl
         label={t('editor.runPlan.type')}
-        options={PLAN_TYPES.map((value) => ({ value, label: t(`editor.runPlan.types.${value}`) }))}
+        options={RUN_PLAN_TYPES.map((value) => ({ value, label: t(`editor.runPlan.types.${value}`) }))}
         value={values.type}
         onChange={(type) => setValue('taskContent.runPlan.type', type)}
       />
-      {values.type === 'distance' ? (
+      {values.type === 'distance' && (
         <FormNumberField
           name="taskContent.runPlan.targetMeters"
           format="kilometers"
           label={t('editor.runPlan.targetMeters')}
         />
-      ) : (
-        <IntervalList />
       )}
-      {plan && <RunPlanPreview plan={plan} />}
+      {values.type === 'duration' && (
+        <FormNumberField
+          name="taskContent.runPlan.targetSec"
+          format="minutes"
+          label={t('editor.runPlan.targetSec')}
+        />
+      )}
+      {values.type === 'intervals' && <IntervalList />}
+      {plan && values.type !== 'duration' && <RunPlanPreview plan={plan} />}
     </Section>
   );
 }

@@ -1,11 +1,12 @@
 import { formatNumberField } from '@/i18n/validation';
 import { createAssigneeValues } from '@/logic/editor/assigneeValues';
-import type {
-  ContentValues,
-  ExerciseValues,
-  IntervalValues,
-  RunPlanValues,
-  TaskFormValues,
+import {
+  type ContentValues,
+  DEFAULT_TARGET_MINUTES,
+  type ExerciseValues,
+  type IntervalValues,
+  type RunPlanValues,
+  type TaskFormValues,
 } from '@/logic/editor/formValues';
 import { createScheduleValues } from '@/logic/editor/scheduleValues';
 import {
@@ -18,6 +19,7 @@ import {
   type TaskKind,
 } from '@/logic/model/taskContent';
 import type { TaskDefinition } from '@/logic/planning/taskEdits';
+import { getTargetSec } from '@/logic/runPlan';
 
 import { suggestTitle } from './suggestTitle';
 
@@ -53,10 +55,17 @@ function createIntervalValues({ workMeters, workSec, restSec }: IntervalBlock): 
   };
 }
 
+function formatMinutesField(durationSec: number): string {
+  return durationSec % 60 === 0 ? String(durationSec / 60) : formatNumberField(durationSec, 'minutes');
+}
+
 function createRunPlanValues(runPlan?: RunPlan | null): RunPlanValues {
-  const intervalPlan = runPlan?.intervals.length ? runPlan : null;
+  const targetSec = runPlan && getTargetSec(runPlan);
+  const intervalPlan = runPlan?.intervals.length && !targetSec ? runPlan : null;
+  const targetType = targetSec ? 'duration' : 'distance';
   return {
-    type: intervalPlan ? 'intervals' : 'distance',
+    type: intervalPlan ? 'intervals' : targetType,
+    targetSec: formatMinutesField(targetSec ?? DEFAULT_TARGET_MINUTES * 60),
     targetMeters: formatNumberField(runPlan?.targetMeters ?? DEFAULT_TARGET_METERS, 'kilometers'),
     intervals: (intervalPlan?.intervals ?? [DEFAULT_INTERVAL]).map(createIntervalValues),
     repeats: intervalPlan?.repeats ?? DEFAULT_REPEATS,

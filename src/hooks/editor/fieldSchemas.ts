@@ -80,9 +80,17 @@ export const runPlanFieldsSchema = z
       type: z.literal('distance'),
       targetMeters: createRequiredNumberSchema('kilometers', runPlanSchema.shape.targetMeters),
     }),
+    z.object({
+      type: z.literal('duration'),
+      targetSec: createRequiredNumberSchema('minutes', intervalBlockSchema.shape.workSec),
+    }),
     z.object({ type: z.literal('intervals'), intervals: z.array(intervalFieldsSchema), repeats: z.number() }),
   ])
-  .transform(({ type: _type, ...plan }): RunPlan => ({ intervals: [], repeats: 1, ...plan }))
+  .transform(({ type: _type, ...plan }): RunPlan =>
+    'targetSec' in plan
+      ? { intervals: [{ workSec: plan.targetSec, restSec: 0 }], repeats: 1 }
+      : { intervals: [], repeats: 1, ...plan },
+  )
   .pipe(runPlanSchema);
 
 export const circuitFieldsSchema = circuitSchema.extend({

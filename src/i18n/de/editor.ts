@@ -125,8 +125,9 @@ export const editor: typeof en.editor = {
   },
   runPlan: {
     type: 'Art des Laufs',
-    types: { distance: 'Distanz', intervals: 'Intervalle' },
+    types: { distance: 'Distanz', duration: 'Dauer', intervals: 'Intervalle' },
     targetMeters: 'Zieldistanz',
+    targetSec: 'Laufzeit',
     block: 'Block {{position}}',
     addBlock: 'Block hinzufügen',
     removeBlock: 'Block {{position}} entfernen',

@@ -123,8 +123,9 @@ export const editor = {
   },
   runPlan: {
     type: 'Type of run',
-    types: { distance: 'Distance', intervals: 'Intervals' },
+    types: { distance: 'Distance', duration: 'Duration', intervals: 'Intervals' },
     targetMeters: 'Target distance',
+    targetSec: 'Running time',
     block: 'Block {{position}}',
     addBlock: 'Add block',
     removeBlock: 'Remove block {{position}}',

@@ -31,9 +31,13 @@ const intervalValuesSchema = z.object({
 });
 export type IntervalValues = z.infer<typeof intervalValuesSchema>;
 
+export const RUN_PLAN_TYPES = ['distance', 'duration', 'intervals'] as const;
+export const DEFAULT_TARGET_MINUTES = 30;
+
 const runPlanValuesSchema = z.object({
-  type: z.enum(['distance', 'intervals']),
+  type: z.enum(RUN_PLAN_TYPES),
   targetMeters: z.string(),
+  targetSec: z.string(),
   intervals: z.array(intervalValuesSchema),
   repeats: z.number(),
 });
@@ -79,6 +83,11 @@ const taskFormValuesSchema = z.object({
 });
 export type TaskFormValues = z.infer<typeof taskFormValuesSchema>;
 
+/** With defaults for the fields that the drafts of earlier app versions lack. */
+const storedContentSchema = contentValuesSchema.extend({
+  runPlan: runPlanValuesSchema.extend({ targetSec: z.string().default(String(DEFAULT_TARGET_MINUTES)) }),
+});
+
 export const taskDraftSchema = z.object({
   /** Stored so that a retry after a restart cannot create the task twice. */
   taskId: z.string(),
@@ -88,6 +97,6 @@ export const taskDraftSchema = z.object({
   baseDefinition: z.custom<TaskDefinition>().optional(),
   /** The date that the editor was opened for. */
   requestedDate: localDateSchema.nullable(),
-  values: taskFormValuesSchema,
+  values: taskFormValuesSchema.extend({ taskContent: storedContentSchema }),
 });
 export type TaskDraft = z.infer<typeof taskDraftSchema>;

@@ -1,7 +1,13 @@
-import { i18n } from '@/i18n';
+import { getFormatter, i18n } from '@/i18n';
+import { describeRunPlan } from '@/i18n/describeTask';
 import { getBuiltInTemplates } from '@/i18n/library';
 import { describeIssue } from '@/i18n/validation';
-import type { ContentValues, ExerciseValues, RunPlanValues } from '@/logic/editor/formValues';
+import {
+  type ContentValues,
+  type ExerciseValues,
+  type RunPlanValues,
+  taskDraftSchema,
+} from '@/logic/editor/formValues';
 import { getPlannedExercises } from '@/logic/exercises';
 import { LANGUAGES } from '@/logic/model/common';
 import type { TaskContent } from '@/logic/model/taskContent';
@@ -72,6 +78,15 @@ describe('run plan', () => {
       ],
       repeats: 3,
     });
+  });
+
+  test('a duration is saved as one timed block, reopens as a duration and is described as one', () => {
+    const runPlan = { intervals: [{ workSec: 2700, restSec: 0 }], repeats: 1 };
+    const { data } = parseContent(buildRunValues({ type: 'duration', targetSec: '45' }));
+    expect(data).toMatchObject({ title: '45 min run', runPlan });
+    expect(createContentValues(data).runPlan).toMatchObject({ type: 'duration', targetSec: '45' });
+    expect(describeRunPlan(runPlan, i18n.t, getFormatter())).toMatch(/^45\smin$/);
+    expect(describeRunPlan({ ...runPlan, repeats: 2 }, i18n.t, getFormatter())).toMatch(/^2\s×\s45\smin$/);
   });
 
   test('51 work intervals are refused', () => {
@@ -189,4 +204,27 @@ describe('whole form', () => {
       );
     },
   );
+});
+
+test('a draft of the first release opens with defaults for the fields that were added since', () => {
+  const taskContent = {
+    kind: 'run',
+    title: null,
+    description: '',
+    exercises: [],
+    runPlan: { type: 'distance', targetMeters: '8', intervals: [], repeats: 4 },
+    circuit: { isEnabled: false, rounds: 3, workSec: '30', restSec: '20' },
+    painLimit: 4,
+  };
+  const { values } = taskDraftSchema.parse({
+    taskId: 'task',
+    expectedRevision: 1,
+    requestedDate: null,
+    values: {
+      ...createFormValues({ schedule: { dueAt: 0, repeatDays: null, repeatUntil: null } }),
+      taskContent,
+    },
+  });
+  expect(values.taskContent.runPlan.targetSec).toBe('30');
+  expect(contentFormSchema.parse(values.taskContent).title).toBe('8 km run');
 });
