@@ -22,6 +22,7 @@ import type { TaskDefinition } from '@/logic/planning/taskEdits';
 import { getTargetSec } from '@/logic/runPlan';
 
 import { suggestTitle } from './suggestTitle';
+import { findTitlePattern } from './titlePattern';
 
 const DEFAULT_KIND: TaskKind = 'strength';
 const DEFAULT_CIRCUIT: Circuit = { rounds: 3, workSec: 30, restSec: 20 };
@@ -77,6 +78,8 @@ export function createContentValues(taskContent?: TaskContent): ContentValues {
   const circuit = taskContent?.circuit ?? DEFAULT_CIRCUIT;
   const values = {
     kind: taskContent?.kind ?? DEFAULT_KIND,
+    title: null,
+    titlePattern: null,
     description: taskContent?.description ?? '',
     exercises: taskContent?.exercises.map(createExerciseValues) ?? [],
     runPlan: createRunPlanValues(taskContent?.runPlan),
@@ -88,9 +91,10 @@ export function createContentValues(taskContent?: TaskContent): ContentValues {
     },
     painLimit: taskContent?.painLimit ?? DEFAULT_PAIN_LIMIT,
   };
-  // A saved title that equals the suggestion keeps following the content.
-  const hasCustomTitle = taskContent !== undefined && taskContent.title !== suggestTitle(values);
-  return { ...values, title: hasCustomTitle ? taskContent.title : null };
+  // A saved title that equals the suggestion, or names the run plan, keeps following the content.
+  if (!taskContent || taskContent.title === suggestTitle(values)) return values;
+  const titlePattern = findTitlePattern(taskContent);
+  return { ...values, titlePattern, title: titlePattern ? null : taskContent.title };
 }
 
 export function createFormValues(

@@ -1,19 +1,22 @@
 import { getFormatter, i18n } from '@/i18n';
 import { describeWork } from '@/i18n/describeTask';
 import { hasCircuit } from '@/logic/editor/exerciseFields';
-import type { ContentValues, RunPlanValues } from '@/logic/editor/formValues';
+import type { ContentValues } from '@/logic/editor/formValues';
 import { KIND_DEFINITIONS } from '@/logic/kinds';
 import { taskTitleSchema } from '@/logic/model/taskContent';
 
 import { runPlanFieldsSchema } from './fieldSchemas';
+import { applyTitlePattern } from './titlePattern';
 
 const MAX_NAMED_EXERCISES = 2;
 
-type TitleSource = Pick<ContentValues, 'kind' | 'exercises' | 'runPlan' | 'circuit'>;
+type TitleSource = Pick<ContentValues, 'kind' | 'exercises' | 'runPlan' | 'circuit' | 'titlePattern'>;
 
-function getRunTitle(values: RunPlanValues): string | null {
+function getRunTitle({ runPlan: values, titlePattern }: TitleSource): string | null {
   const runPlan = runPlanFieldsSchema.safeParse(values).data;
   if (!runPlan) return null;
+  const patternTitle = titlePattern && applyTitlePattern(titlePattern, runPlan);
+  if (patternTitle) return patternTitle;
   const { targetMeters, intervals, repeats } = runPlan;
   const formatter = getFormatter();
   if (intervals.length > 1)
@@ -27,7 +30,7 @@ function getRunTitle(values: RunPlanValues): string | null {
 }
 
 function getContentTitle(content: TitleSource): string | null {
-  if (KIND_DEFINITIONS[content.kind].planField === 'runPlan') return getRunTitle(content.runPlan);
+  if (KIND_DEFINITIONS[content.kind].planField === 'runPlan') return getRunTitle(content);
   if (hasCircuit(content)) return i18n.t('editor.titles.circuit', { count: content.circuit.rounds });
   const names = content.exercises.map(({ name }) => name.trim()).filter(Boolean);
   return names.length <= MAX_NAMED_EXERCISES ? names.join(' + ') : null;

@@ -43,10 +43,15 @@ const runPlanValuesSchema = z.object({
 });
 export type RunPlanValues = z.infer<typeof runPlanValuesSchema>;
 
+/** The text around the run plan in a title such as "Easy 5 km". */
+const titlePatternSchema = z.object({ prefix: z.string(), suffix: z.string(), hasIntervals: z.boolean() });
+export type TitlePattern = z.infer<typeof titlePatternSchema>;
+
 export const contentValuesSchema = z.object({
   kind: taskKindSchema,
   /** null while the suggested title applies. */
   title: z.string().nullable(),
+  titlePattern: titlePatternSchema.nullable(),
   description: z.string(),
   exercises: z.array(exerciseValuesSchema),
   runPlan: runPlanValuesSchema,
@@ -85,6 +90,7 @@ export type TaskFormValues = z.infer<typeof taskFormValuesSchema>;
 
 /** With defaults for the fields that the drafts of earlier app versions lack. */
 const storedContentSchema = contentValuesSchema.extend({
+  titlePattern: titlePatternSchema.nullable().default(null),
   runPlan: runPlanValuesSchema.extend({ targetSec: z.string().default(String(DEFAULT_TARGET_MINUTES)) }),
 });
 

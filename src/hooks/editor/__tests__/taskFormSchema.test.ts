@@ -164,6 +164,21 @@ test.each<[string, Partial<ContentValues>]>([
   expect(parseContent(changes).data?.title).toBe(expectedTitle);
 });
 
+test.each<[string, Partial<RunPlanValues>, string]>([
+  ['Easy 5 km', { targetMeters: '8' }, 'Easy 8 km'],
+  ['Easy 5 km', { type: 'duration' }, 'Easy 30 min'],
+  ['Easy 5 km', { type: 'intervals' }, '4 × 400 m intervals'],
+  ['5 km on grass', { targetMeters: '3,5' }, '3.5 km on grass'],
+  ['Twice 2.5 km', { targetMeters: '8' }, 'Twice 2.5 km'],
+  ['Base run', { type: 'intervals' }, 'Base run'],
+])('a 5 km run titled "%s" and changed by %j is titled "%s"', (title, changes, expectedTitle) => {
+  const runPlan = { targetMeters: 5000, intervals: [], repeats: 1 };
+  const values = createContentValues(buildTaskContent({ kind: 'run', title, runPlan }));
+  expect(parseContent({ ...values, runPlan: { ...values.runPlan, ...changes } }).data?.title).toBe(
+    expectedTitle,
+  );
+});
+
 test.each(LANGUAGES)('every built-in template passes through the form in language %s', async (language) => {
   await i18n.changeLanguage(language);
   const applyCircuit = (content: TaskContent) => ({ ...content, exercises: getPlannedExercises(content) });
