@@ -1,7 +1,10 @@
+import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 
 import { restoreTask } from '@/hooks/planner/taskCommands';
+import { useLatestOccurrence } from '@/hooks/planner/useArchivedTasks';
 import { useAssigneesText } from '@/hooks/planner/useAssigneesText';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -17,6 +20,8 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 export function ArchivedTaskCard({ task }: { task: Task }) {
   const { t } = useTranslation();
@@ -24,23 +29,37 @@ export function ArchivedTaskCard({ task }: { task: Task }) {
   const { teamId, timeZone } = useActiveTeam();
   const assigneesText = useAssigneesText(task.assignees);
   const { id, title, kind, dueAt, repeatDays, repeatUntil } = task;
+  const latestOccurrence = useLatestOccurrence(id);
+  const summary = (
+    <Column fill gap="xs">
+      <KindLabel kind={kind} />
+      <AppText variant="heading" numberOfLines={2}>
+        {title}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {joinParts([
+          assigneesText,
+          repeatDays && describeRepeatDays(repeatDays, t, formatter),
+          repeatUntil
+            ? describeDateRange(getLocalDate(dueAt, timeZone), repeatUntil, formatter)
+            : describeTeamTime(dueAt, timeZone, formatter),
+          latestOccurrence === null && t('planner.archive.noResults'),
+        ])}
+      </AppText>
+    </Column>
+  );
   return (
     <Card stripColor={kind} style={styles.card}>
-      <Column gap="xs">
-        <KindLabel kind={kind} />
-        <AppText variant="heading" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {joinParts([
-            assigneesText,
-            repeatDays && describeRepeatDays(repeatDays, t, formatter),
-            repeatUntil
-              ? describeDateRange(getLocalDate(dueAt, timeZone), repeatUntil, formatter)
-              : describeTeamTime(dueAt, timeZone, formatter),
-          ])}
-        </AppText>
-      </Column>
+      {latestOccurrence ? (
+        <Touchable onPress={() => router.push(`/results/${latestOccurrence.id}`)}>
+          <Row>
+            {summary}
+            <Icon icon={ChevronRight} size={18} />
+          </Row>
+        </Touchable>
+      ) : (
+        <Row>{summary}</Row>
+      )}
       <Row wrap justify="space-between">
         <AppText variant="caption" color="textSecondary">
           {t('planner.archive.archivedOn', { date: formatter.formatDate(task.updatedAt, 'withYear') })}

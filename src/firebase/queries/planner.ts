@@ -56,6 +56,18 @@ export function createArchivedTasksQuery(teamId: string, limit: number) {
   );
 }
 
+/** At most one occurrence: the task's latest that is not cancelled. */
+export function createLatestOccurrenceQuery(teamId: string, taskId: string) {
+  return createTeamCollectionQuery<Occurrence>(teamId, 'occurrences', {
+    filters: [
+      ['taskId', '==', taskId],
+      ['cancelledAt', '==', null],
+    ],
+    orderBy: ['dueAt', 'desc'],
+    limit: 1,
+  });
+}
+
 /** At most one active player, to tell whether the team has any without reading the roster. */
 export function createAnyPlayerQuery(teamId: string) {
   return createTeamCollectionQuery<Membership>(teamId, 'memberships', {

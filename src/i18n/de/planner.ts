@@ -136,6 +136,7 @@ export const planner: typeof en.planner = {
     open: 'Archivierte Aufgaben',
     searchLabel: 'Archiv durchsuchen',
     hint: 'Stellst du eine Aufgabe wieder her, bekommen die Spieler ihre kommenden Termine zurück.',
+    noResults: 'Keine Ergebnisse',
     archivedOn: 'Archiviert am {{date}}',
     restore: 'Wiederherstellen',
     restoreLabel: '{{title}} wiederherstellen',

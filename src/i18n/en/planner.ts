@@ -133,6 +133,7 @@ export const planner = {
     open: 'Archived tasks',
     searchLabel: 'Search archived tasks',
     hint: 'Restoring a task gives its upcoming dates back to the players.',
+    noResults: 'No results',
     archivedOn: 'Archived on {{date}}',
     restore: 'Restore',
     restoreLabel: 'Restore {{title}}',

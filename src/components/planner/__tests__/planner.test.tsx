@@ -143,7 +143,7 @@ test('a week copy starts without rescheduled tasks and sends the ticked ones', a
   );
 });
 
-test('the archive lists only archived tasks and restores one', async () => {
+test('the archive lists only archived tasks, restores one and opens its results', async () => {
   const archived = buildTaskDocuments({ taskId: 'archived', title: 'Old plan' });
   archived.task.archived = true;
   const documents = { ...archived.documents, ...buildTaskDocuments().documents };
@@ -156,4 +156,6 @@ test('the archive lists only archived tasks and restores one', async () => {
     taskId: 'archived',
     archived: false,
   });
+  await pressButton(/Whole team/);
+  expect(screen).toHavePathname(`/results/${archived.occurrence.id}`);
 });
