@@ -4,10 +4,10 @@ import { getDatabase } from './database';
 
 const MAX_ROW_COUNT = 300;
 
-export async function readCachedData<Data>(
-  userId: string,
-  query: LiveQuery<Data>,
-): Promise<Data | undefined> {
+/** Identifies the copy of a query or of a callable's result. */
+export type CacheEntry = Pick<LiveQuery<unknown>, 'cacheKey' | 'teamId'>;
+
+export async function readCachedData<Data>(userId: string, query: CacheEntry): Promise<Data | undefined> {
   const database = await getDatabase();
   const rows = await database?.selectRows<{ data_json: string }>(
     'SELECT data_json FROM query_cache WHERE user_id = ? AND cache_key = ?',
@@ -16,11 +16,7 @@ export async function readCachedData<Data>(
   return rows?.[0] && (JSON.parse(rows[0].data_json) as Data);
 }
 
-export async function writeCachedData<Data>(
-  userId: string,
-  query: LiveQuery<Data>,
-  data: Data,
-): Promise<void> {
+export async function writeCachedData<Data>(userId: string, query: CacheEntry, data: Data): Promise<void> {
   const database = await getDatabase();
   await database?.runStatements([
     {
@@ -30,7 +26,7 @@ export async function writeCachedData<Data>(
   ]);
 }
 
-export async function deleteCachedData(userId: string, query: LiveQuery<unknown>): Promise<void> {
+export async function deleteCachedData(userId: string, query: CacheEntry): Promise<void> {
   const database = await getDatabase();
   await database?.runStatements([
     { sql: 'DELETE FROM query_cache WHERE user_id = ? AND cache_key = ?', params: [userId, query.cacheKey] },

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useRef, useState } from 'react';
+import { StyleSheet, type View } from 'react-native';
 
 import { useInvite } from '@/hooks/teams/useInvites';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
@@ -9,6 +10,7 @@ import { type GrantableRole, grantableRoleSchema } from '@/logic/teams/invite';
 
 import { BANDED_CARD_WIDTH } from './BandedCard';
 import { InvitePanel } from './InvitePanel';
+import { InviteShareButtons } from './InviteShareButtons';
 import { Screen } from '../shell/Screen';
 import { navigateBack } from '../shell/ScreenHeader';
 import { Button } from '../ui/Button';
@@ -17,25 +19,19 @@ import { Column } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
 import { QueryBoundary } from '../ui/QueryBoundary';
 
-function RoleInvite({ role }: { role: GrantableRole }) {
-  const { result, regenerateInvite } = useInvite(role);
-  return (
-    <QueryBoundary result={result}>
-      {(invite) => <InvitePanel invite={invite} onRegenerate={regenerateInvite} />}
-    </QueryBoundary>
-  );
-}
-
 export function InviteScreen({ isNewTeam }: { isNewTeam: boolean }) {
   const { t } = useTranslation();
   const { isOwner } = useActiveTeam();
   const [selectedRole, setSelectedRole] = useState<GrantableRole>('player');
   const role = isOwner ? selectedRole : 'player';
+  const { result, regenerateInvite } = useInvite(role);
+  const cardRef = useRef<View>(null);
 
   return (
     <Screen
       title={t('teams.invite.title')}
       onBack={isNewTeam ? null : () => navigateBack('/team')}
+      footer={result.data && <InviteShareButtons invite={result.data} cardRef={cardRef} />}
       headerActions={
         isNewTeam && (
           <Button
@@ -63,7 +59,10 @@ export function InviteScreen({ isNewTeam }: { isNewTeam: boolean }) {
         {role === 'player' && isNewTeam && (
           <Notice severity="success" message={t('teams.invite.teamCreated')} />
         )}
-        <RoleInvite key={role} role={role} />
+        {result.data?.isCached && <Notice icon={CloudOff} message={t('teams.invite.cached')} />}
+        <QueryBoundary result={result}>
+          {(invite) => <InvitePanel invite={invite} cardRef={cardRef} onRegenerate={regenerateInvite} />}
+        </QueryBoundary>
       </Column>
     </Screen>
   );

@@ -1,49 +1,67 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 
-import type { AppError } from '@/logic/errors';
-import type { GrantableRole } from '@/logic/teams/invite';
-import { useSyncState } from '@/store/syncState';
-import { INITIAL_QUERY_STATE, type QueryState } from '@/sync/queryRegistry';
+import { ignoreError } from '@/logic/async';
+import { AppError, getErrorReason } from '@/logic/errors';
+import type { GrantableRole, InviteSummary } from '@/logic/teams/invite';
+import { type CacheEntry, readCachedData, writeCachedData } from '@/sync/queryCache';
 
 import { callFunction } from '../callFunction';
 import { useActiveTeam } from '../useActiveTeam';
+import { useCurrentTime } from '../useCurrentTime';
+import { useFunctionResult } from './useFunctionResult';
 
-/** Loads on mount, on retry and when the connection changes. Remount the caller when `loadData` changes. */
-function useFunctionResult<Data>(loadData: () => Promise<Data>) {
-  const isConnected = useSyncState((state) => state.isConnected);
-  const [state, setState] = useState<QueryState<Data>>(INITIAL_QUERY_STATE);
-  const [attemptCount, setAttemptCount] = useState(0);
-  const setData = useCallback((data: Data) => setState({ data, error: null, isLive: true }), []);
-
-  useEffect(() => {
-    let isCurrent = true;
-    loadData().then(
-      (data) => isCurrent && setData(data),
-      (error: AppError) =>
-        isCurrent && setState((previous) => (previous.data ? previous : { ...previous, error })),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [loadData, setData, attemptCount, isConnected]);
-
-  function retryQuery(): void {
-    setState(INITIAL_QUERY_STATE);
-    setAttemptCount(attemptCount + 1);
-  }
-
-  return { ...state, retryQuery, setData };
+interface InviteRequest {
+  teamId: string;
+  role: GrantableRole;
 }
 
-/** The active team's live invite for `role`. Invites are never cached on the device. */
+interface LoadedInvite extends InviteSummary {
+  /** A cached invite may have been revoked since. */
+  isCached: boolean;
+}
+
+const EXPIRED_COPY_STATE = {
+  data: undefined,
+  error: new AppError('unavailable', 'getInvite is unreachable and the cached invite is past its expiresAt'),
+};
+
+function getCacheEntry({ teamId, role }: InviteRequest): CacheEntry {
+  return { teamId, cacheKey: `invite:${teamId}:${role}` };
+}
+
+async function requestInvite(
+  functionName: 'getInvite' | 'regenerateInvite',
+  userId: string,
+  request: InviteRequest,
+): Promise<LoadedInvite> {
+  const invite = await callFunction(functionName, request);
+  writeCachedData(userId, getCacheEntry(request), invite).catch(ignoreError);
+  return { ...invite, isCached: false };
+}
+
+async function loadInvite(userId: string, request: InviteRequest): Promise<LoadedInvite> {
+  try {
+    return await requestInvite('getInvite', userId, request);
+  } catch (error) {
+    if (getErrorReason(error) !== 'unavailable') throw error;
+    const invite = await readCachedData<InviteSummary>(userId, getCacheEntry(request)).catch(ignoreError);
+    if (!invite) throw error;
+    return { ...invite, isCached: true };
+  }
+}
+
+/** The active team's live invite for `role`. While the server is unreachable, the last one loaded, until it expires. */
 export function useInvite(role: GrantableRole) {
-  const { teamId } = useActiveTeam();
+  const { teamId, userId } = useActiveTeam();
+  const currentTimeMs = useCurrentTime();
   const result = useFunctionResult(
-    useCallback(() => callFunction('getInvite', { teamId, role }), [teamId, role]),
+    useCallback(() => loadInvite(userId, { teamId, role }), [userId, teamId, role]),
   );
+  const isExpired = result.data?.isCached && result.data.expiresAt <= currentTimeMs;
   return {
-    result,
-    regenerateInvite: async () => result.setData(await callFunction('regenerateInvite', { teamId, role })),
+    result: isExpired ? { ...result, ...EXPIRED_COPY_STATE } : result,
+    regenerateInvite: async () =>
+      result.setData(await requestInvite('regenerateInvite', userId, { teamId, role })),
   };
 }
 

@@ -82,6 +82,7 @@ export const teams: typeof en.teams = {
       player: 'Scannen und als Spieler beitreten',
       assistant: 'Scannen und als Co-Trainer beitreten',
     },
+    cached: 'Gespeicherter Link. Er gilt, wenn ihn niemand erneuert hat.',
     qrCode: 'QR-Code des Teamlinks',
     validUntil: 'Homestretch-Teamcode · bis {{date}}',
     copyLink: 'Link kopieren',

@@ -77,6 +77,7 @@ export const teams = {
     assistantWarning:
       'Anyone with this link can assign tasks and see every result. Send it to assistants only.',
     scanHint: { player: 'Scan to join as a player', assistant: 'Scan to join as an assistant' },
+    cached: 'Saved link. It works unless someone has regenerated it.',
     qrCode: 'QR code of the team link',
     validUntil: 'Homestretch team code · expires {{date}}',
     copyLink: 'Copy link',

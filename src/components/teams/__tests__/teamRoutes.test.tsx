@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { AppError } from '@/logic/errors';
 import { createUser } from '@/logic/model/user';
+import { MINUTE_MS } from '@/logic/time';
 import { renderApp } from '@test/support/renderApp';
 import { buildTeamDocuments, TEAM_ID } from '@test/support/teamDocuments';
 
@@ -94,6 +95,26 @@ test('an assistant retries a failed invite and shares the player link, with no r
     'Join U17 on Homestretch: https://homestretch.example/join/ABCD2345\nTeam code: ABCD-2345',
   );
   expect(screen.queryByRole('radio', { name: 'Assistant' })).toBeNull();
+});
+
+test('while the server is unreachable, the last invite of a role is shown until it expires', async () => {
+  const { backend } = await renderApp('coach', '/roster/invite');
+  const selectRole = (name: string) => act(async () => fireEvent.press(screen.getByRole('radio', { name })));
+  backend.callFunction.mockResolvedValueOnce({
+    code: CODE,
+    role: 'player',
+    expiresAt: Date.now() + 5 * MINUTE_MS,
+  });
+  await pressButton('Try again');
+  await selectRole('Assistant');
+  expect(screen.queryByText('ABCD-2345')).toBeNull();
+
+  await selectRole('Player');
+  expect(await screen.findByText('ABCD-2345')).toBeOnTheScreen();
+  expect(screen.getByText(/^Saved link/)).toBeOnTheScreen();
+  await act(async () => jest.advanceTimersByTime(6 * MINUTE_MS));
+  expect(screen.queryByText('ABCD-2345')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Share link' })).toBeNull();
 });
 
 test.each([
