@@ -10,6 +10,7 @@ import { Sheet } from '../ui/Sheet';
 interface SearchSheetProps<Item> {
   title: string;
   searchLabel: string;
+  emptyText?: string;
   items: readonly Item[];
   getItemKey(item: Item): string;
   getSearchableText(item: Item): string;
@@ -21,6 +22,7 @@ interface SearchSheetProps<Item> {
 export function SearchSheet<Item>({
   title,
   searchLabel,
+  emptyText,
   items,
   getSearchableText,
   onClose,
@@ -32,7 +34,11 @@ export function SearchSheet<Item>({
   return (
     <Sheet title={title} onClose={onClose} hasOwnScrolling>
       <SearchField label={searchLabel} placeholder={searchLabel} onSearch={setSearchText} />
-      <SheetList {...listProps} sections={[{ items: matches }]} emptyText={t('teams.noSearchResults')} />
+      <SheetList
+        {...listProps}
+        sections={[{ items: matches }]}
+        emptyText={emptyText ?? t('teams.noSearchResults')}
+      />
     </Sheet>
   );
 }

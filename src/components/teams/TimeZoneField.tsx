@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useTranslation } from '@/hooks/useTranslation';
+import { KEYWORDS_BY_TIME_ZONE } from '@/i18n/timeZoneKeywords';
 import { describeTimeZone, listTimeZones } from '@/logic/teams/timeZones';
 import { HOUR_MS } from '@/logic/time';
 
@@ -42,7 +43,10 @@ export function TimeZoneField({ value, hint, onChange }: TimeZoneFieldProps) {
           searchLabel={t('teams.form.searchTimeZones')}
           items={[selectedZone, ...zones.filter(({ timeZone }) => timeZone !== value)]}
           getItemKey={({ timeZone }) => timeZone}
-          getSearchableText={({ city, region, offsetText }) => `${city} ${region} ${offsetText}`}
+          getSearchableText={({ timeZone, city, region, offsetText }) =>
+            [city, region, offsetText, KEYWORDS_BY_TIME_ZONE[timeZone]].join()
+          }
+          emptyText={t('teams.form.noTimeZones')}
           onClose={() => setIsOpen(false)}
           renderItem={({ timeZone, city, region, offsetText }) => (
             <ListRow

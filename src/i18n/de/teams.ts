@@ -62,7 +62,9 @@ export const teams: typeof en.teams = {
       athletics: 'Leichtathletik',
     },
     timeZone: 'Zeitzone',
-    searchTimeZones: 'Großstadt (englischer Name)',
+    noTimeZones:
+      'Nichts gefunden. Suche nach dem englischen Namen der Hauptstadt oder einer Großstadt in deiner Zeitzone.',
+    searchTimeZones: 'Nach Großstadt suchen',
     createTimeZoneHint: 'Fälligkeiten und Trainingswochen richten sich nach dieser Zeitzone.',
     editTimeZoneHint: 'Wenn du sie änderst, behalten anstehende Aufgaben ihre Uhrzeit.',
     saved: 'Team gespeichert.',

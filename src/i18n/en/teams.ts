@@ -60,6 +60,7 @@ export const teams = {
       athletics: 'Athletics',
     },
     timeZone: 'Time zone',
+    noTimeZones: 'Nothing found. Search for the capital or a large city in your time zone, such as London.',
     searchTimeZones: 'Search by major city',
     createTimeZoneHint: 'Due times and training weeks follow this time zone.',
     editTimeZoneHint: 'If you change it, upcoming tasks keep their time of day.',

@@ -60,6 +60,18 @@ test('a refused team keeps what was typed and names the limit', async () => {
   expect(screen.getByLabelText('Team name')).toHaveDisplayValue('U19');
 });
 
+test('the time zone search finds countries and German city names, and says what to try otherwise', async () => {
+  await renderApp('coach', '/teams/new');
+  await pressButton(/^Time zone/);
+  const searchField = await screen.findByLabelText('Search by major city');
+  for (const searchText of ['Germany', 'München']) {
+    fireEvent.changeText(searchField, 'Kleinkleckersdorf');
+    expect(await screen.findByText(/Search for the capital or a large city/)).toBeOnTheScreen();
+    fireEvent.changeText(searchField, searchText);
+    expect(await screen.findByText('Berlin')).toBeOnTheScreen();
+  }
+});
+
 test('after joining, the team opens only once the memberships listener has it', async () => {
   const { backend } = await renderApp('outsider', '/join', { documents: OUTSIDER_DOCUMENTS });
   const preview = {
