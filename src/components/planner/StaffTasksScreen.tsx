@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useTaskList } from '@/hooks/planner/useTaskList';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useTranslation } from '@/hooks/useTranslation';
 import { EMPTY_TASK_FILTER } from '@/logic/planner/taskFilter';
 import { buildListRows } from '@/logic/planner/taskSections';
@@ -17,6 +19,9 @@ import { Greeting } from '../shell/Greeting';
 import { ListScreen } from '../shell/ListScreen';
 import { FloatingButton } from '../ui/Button';
 
+/** On a shorter phone, the greeting and alerts would push the week's first task out of view. */
+const MIN_HEIGHT_FOR_WEEK_INTRO = 760;
+
 export function StaffTasksScreen() {
   const { t } = useTranslation();
   const [view, setView] = useState<TaskView>('list');
@@ -25,6 +30,9 @@ export function StaffTasksScreen() {
   const [resetCount, setResetCount] = useState(0);
   const [isUpcomingExpanded, setIsUpcomingExpanded] = useState(false);
   const columnCount = useCardColumnCount();
+  const { height: windowHeight } = useWindowDimensions();
+  const isWideLayout = useIsWideLayout();
+  const showsIntro = view === 'list' || isWideLayout || windowHeight >= MIN_HEIGHT_FOR_WEEK_INTRO;
   const taskList = useTaskList(filter, searchText);
   const { sections, isFiltered } = taskList;
   const isListVisible = view === 'list' && !taskList.result.error;
@@ -52,9 +60,13 @@ export function StaffTasksScreen() {
       )}
       listHeader={
         <>
-          <Greeting />
-          <AttentionCard />
-          <NotificationPrompt />
+          {showsIntro && (
+            <>
+              <Greeting />
+              <AttentionCard />
+              <NotificationPrompt />
+            </>
+          )}
           <TaskControls
             key={resetCount}
             view={view}

@@ -17,10 +17,11 @@ import { getGenerationEndDate } from '@/logic/schedule';
 import { addDays, getLocalDate, getWeekStart } from '@/logic/time';
 
 import { CopyWeekSheet } from './CopyWeekSheet';
-import { WeekDayColumn, WeekDayRow } from './WeekDay';
+import { WeekDayColumn } from './WeekDay';
+import { WeekDayList } from './WeekDayList';
 import { AppText } from '../ui/AppText';
 import { Button, IconButton } from '../ui/Button';
-import { Column, Row } from '../ui/Flex';
+import { Row } from '../ui/Flex';
 import { Notice } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
 import { QueryBoundary } from '../ui/QueryBoundary';
@@ -45,6 +46,7 @@ export function WeekView({ filter, searchText, onClearFilters }: WeekViewProps) 
   const weekEnd = addDays(weekStart, DAYS_PER_WEEK - 1);
   const result = useWeekOccurrences(weekStart);
   const matchingOccurrences = filterOccurrences(result.data ?? [], filter, searchText);
+  const isFiltered = isFilterActive(filter, searchText);
   const days = groupByDay(matchingOccurrences, weekStart, timeZone);
 
   return (
@@ -97,7 +99,7 @@ export function WeekView({ filter, searchText, onClearFilters }: WeekViewProps) 
       {weekEnd > getGenerationEndDate(timeZone, currentTimeMs) && (
         <Notice message={t('planner.week.beyondGeneration')} />
       )}
-      {result.data && matchingOccurrences.length === 0 && isFilterActive(filter, searchText) && (
+      {result.data && matchingOccurrences.length === 0 && isFiltered && (
         <Notice
           message={t('planner.empty.noMatchesInWeek')}
           action={{ label: t('planner.empty.clearFilters'), onPress: onClearFilters }}
@@ -112,11 +114,7 @@ export function WeekView({ filter, searchText, onClearFilters }: WeekViewProps) 
               ))}
             </Row>
           ) : (
-            <Column gap="none">
-              {days.map((day) => (
-                <WeekDayRow key={day.localDate} day={day} currentDate={currentDate} />
-              ))}
-            </Column>
+            <WeekDayList days={days} currentDate={currentDate} isFiltered={isFiltered} />
           )
         }
       </QueryBoundary>

@@ -107,6 +107,22 @@ test('a refused move keeps its sheet open with the reason', async () => {
   expect(screen.getByRole('radio', { name: 'Tomorrow' })).toBeChecked();
 });
 
+test('the current week starts at today, and shows its earlier days on request or for a search', async () => {
+  const { documents } = buildTaskDocuments({ dueAt: Date.parse('2027-01-11T17:00Z') });
+  await renderApp('coach', '/', { documents });
+  jest.setSystemTime(Date.parse('2027-01-14T12:00Z'));
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Week' })));
+  expect(screen.getByText('Today · Thu, 14 Jan')).toBeOnTheScreen();
+  expect(screen.queryByText('Wed, 13 Jan')).toBeNull();
+  await pressButton('Show 1 earlier task');
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
+
+  await pressButton('Hide earlier days');
+  expect(screen.queryByText(TITLE)).toBeNull();
+  fireEvent.changeText(screen.getByLabelText('Search tasks'), 'hips');
+  expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+});
+
 test('a failed week copy is retried with the same request id', async () => {
   const { documents } = buildTaskDocuments({ dueAt: Date.now() });
   const { backend } = await renderApp('assistant', '/', { documents });
