@@ -2,16 +2,17 @@ import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import type { RunPlan } from '@/logic/model/taskContent';
-import { estimateWorkSec, expandIntervals, getRunPlanTotals } from '@/logic/runPlan';
+import { estimateWorkSec, expandIntervals } from '@/logic/runPlan';
 import { createStyles, SPACING } from '@/theme';
 
 const DENSE_INTERVAL_COUNT = 12;
 
-/** Work and rest intervals to scale. Decorative: show `describeRunPlan` beside it. */
+/** Work and rest intervals to scale; nothing for a continuous run. Decorative: show `describeRunPlan` beside it. */
 export function RunPlanBar({ plan }: { plan: RunPlan }) {
   const styles = useStyles();
-  const intervals = expandIntervals(plan);
-  const blocks = intervals.length > 0 ? intervals : [getRunPlanTotals(plan)];
+  const blocks = expandIntervals(plan);
+  // A single block would look like a full progress bar.
+  if (blocks.length < 2) return null;
   return (
     <View aria-hidden style={[styles.bar, { gap: blocks.length > DENSE_INTERVAL_COUNT ? 1 : 3 }]}>
       {blocks.map((block, index) => (
