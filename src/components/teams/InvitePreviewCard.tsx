@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '@/hooks/useTranslation';
+import { describeSport } from '@/i18n/describeSport';
 import { formatInviteCode, type InvitePreview } from '@/logic/teams/invite';
 import { SPACING } from '@/theme';
 
@@ -29,7 +30,7 @@ export function InvitePreviewCard({ code, preview, onJoin, onDecline }: InvitePr
         {teamName}
       </AppText>
       <AppText color="textSecondary" align="center">
-        {t('teams.summary', { sport, count: memberCount })}
+        {t('teams.summary', { sport: describeSport(sport, t), count: memberCount })}
       </AppText>
       <AppText align="center">{t(`teams.join.explanation.${role}`)}</AppText>
       <Column gap="xs" style={styles.actions}>

@@ -6,6 +6,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTeamActions } from '@/hooks/teams/useTeamActions';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useTranslation } from '@/hooks/useTranslation';
+import { describeSport } from '@/i18n/describeSport';
 
 import { AppText } from '../ui/AppText';
 import { Button, IconButton } from '../ui/Button';
@@ -17,6 +18,7 @@ export function RosterHeader({ memberCount }: { memberCount: number | undefined 
   const { t } = useTranslation();
   const { team, isStaff, isOwner } = useActiveTeam();
   const { leaveTeam } = useTeamActions();
+  const sport = describeSport(team.sport, t);
   return (
     <Row>
       <Column fill gap="none">
@@ -24,9 +26,7 @@ export function RosterHeader({ memberCount }: { memberCount: number | undefined 
           {t('teams.roster.title')}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {memberCount === undefined
-            ? team.sport
-            : t('teams.summary', { sport: team.sport, count: memberCount })}
+          {memberCount === undefined ? sport : t('teams.summary', { sport, count: memberCount })}
         </AppText>
       </Column>
       {isStaff && (

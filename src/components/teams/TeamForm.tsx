@@ -5,6 +5,7 @@ import { Controller, useWatch } from 'react-hook-form';
 import { useFormDraft } from '@/hooks/teams/useFormDraft';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useTranslation } from '@/hooks/useTranslation';
+import { describeSport, SUGGESTED_SPORTS } from '@/i18n/describeSport';
 import { describeIssue } from '@/i18n/validation';
 import { type TeamDetails, teamDetailsSchema } from '@/logic/model/team';
 
@@ -17,7 +18,6 @@ import { Column, Row } from '../ui/Flex';
 import { FormTextField } from '../ui/FormTextField';
 import { Notice } from '../ui/Notice';
 
-const SUGGESTED_SPORTS = ['football', 'handball', 'basketball', 'volleyball', 'hockey', 'athletics'] as const;
 const resolver = zodResolver(teamDetailsSchema, { error: describeIssue });
 
 interface TeamFormProps {
@@ -44,7 +44,10 @@ export function TeamForm({
   children,
 }: TeamFormProps) {
   const { t } = useTranslation();
-  const { form, isRestored, deleteDraft, discardChanges } = useFormDraft(draftKey, resolver, savedDetails);
+  const { form, isRestored, deleteDraft, discardChanges } = useFormDraft(draftKey, resolver, {
+    ...savedDetails,
+    sport: describeSport(savedDetails.sport, t),
+  });
   const { submitForm, isPending, errorMessage } = useFormSubmission(form, async (details) => {
     await onSubmit(details);
     deleteDraft();

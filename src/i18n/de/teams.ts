@@ -194,7 +194,7 @@ export const teams: typeof en.teams = {
     title: 'Abwesenheiten',
     emptyTitle: 'Niemand fehlt',
     emptyMessage:
-      'Entschuldige Spieler bei Krankheit, Verletzung oder Urlaub, damit diese Tage nicht gegen sie zählen.',
+      'Entschuldige Spieler bei Krankheit, Verletzung oder Urlaub, damit diese Tage nicht als verpasst zählen.',
     periods: { current: 'Aktuell', upcoming: 'Demnächst', past: 'Früher' },
     add: 'Abwesenheit eintragen',
     choosePlayer: 'Wer fehlt?',
