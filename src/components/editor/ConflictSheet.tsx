@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import type { EditConflict } from '@/hooks/editor/useTaskEditor';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -51,8 +53,8 @@ export function ConflictSheet({
   ownDefinition,
   savedTarget,
   assigneeOptions,
-  onKeepBoth,
-  onKeepOwn,
+  mergedDefinition,
+  onSave,
   onKeepSaved,
   onClose,
 }: ConflictSheetProps) {
@@ -61,20 +63,22 @@ export function ConflictSheet({
   const team = { ...assigneeOptions, timeZone: useActiveTeam().timeZone };
   const ownRows = describeTaskVersion(ownDefinition, team, t, formatter);
   const savedRows = savedTarget && describeTaskVersion(savedTarget.savedDefinition, team, t, formatter);
-  const canMerge = onKeepBoth !== null;
+  const canMerge = mergedDefinition !== null;
   return (
     <Sheet
       title={t('editor.conflict.title')}
       onClose={onClose}
       footer={
         <Column fill gap="sm">
-          {onKeepBoth && <Button label={t('editor.conflict.keepBoth')} onPress={onKeepBoth} />}
+          {canMerge && (
+            <Button label={t('editor.conflict.keepBoth')} onPress={() => onSave(mergedDefinition)} />
+          )}
           <Button
             variant={canMerge ? 'secondary' : 'primary'}
             isCompact={canMerge}
             label={t('editor.conflict.keepOwn')}
             disabled={!savedTarget}
-            onPress={onKeepOwn}
+            onPress={() => onSave(ownDefinition)}
           />
           <Button
             variant="secondary"
@@ -92,6 +96,13 @@ export function ConflictSheet({
       {savedRows ? (
         // Focusable, so that keyboard users can scroll the comparison.
         <Column tabIndex={0}>
+          {canMerge && (
+            <VersionCard
+              title={t('editor.conflict.mergedVersion')}
+              rows={describeTaskVersion(mergedDefinition, team, t, formatter)}
+              otherRows={ownRows.filter((row) => savedRows.some((savedRow) => isEqual(savedRow, row)))}
+            />
+          )}
           <VersionCard title={t('editor.conflict.savedVersion')} rows={savedRows} otherRows={ownRows} />
           <VersionCard title={t('editor.conflict.ownVersion')} rows={ownRows} otherRows={savedRows} />
           {savedTarget.overriddenDates.length > 0 && <EditScopeNotice editTarget={savedTarget} />}

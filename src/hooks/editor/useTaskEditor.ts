@@ -26,8 +26,9 @@ export interface EditConflict {
   /** null until the other version has loaded. */
   savedTarget: EditTarget | null;
   /** null if the two edits cannot be merged. */
-  onKeepBoth: (() => Promise<void>) | null;
-  onKeepOwn(): Promise<void>;
+  mergedDefinition: TaskDefinition | null;
+  /** Saves `definition` over the other version. */
+  onSave(definition: TaskDefinition): Promise<void>;
   onKeepSaved(): void;
   onClose(): void;
 }
@@ -99,9 +100,8 @@ export function useTaskEditor({ source, assigneeOptions, onSaved }: TaskEditorOp
     return {
       ownDefinition: conflictingDefinition,
       savedTarget,
-      onKeepBoth:
-        merge && !merge.hasConflict ? () => saveDefinition(merge.definition, taskId, revision) : null,
-      onKeepOwn: () => saveDefinition(conflictingDefinition, taskId, revision),
+      mergedDefinition: merge && !merge.hasConflict ? merge.definition : null,
+      onSave: (definition) => saveDefinition(definition, taskId, revision),
       onKeepSaved: discardDraft,
       onClose: () => setConflictingDefinition(null),
     };

@@ -237,6 +237,7 @@ export const editor: typeof en.editor = {
       'Jemand hat sie gespeichert, während du sie bearbeitet hast. Dein Entwurf ist sicher. Welche Version soll gelten?',
     mergeMessage:
       'Jemand hat sie inzwischen gespeichert. Ihr habt Verschiedenes geändert, also kann beides gelten.',
+    mergedVersion: 'Mit beiden Änderungen',
     savedVersion: 'Andere Version',
     ownVersion: 'Deine Version',
     exercise: 'Übung {{position}}',

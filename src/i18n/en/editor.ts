@@ -231,6 +231,7 @@ export const editor = {
     message: 'Someone else saved it while you were editing. Your draft is safe. Which version should apply?',
     mergeMessage:
       'Someone else saved it while you were editing. You changed different things, so both changes can apply.',
+    mergedVersion: 'With both changes',
     savedVersion: 'Their version',
     ownVersion: 'Your version',
     exercise: 'Exercise {{position}}',

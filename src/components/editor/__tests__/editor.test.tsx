@@ -96,6 +96,7 @@ describe('after someone else saved the task', () => {
 
   test('"Keep both" saves changes to different fields at the new revision', async () => {
     const backend = await saveConflictingTitle({ description: 'Bring a mat' });
+    expect(await screen.findByLabelText('With both changes')).toHaveTextContent(/Hips only.*Bring a mat/);
     await pressButton('Keep both');
     expect(backend.callFunction).toHaveBeenCalledWith(
       'saveTask',
