@@ -22,7 +22,7 @@ function updateCachedData<Data>(
   updateData: (data: Data | undefined) => Data | undefined,
 ): Promise<void> {
   const { userId } = getSession();
-  return readCachedData(userId, query)
+  return readCachedData<Data>(userId, query)
     .then(updateData)
     .then((data) => (data === undefined ? undefined : writeCachedData(userId, query, data)))
     .catch(ignoreError);
