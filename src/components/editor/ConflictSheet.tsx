@@ -1,10 +1,11 @@
+import isEqual from 'fast-deep-equal';
+
+import type { EditConflict } from '@/hooks/editor/useTaskEditor';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/hooks/useTranslation';
 import { describeTaskVersion, type VersionRow } from '@/i18n/describeTaskVersion';
 import type { AssigneeOptions } from '@/logic/editor/assigneeValues';
-import type { EditTarget } from '@/logic/editor/editTarget';
-import type { TaskDefinition } from '@/logic/planning/taskEdits';
 
 import { EditScopeNotice } from './EditScopeNotice';
 import { AppText } from '../ui/AppText';
@@ -43,14 +44,8 @@ function VersionCard({
   );
 }
 
-interface ConflictSheetProps {
-  ownDefinition: TaskDefinition;
-  /** null until the other version has loaded. */
-  savedTarget: EditTarget | null;
+interface ConflictSheetProps extends EditConflict {
   assigneeOptions: AssigneeOptions;
-  onKeepOwn(): Promise<void>;
-  onKeepSaved(): void;
-  onClose(): void;
 }
 
 /** Shows where the user's edit differs from the version that someone else saved meanwhile. */
@@ -58,7 +53,8 @@ export function ConflictSheet({
   ownDefinition,
   savedTarget,
   assigneeOptions,
-  onKeepOwn,
+  mergedDefinition,
+  onSave,
   onKeepSaved,
   onClose,
 }: ConflictSheetProps) {
@@ -67,15 +63,26 @@ export function ConflictSheet({
   const team = { ...assigneeOptions, timeZone: useActiveTeam().timeZone };
   const ownRows = describeTaskVersion(ownDefinition, team, t, formatter);
   const savedRows = savedTarget && describeTaskVersion(savedTarget.savedDefinition, team, t, formatter);
+  const canMerge = mergedDefinition !== null;
   return (
     <Sheet
       title={t('editor.conflict.title')}
       onClose={onClose}
       footer={
         <Column fill gap="sm">
-          <Button label={t('editor.conflict.keepOwn')} disabled={!savedTarget} onPress={onKeepOwn} />
+          {canMerge && (
+            <Button label={t('editor.conflict.keepBoth')} onPress={() => onSave(mergedDefinition)} />
+          )}
+          <Button
+            variant={canMerge ? 'secondary' : 'primary'}
+            isCompact={canMerge}
+            label={t('editor.conflict.keepOwn')}
+            disabled={!savedTarget}
+            onPress={() => onSave(ownDefinition)}
+          />
           <Button
             variant="secondary"
+            isCompact={canMerge}
             label={t('editor.conflict.keepSaved')}
             disabled={!savedTarget}
             onPress={onKeepSaved}
@@ -83,10 +90,19 @@ export function ConflictSheet({
         </Column>
       }
     >
-      <AppText color="textSecondary">{t('editor.conflict.message')}</AppText>
+      <AppText color="textSecondary">
+        {t(canMerge ? 'editor.conflict.mergeMessage' : 'editor.conflict.message')}
+      </AppText>
       {savedRows ? (
         // Focusable, so that keyboard users can scroll the comparison.
         <Column tabIndex={0}>
+          {canMerge && (
+            <VersionCard
+              title={t('editor.conflict.mergedVersion')}
+              rows={describeTaskVersion(mergedDefinition, team, t, formatter)}
+              otherRows={ownRows.filter((row) => savedRows.some((savedRow) => isEqual(savedRow, row)))}
+            />
+          )}
           <VersionCard title={t('editor.conflict.savedVersion')} rows={savedRows} otherRows={ownRows} />
           <VersionCard title={t('editor.conflict.ownVersion')} rows={ownRows} otherRows={savedRows} />
           {savedTarget.overriddenDates.length > 0 && <EditScopeNotice editTarget={savedTarget} />}

@@ -1,12 +1,14 @@
+import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 
 import { restoreTask } from '@/hooks/planner/taskCommands';
+import { useLatestOccurrence } from '@/hooks/planner/useArchivedTasks';
+import { useAssigneesText } from '@/hooks/planner/useAssigneesText';
 import { useActiveTeam } from '@/hooks/useActiveTeam';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useGroups } from '@/hooks/useRoster';
 import { useTranslation } from '@/hooks/useTranslation';
-import { describeAssignees } from '@/i18n/describeAssignees';
 import { describeDateRange, describeRepeatDays, describeTeamTime } from '@/i18n/describeSchedule';
 import { joinParts } from '@/i18n/describeTask';
 import type { Task } from '@/logic/model/task';
@@ -18,30 +20,46 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 export function ArchivedTaskCard({ task }: { task: Task }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { teamId, timeZone } = useActiveTeam();
-  const { data: groups } = useGroups();
+  const assigneesText = useAssigneesText(task.assignees);
   const { id, title, kind, dueAt, repeatDays, repeatUntil } = task;
+  const latestOccurrence = useLatestOccurrence(id);
+  const summary = (
+    <Column fill gap="xs">
+      <KindLabel kind={kind} />
+      <AppText variant="heading" numberOfLines={2}>
+        {title}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {joinParts([
+          assigneesText,
+          repeatDays && describeRepeatDays(repeatDays, t, formatter),
+          repeatUntil
+            ? describeDateRange(getLocalDate(dueAt, timeZone), repeatUntil, formatter)
+            : describeTeamTime(dueAt, timeZone, formatter),
+          latestOccurrence === null && t('planner.archive.noResults'),
+        ])}
+      </AppText>
+    </Column>
+  );
   return (
     <Card stripColor={kind} style={styles.card}>
-      <Column gap="xs">
-        <KindLabel kind={kind} />
-        <AppText variant="heading" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {joinParts([
-            describeAssignees(task.assignees, groups, t, formatter),
-            repeatDays && describeRepeatDays(repeatDays, t, formatter),
-            repeatUntil
-              ? describeDateRange(getLocalDate(dueAt, timeZone), repeatUntil, formatter)
-              : describeTeamTime(dueAt, timeZone, formatter),
-          ])}
-        </AppText>
-      </Column>
+      {latestOccurrence ? (
+        <Touchable onPress={() => router.push(`/results/${latestOccurrence.id}`)}>
+          <Row>
+            {summary}
+            <Icon icon={ChevronRight} size={18} />
+          </Row>
+        </Touchable>
+      ) : (
+        <Row>{summary}</Row>
+      )}
       <Row wrap justify="space-between">
         <AppText variant="caption" color="textSecondary">
           {t('planner.archive.archivedOn', { date: formatter.formatDate(task.updatedAt, 'withYear') })}

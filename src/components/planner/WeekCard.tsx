@@ -31,7 +31,7 @@ export function WeekCard({ occurrence, isNarrow }: WeekCardProps) {
   const styles = useStyles();
   const formatter = useFormatter();
   const { timeZone } = useActiveTeam();
-  const { counts, cancellationText, assigneesText, ratioText, accessibleName } =
+  const { counts, cancellationText, rescheduleText, assigneesText, ratioText, accessibleName } =
     useOccurrenceSummary(occurrence);
   const { title, kind } = occurrence.taskContent;
   const isCancelled = Boolean(cancellationText);
@@ -41,7 +41,7 @@ export function WeekCard({ occurrence, isNarrow }: WeekCardProps) {
       <Column gap="xs" fill={!isNarrow}>
         <Row gap="xs" wrap={isNarrow}>
           <Icon icon={ICON_BY_KIND[kind]} color={isCancelled ? 'textSecondary' : kind} size={14} />
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {joinParts([formatter.formatTime(occurrence.dueAt, timeZone), !isNarrow && assigneesText])}
           </AppText>
           {occurrence.repeatDays && <Icon icon={Repeat} size={12} />}
@@ -57,6 +57,11 @@ export function WeekCard({ occurrence, isNarrow }: WeekCardProps) {
         {isNarrow && (
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {cancellationText ?? assigneesText}
+          </AppText>
+        )}
+        {rescheduleText && (
+          <AppText variant="caption" color="accent">
+            {rescheduleText}
           </AppText>
         )}
         {!isCancelled && <RatioBar counts={counts} />}

@@ -1,11 +1,12 @@
 import { formatNumberField } from '@/i18n/validation';
 import { createAssigneeValues } from '@/logic/editor/assigneeValues';
-import type {
-  ContentValues,
-  ExerciseValues,
-  IntervalValues,
-  RunPlanValues,
-  TaskFormValues,
+import {
+  type ContentValues,
+  DEFAULT_TARGET_MINUTES,
+  type ExerciseValues,
+  type IntervalValues,
+  type RunPlanValues,
+  type TaskFormValues,
 } from '@/logic/editor/formValues';
 import { createScheduleValues } from '@/logic/editor/scheduleValues';
 import {
@@ -18,8 +19,10 @@ import {
   type TaskKind,
 } from '@/logic/model/taskContent';
 import type { TaskDefinition } from '@/logic/planning/taskEdits';
+import { getTargetSec } from '@/logic/runPlan';
 
 import { suggestTitle } from './suggestTitle';
+import { findTitlePattern } from './titlePattern';
 
 const DEFAULT_KIND: TaskKind = 'strength';
 const DEFAULT_CIRCUIT: Circuit = { rounds: 3, workSec: 30, restSec: 20 };
@@ -53,10 +56,17 @@ function createIntervalValues({ workMeters, workSec, restSec }: IntervalBlock): 
   };
 }
 
+function formatMinutesField(durationSec: number): string {
+  return durationSec % 60 === 0 ? String(durationSec / 60) : formatNumberField(durationSec, 'minutes');
+}
+
 function createRunPlanValues(runPlan?: RunPlan | null): RunPlanValues {
-  const intervalPlan = runPlan?.intervals.length ? runPlan : null;
+  const targetSec = runPlan && getTargetSec(runPlan);
+  const intervalPlan = runPlan?.intervals.length && !targetSec ? runPlan : null;
+  const targetType = targetSec ? 'duration' : 'distance';
   return {
-    type: intervalPlan ? 'intervals' : 'distance',
+    type: intervalPlan ? 'intervals' : targetType,
+    targetSec: formatMinutesField(targetSec ?? DEFAULT_TARGET_MINUTES * 60),
     targetMeters: formatNumberField(runPlan?.targetMeters ?? DEFAULT_TARGET_METERS, 'kilometers'),
     intervals: (intervalPlan?.intervals ?? [DEFAULT_INTERVAL]).map(createIntervalValues),
     repeats: intervalPlan?.repeats ?? DEFAULT_REPEATS,
@@ -68,6 +78,8 @@ export function createContentValues(taskContent?: TaskContent): ContentValues {
   const circuit = taskContent?.circuit ?? DEFAULT_CIRCUIT;
   const values = {
     kind: taskContent?.kind ?? DEFAULT_KIND,
+    title: null,
+    titlePattern: null,
     description: taskContent?.description ?? '',
     exercises: taskContent?.exercises.map(createExerciseValues) ?? [],
     runPlan: createRunPlanValues(taskContent?.runPlan),
@@ -79,9 +91,10 @@ export function createContentValues(taskContent?: TaskContent): ContentValues {
     },
     painLimit: taskContent?.painLimit ?? DEFAULT_PAIN_LIMIT,
   };
-  // A saved title that equals the suggestion keeps following the content.
-  const hasCustomTitle = taskContent !== undefined && taskContent.title !== suggestTitle(values);
-  return { ...values, title: hasCustomTitle ? taskContent.title : null };
+  // A saved title that equals the suggestion, or names the run plan, keeps following the content.
+  if (!taskContent || taskContent.title === suggestTitle(values)) return values;
+  const titlePattern = findTitlePattern(taskContent);
+  return { ...values, titlePattern, title: titlePattern ? null : taskContent.title };
 }
 
 export function createFormValues(

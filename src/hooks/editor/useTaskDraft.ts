@@ -24,22 +24,30 @@ export interface EditorSource {
   editTarget?: EditTarget;
   duplicatedOccurrence?: Occurrence;
   requestedDate?: LocalDate;
+  /** The player who is preselected for a new task. */
+  requestedPlayerId?: string;
 }
 
-function getDraftKey(teamId: string, { editTarget, duplicatedOccurrence }: EditorSource): string {
+function getDraftKey(
+  teamId: string,
+  { editTarget, duplicatedOccurrence, requestedPlayerId }: EditorSource,
+): string {
   if (editTarget) return `taskEditor:${teamId}:edit:${editTarget.taskId}:${editTarget.localDate ?? 'all'}`;
+  if (requestedPlayerId) return `taskEditor:${teamId}:player:${requestedPlayerId}`;
   return `taskEditor:${teamId}:${duplicatedOccurrence ? `duplicate:${duplicatedOccurrence.id}` : 'new'}`;
 }
 
 function createPristineDraft(source: EditorSource, timeZone: string): TaskDraft {
-  const { editTarget, duplicatedOccurrence, requestedDate = null } = source;
+  const { editTarget, duplicatedOccurrence, requestedDate = null, requestedPlayerId } = source;
   const dueAt = getDefaultDueAt(requestedDate, timeZone, Date.now());
   return {
     taskId: editTarget?.taskId ?? randomUUID(),
     expectedRevision: editTarget?.revision ?? 0,
+    baseDefinition: editTarget?.savedDefinition,
     requestedDate,
     values: createFormValues(
       editTarget?.savedDefinition ?? {
+        assignees: requestedPlayerId ? { type: 'players', playerIds: [requestedPlayerId] } : undefined,
         ...duplicatedOccurrence,
         schedule: { dueAt, repeatDays: null, repeatUntil: null },
       },
@@ -72,7 +80,7 @@ export function useTaskDraft(source: EditorSource, assigneeOptions: AssigneeOpti
   const schema = createTaskFormSchema({
     ...assigneeOptions,
     timeZone,
-    savedContent: source.editTarget?.savedDefinition.taskContent,
+    savedContent: (initialDraft.baseDefinition ?? source.editTarget?.savedDefinition)?.taskContent,
   });
   const form = useForm({
     defaultValues: initialDraft.values,
@@ -105,6 +113,7 @@ export function useTaskDraft(source: EditorSource, assigneeOptions: AssigneeOpti
     form,
     taskId: initialDraft.taskId,
     expectedRevision: initialDraft.expectedRevision,
+    baseDefinition: initialDraft.baseDefinition,
     isRestored,
     /** Resets the form to the current source. Returns a function that reverses this. */
     discardDraft(): () => void {

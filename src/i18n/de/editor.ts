@@ -125,8 +125,9 @@ export const editor: typeof en.editor = {
   },
   runPlan: {
     type: 'Art des Laufs',
-    types: { distance: 'Distanz', intervals: 'Intervalle' },
+    types: { distance: 'Distanz', duration: 'Dauer', intervals: 'Intervalle' },
     targetMeters: 'Zieldistanz',
+    targetSec: 'Laufzeit',
     block: 'Block {{position}}',
     addBlock: 'Block hinzufügen',
     removeBlock: 'Block {{position}} entfernen',
@@ -228,16 +229,20 @@ export const editor: typeof en.editor = {
     oneDate: 'Nur dieser Termin ändert sich. Der Rest der Serie bleibt, wie er ist.',
     allUpcoming: 'Alle kommenden Termine ändern sich. Vergangenes und Erledigtes bleibt, wie es ist.',
     overriddenDates:
-      'Alle kommenden Termine ändern sich. Neue Inhalte, Spieler oder eine neue Uhrzeit ersetzen auch, was für den {{dates}} einzeln festgelegt wurde.',
+      'Alle kommenden Termine ändern sich. Nur die Felder, die du hier änderst, ersetzen, was für den {{dates}} einzeln festgelegt wurde.',
   },
   conflict: {
     title: 'Die Aufgabe wurde geändert',
     message:
       'Jemand hat sie gespeichert, während du sie bearbeitet hast. Dein Entwurf ist sicher. Welche Version soll gelten?',
+    mergeMessage:
+      'Jemand hat sie inzwischen gespeichert. Ihr habt Verschiedenes geändert, also kann beides gelten.',
+    mergedVersion: 'Mit beiden Änderungen',
     savedVersion: 'Andere Version',
     ownVersion: 'Deine Version',
     exercise: 'Übung {{position}}',
     cue: 'Hinweis zu Übung {{position}}',
+    keepBoth: 'Beides übernehmen',
     keepOwn: 'Meine Version speichern',
     keepSaved: 'Andere Version nehmen',
   },

@@ -26,6 +26,7 @@ export const planner: typeof en.planner = {
     cancelReasons: { skipped: 'Fällt aus', archived: 'Archiviert', removed: 'Entfernt' },
     daily: 'Täglich',
     weekly: 'Jeden {{days}}',
+    unassigned: 'Niemandem zugewiesen',
     deletedGroup: 'Gelöschte Gruppe',
   },
   assignees: { team: 'Ganzes Team', players: 'Einzelne Spieler' },
@@ -60,6 +61,7 @@ export const planner: typeof en.planner = {
     move: 'Verschieben',
     skip: 'Termin ausfallen lassen',
     reschedule: 'Neu ansetzen',
+    rescheduleAgain: 'Noch einmal ansetzen',
     duplicate: 'Duplizieren',
     saveTemplate: 'Als Vorlage speichern',
     archive: 'Aufgabe archivieren',
@@ -69,6 +71,7 @@ export const planner: typeof en.planner = {
     move: 'Anderer Tag oder andere Uhrzeit',
     reschedule_one: 'Für den Spieler, der sie nicht erledigt hat',
     reschedule_other: 'Für die {{count}} Spieler, die sie nicht erledigt haben',
+    openCopy: 'Öffnet die neue Aufgabe',
     archive: 'Entfernt sie bei allen, die sie noch offen haben',
     restoreTask: 'Holt die kommenden Termine zurück',
   },
@@ -95,6 +98,12 @@ export const planner: typeof en.planner = {
     title: 'Neu ansetzen: {{title}}',
     message:
       'Wer sie nicht erledigt hat, bekommt sie als neue Aufgabe. Die bisherigen Ergebnisse bleiben, wie sie sind.',
+    overdueMessage:
+      'Wer sie nicht erledigt hat, bekommt sie als neue Aufgabe und wird für diesen Termin entschuldigt. So hat sie niemand doppelt.',
+    target: 'Neu angesetzt für {{dueTime}}',
+    againTitle: 'Noch einmal ansetzen?',
+    againMessage:
+      'Dieser Termin ist schon neu angesetzt. Die Spieler bekämen eine weitere Aufgabe. Wenn du nur einen anderen Tag möchtest, verschiebe die neu angesetzte Aufgabe.',
     submit_one: 'Für {{count}} Spieler neu ansetzen',
     submit_other: 'Für {{count}} Spieler neu ansetzen',
   },
@@ -102,6 +111,9 @@ export const planner: typeof en.planner = {
     previous: 'Vorherige Woche',
     next: 'Nächste Woche',
     current: 'Diese Woche',
+    showEarlier_one: '{{count}} frühere Aufgabe anzeigen',
+    showEarlier_other: '{{count}} frühere Aufgaben anzeigen',
+    hideEarlier: 'Frühere Tage ausblenden',
     addTask: 'Neue Aufgabe am {{date}}',
     add: 'Neu',
     teamTimeHint: 'Tage und Uhrzeiten gelten in Teamzeit. Dort ist es jetzt {{time}}.',
@@ -110,14 +122,15 @@ export const planner: typeof en.planner = {
   copy: {
     title: 'Woche kopieren',
     message:
-      'Diese einmaligen Aufgaben werden mit Wochentag, Uhrzeit und Spielern kopiert. Wiederkehrende Aufgaben laufen von selbst weiter.',
+      'Die ausgewählten Aufgaben werden mit Wochentag, Uhrzeit und Spielern kopiert. Wiederkehrende Aufgaben laufen von selbst weiter.',
     emptyTitle: 'Keine einmaligen Aufgaben',
     emptyMessage:
       'Plane welche in dieser Woche und kopiere sie dann in die Folgewochen. Wiederkehrende Aufgaben laufen von selbst weiter.',
+    rescheduled: 'Neu angesetzt',
     weekCount: 'Folgewochen',
     target: 'Ziel: {{dateRange}}',
     exceptions:
-      'Ausgelassen werden archivierte Aufgaben, vergangene Termine und Aufgaben, die eine Woche schon hat.',
+      'Ausgelassen werden archivierte Aufgaben, Kopien, die in der Vergangenheit fällig wären, und Aufgaben, die es in der Zielwoche schon gibt.',
     submit_one: 'In die Folgewoche kopieren',
     submit_other: 'In {{count}} Wochen kopieren',
   },
@@ -126,6 +139,7 @@ export const planner: typeof en.planner = {
     open: 'Archivierte Aufgaben',
     searchLabel: 'Archiv durchsuchen',
     hint: 'Stellst du eine Aufgabe wieder her, bekommen die Spieler ihre kommenden Termine zurück.',
+    noResults: 'Keine Ergebnisse',
     archivedOn: 'Archiviert am {{date}}',
     restore: 'Wiederherstellen',
     restoreLabel: '{{title}} wiederherstellen',

@@ -62,7 +62,9 @@ export const teams: typeof en.teams = {
       athletics: 'Leichtathletik',
     },
     timeZone: 'Zeitzone',
-    searchTimeZones: 'Großstadt (englischer Name)',
+    noTimeZones:
+      'Nichts gefunden. Suche nach dem englischen Namen der Hauptstadt oder einer Großstadt in deiner Zeitzone.',
+    searchTimeZones: 'Nach Großstadt suchen',
     createTimeZoneHint: 'Fälligkeiten und Trainingswochen richten sich nach dieser Zeitzone.',
     editTimeZoneHint: 'Wenn du sie änderst, behalten anstehende Aufgaben ihre Uhrzeit.',
     saved: 'Team gespeichert.',
@@ -82,6 +84,7 @@ export const teams: typeof en.teams = {
       player: 'Scannen und als Spieler beitreten',
       assistant: 'Scannen und als Co-Trainer beitreten',
     },
+    cached: 'Gespeicherter Link. Er gilt, wenn ihn niemand erneuert hat.',
     qrCode: 'QR-Code des Teamlinks',
     validUntil: 'Homestretch-Teamcode · bis {{date}}',
     copyLink: 'Link kopieren',
@@ -191,7 +194,7 @@ export const teams: typeof en.teams = {
     title: 'Abwesenheiten',
     emptyTitle: 'Niemand fehlt',
     emptyMessage:
-      'Entschuldige Spieler bei Krankheit, Verletzung oder Urlaub, damit diese Tage nicht gegen sie zählen.',
+      'Entschuldige Spieler bei Krankheit, Verletzung oder Urlaub, damit diese Tage nicht als verpasst zählen.',
     periods: { current: 'Aktuell', upcoming: 'Demnächst', past: 'Früher' },
     add: 'Abwesenheit eintragen',
     choosePlayer: 'Wer fehlt?',

@@ -123,8 +123,9 @@ export const editor = {
   },
   runPlan: {
     type: 'Type of run',
-    types: { distance: 'Distance', intervals: 'Intervals' },
+    types: { distance: 'Distance', duration: 'Duration', intervals: 'Intervals' },
     targetMeters: 'Target distance',
+    targetSec: 'Running time',
     block: 'Block {{position}}',
     addBlock: 'Add block',
     removeBlock: 'Remove block {{position}}',
@@ -223,15 +224,19 @@ export const editor = {
     oneDate: 'Only this date changes. The rest of the series stays as it is.',
     allUpcoming: 'All upcoming dates change. Whatever is past or completed stays as it is.',
     overriddenDates:
-      'All upcoming dates change. New content, players or a new time also replace what was set separately for {{dates}}.',
+      'All upcoming dates change. Only the fields that you change here replace what was set separately for {{dates}}.',
   },
   conflict: {
     title: 'This task was changed',
     message: 'Someone else saved it while you were editing. Your draft is safe. Which version should apply?',
+    mergeMessage:
+      'Someone else saved it while you were editing. You changed different things, so both changes can apply.',
+    mergedVersion: 'With both changes',
     savedVersion: 'Their version',
     ownVersion: 'Your version',
     exercise: 'Exercise {{position}}',
     cue: 'Cue for exercise {{position}}',
+    keepBoth: 'Keep both',
     keepOwn: 'Save my version',
     keepSaved: 'Use their version',
   },

@@ -24,6 +24,7 @@ export const planner = {
     cancelReasons: { skipped: 'Skipped', archived: 'Archived', removed: 'Removed' },
     daily: 'Daily',
     weekly: 'Every {{days}}',
+    unassigned: 'Nobody assigned',
     deletedGroup: 'Deleted group',
   },
   assignees: { team: 'Whole team', players: 'Selected players' },
@@ -57,6 +58,7 @@ export const planner = {
     move: 'Move',
     skip: 'Skip this date',
     reschedule: 'Reschedule',
+    rescheduleAgain: 'Reschedule again',
     duplicate: 'Duplicate',
     saveTemplate: 'Save as template',
     archive: 'Archive task',
@@ -66,6 +68,7 @@ export const planner = {
     move: 'To another day or time',
     reschedule_one: 'For the player who hasn’t completed it',
     reschedule_other: 'For the {{count}} players who haven’t completed it',
+    openCopy: 'Opens the new task',
     archive: 'Removes it for players who haven’t done it',
     restoreTask: 'Brings back its upcoming dates',
   },
@@ -92,6 +95,12 @@ export const planner = {
     title: 'Reschedule “{{title}}”',
     message:
       'Players who haven’t completed it get it again as a new task. The results so far stay as they are.',
+    overdueMessage:
+      'Players who haven’t completed it get it again as a new task. They are excused from this date, so that they don’t have it twice.',
+    target: 'Rescheduled to {{dueTime}}',
+    againTitle: 'Reschedule again?',
+    againMessage:
+      'This date is already rescheduled. Doing it again gives the players another task. If you only want a different day, move the rescheduled task instead.',
     submit_one: 'Reschedule for {{count}} player',
     submit_other: 'Reschedule for {{count}} players',
   },
@@ -99,6 +108,9 @@ export const planner = {
     previous: 'Previous week',
     next: 'Next week',
     current: 'This week',
+    showEarlier_one: 'Show {{count}} earlier task',
+    showEarlier_other: 'Show {{count}} earlier tasks',
+    hideEarlier: 'Hide earlier days',
     addTask: 'Add a task on {{date}}',
     add: 'Add',
     teamTimeHint: 'Days and times are in team time, where it is now {{time}}.',
@@ -107,13 +119,15 @@ export const planner = {
   copy: {
     title: 'Copy week',
     message:
-      'These one-off tasks are copied with the same weekday, time and players. Repeating tasks carry on by themselves.',
+      'The ticked tasks are copied with the same weekday, time and players. Repeating tasks carry on by themselves.',
     emptyTitle: 'No one-off tasks',
     emptyMessage:
       'Add some to this week, then copy them to the following weeks. Repeating tasks carry on by themselves.',
+    rescheduled: 'Rescheduled',
     weekCount: 'Following weeks',
     target: 'Copies to {{dateRange}}',
-    exceptions: 'Archived tasks, dates that have passed and tasks that a week already has are left out.',
+    exceptions:
+      'Left out are archived tasks, copies that would be due in the past, and tasks that the target week already has.',
     submit_one: 'Copy to the following week',
     submit_other: 'Copy to {{count}} weeks',
   },
@@ -122,6 +136,7 @@ export const planner = {
     open: 'Archived tasks',
     searchLabel: 'Search archived tasks',
     hint: 'Restoring a task gives its upcoming dates back to the players.',
+    noResults: 'No results',
     archivedOn: 'Archived on {{date}}',
     restore: 'Restore',
     restoreLabel: 'Restore {{title}}',

@@ -60,6 +60,7 @@ export const teams = {
       athletics: 'Athletics',
     },
     timeZone: 'Time zone',
+    noTimeZones: 'Nothing found. Search for the capital or a large city in your time zone, such as London.',
     searchTimeZones: 'Search by major city',
     createTimeZoneHint: 'Due times and training weeks follow this time zone.',
     editTimeZoneHint: 'If you change it, upcoming tasks keep their time of day.',
@@ -77,6 +78,7 @@ export const teams = {
     assistantWarning:
       'Anyone with this link can assign tasks and see every result. Send it to assistants only.',
     scanHint: { player: 'Scan to join as a player', assistant: 'Scan to join as an assistant' },
+    cached: 'Saved link. It works unless someone has regenerated it.',
     qrCode: 'QR code of the team link',
     validUntil: 'Homestretch team code · expires {{date}}',
     copyLink: 'Copy link',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { localDateSchema } from '../model/common';
 import { EXERCISE_SIDES, exerciseSchema, taskKindSchema } from '../model/taskContent';
+import type { TaskDefinition } from '../planning/taskEdits';
 
 // These schemas check only the shape of the Task Editor's state, which can hold invalid text.
 // The state has the fields of every kind and option, so that switching between them loses nothing.
@@ -30,18 +31,27 @@ const intervalValuesSchema = z.object({
 });
 export type IntervalValues = z.infer<typeof intervalValuesSchema>;
 
+export const RUN_PLAN_TYPES = ['distance', 'duration', 'intervals'] as const;
+export const DEFAULT_TARGET_MINUTES = 30;
+
 const runPlanValuesSchema = z.object({
-  type: z.enum(['distance', 'intervals']),
+  type: z.enum(RUN_PLAN_TYPES),
   targetMeters: z.string(),
+  targetSec: z.string(),
   intervals: z.array(intervalValuesSchema),
   repeats: z.number(),
 });
 export type RunPlanValues = z.infer<typeof runPlanValuesSchema>;
 
+/** The text around the run plan in a title such as "Easy 5 km". */
+const titlePatternSchema = z.object({ prefix: z.string(), suffix: z.string(), hasIntervals: z.boolean() });
+export type TitlePattern = z.infer<typeof titlePatternSchema>;
+
 export const contentValuesSchema = z.object({
   kind: taskKindSchema,
   /** null while the suggested title applies. */
   title: z.string().nullable(),
+  titlePattern: titlePatternSchema.nullable(),
   description: z.string(),
   exercises: z.array(exerciseValuesSchema),
   runPlan: runPlanValuesSchema,
@@ -78,13 +88,21 @@ const taskFormValuesSchema = z.object({
 });
 export type TaskFormValues = z.infer<typeof taskFormValuesSchema>;
 
+/** With defaults for the fields that the drafts of earlier app versions lack. */
+const storedContentSchema = contentValuesSchema.extend({
+  titlePattern: titlePatternSchema.nullable().default(null),
+  runPlan: runPlanValuesSchema.extend({ targetSec: z.string().default(String(DEFAULT_TARGET_MINUTES)) }),
+});
+
 export const taskDraftSchema = z.object({
   /** Stored so that a retry after a restart cannot create the task twice. */
   taskId: z.string(),
   /** The revision that the draft is based on; 0 for a new task. */
   expectedRevision: z.int(),
+  /** The task at `expectedRevision`, for merging. Absent for a new task and in drafts of earlier app versions. */
+  baseDefinition: z.custom<TaskDefinition>().optional(),
   /** The date that the editor was opened for. */
   requestedDate: localDateSchema.nullable(),
-  values: taskFormValuesSchema,
+  values: taskFormValuesSchema.extend({ taskContent: storedContentSchema }),
 });
 export type TaskDraft = z.infer<typeof taskDraftSchema>;

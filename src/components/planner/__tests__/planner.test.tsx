@@ -44,6 +44,22 @@ test('an open task moves to Overdue when its due time passes', async () => {
   expect(screen.getByRole('heading', { name: 'Overdue' })).toBeOnTheScreen();
 });
 
+test.each([
+  [{ type: 'players', playerIds: ['player'] }, ['player'], 'Mia Kern'],
+  [{ type: 'players', playerIds: ['player', 'teammate'] }, ['player', 'teammate'], 'Mia Kern and Ada Obi'],
+  [{ type: 'players', playerIds: ['player', 'teammate'] }, ['teammate'], 'Ada Obi'],
+  [{ type: 'players', playerIds: ['a', 'b', 'c', 'd'] }, ['a', 'b', 'c', 'd'], '4 players'],
+  [{ type: 'players', playerIds: ['player'] }, [], 'Nobody assigned'],
+  [{ type: 'groups', groupIds: ['deleted'] }, [], 'Deleted group · Nobody assigned'],
+])('a card for %j with assignments for %j says "%s"', async (assignees, playerIds, expectedText) => {
+  const { documents, occurrence } = buildTaskDocuments();
+  occurrence.assignees = assignees;
+  occurrence.resultsByPlayerId = Object.fromEntries(playerIds.map((id) => [id, { status: 'open' }]));
+  await renderApp('coach', '/', { documents });
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.queryByText('0/0')).toBeNull();
+});
+
 describe('history beyond the first page', () => {
   const buildHistory = () =>
     Object.assign(
@@ -91,6 +107,22 @@ test('a refused move keeps its sheet open with the reason', async () => {
   expect(screen.getByRole('radio', { name: 'Tomorrow' })).toBeChecked();
 });
 
+test('the current week starts at today, and shows its earlier days on request or for a search', async () => {
+  const { documents } = buildTaskDocuments({ dueAt: Date.parse('2027-01-11T17:00Z') });
+  await renderApp('coach', '/', { documents });
+  jest.setSystemTime(Date.parse('2027-01-14T12:00Z'));
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Week' })));
+  expect(screen.getByText('Today · Thu, 14 Jan')).toBeOnTheScreen();
+  expect(screen.queryByText('Wed, 13 Jan')).toBeNull();
+  await pressButton('Show 1 earlier task');
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
+
+  await pressButton('Hide earlier days');
+  expect(screen.queryByText(TITLE)).toBeNull();
+  fireEvent.changeText(screen.getByLabelText('Search tasks'), 'hips');
+  expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+});
+
 test('a failed week copy is retried with the same request id', async () => {
   const { documents } = buildTaskDocuments({ dueAt: Date.now() });
   const { backend } = await renderApp('assistant', '/', { documents });
@@ -110,7 +142,24 @@ test('a failed week copy is retried with the same request id', async () => {
   expect(screen.getByText('1 task added')).toBeOnTheScreen();
 });
 
-test('the archive lists only archived tasks and restores one', async () => {
+test('a week copy starts without rescheduled tasks and sends the ticked ones', async () => {
+  const copy = buildTaskDocuments({ taskId: 'copy', title: 'Sprints', dueAt: Date.now() });
+  copy.occurrence.rescheduledFromId = 'original_2025-03-05';
+  const documents = { ...copy.documents, ...buildTaskDocuments({ dueAt: Date.now() }).documents };
+  const { backend } = await renderApp('coach', '/', { documents });
+  fireEvent.press(screen.getByRole('radio', { name: 'Week' }));
+  await pressButton('Copy week');
+  fireEvent.press(await screen.findByRole('checkbox', { name: /^Hips/, checked: true }));
+  expect(queryButton('Copy to the following week')).toBeDisabled();
+  fireEvent.press(screen.getByRole('checkbox', { name: /^Sprints, Rescheduled/, checked: false }));
+  await pressButton('Copy to the following week');
+  expect(backend.callFunction).toHaveBeenLastCalledWith(
+    'copyWeek',
+    expect.objectContaining({ taskIds: ['copy'] }),
+  );
+});
+
+test('the archive lists only archived tasks, restores one and opens its results', async () => {
   const archived = buildTaskDocuments({ taskId: 'archived', title: 'Old plan' });
   archived.task.archived = true;
   const documents = { ...archived.documents, ...buildTaskDocuments().documents };
@@ -123,4 +172,6 @@ test('the archive lists only archived tasks and restores one', async () => {
     taskId: 'archived',
     archived: false,
   });
+  await pressButton(/Whole team/);
+  expect(screen).toHavePathname(`/results/${archived.occurrence.id}`);
 });

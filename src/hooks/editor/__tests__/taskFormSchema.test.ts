@@ -1,7 +1,13 @@
-import { i18n } from '@/i18n';
+import { getFormatter, i18n } from '@/i18n';
+import { describeRunPlan } from '@/i18n/describeTask';
 import { getBuiltInTemplates } from '@/i18n/library';
 import { describeIssue } from '@/i18n/validation';
-import type { ContentValues, ExerciseValues, RunPlanValues } from '@/logic/editor/formValues';
+import {
+  type ContentValues,
+  type ExerciseValues,
+  type RunPlanValues,
+  taskDraftSchema,
+} from '@/logic/editor/formValues';
 import { getPlannedExercises } from '@/logic/exercises';
 import { LANGUAGES } from '@/logic/model/common';
 import type { TaskContent } from '@/logic/model/taskContent';
@@ -72,6 +78,15 @@ describe('run plan', () => {
       ],
       repeats: 3,
     });
+  });
+
+  test('a duration is saved as one timed block, reopens as a duration and is described as one', () => {
+    const runPlan = { intervals: [{ workSec: 2700, restSec: 0 }], repeats: 1 };
+    const { data } = parseContent(buildRunValues({ type: 'duration', targetSec: '45' }));
+    expect(data).toMatchObject({ title: '45 min run', runPlan });
+    expect(createContentValues(data).runPlan).toMatchObject({ type: 'duration', targetSec: '45' });
+    expect(describeRunPlan(runPlan, i18n.t, getFormatter())).toMatch(/^45\smin$/);
+    expect(describeRunPlan({ ...runPlan, repeats: 2 }, i18n.t, getFormatter())).toMatch(/^2\s×\s45\smin$/);
   });
 
   test('51 work intervals are refused', () => {
@@ -149,6 +164,21 @@ test.each<[string, Partial<ContentValues>]>([
   expect(parseContent(changes).data?.title).toBe(expectedTitle);
 });
 
+test.each<[string, Partial<RunPlanValues>, string]>([
+  ['Easy 5 km', { targetMeters: '8' }, 'Easy 8 km'],
+  ['Easy 5 km', { type: 'duration' }, 'Easy 30 min'],
+  ['Easy 5 km', { type: 'intervals' }, '4 × 400 m intervals'],
+  ['5 km on grass', { targetMeters: '3,5' }, '3.5 km on grass'],
+  ['Twice 2.5 km', { targetMeters: '8' }, 'Twice 2.5 km'],
+  ['Base run', { type: 'intervals' }, 'Base run'],
+])('a 5 km run titled "%s" and changed by %j is titled "%s"', (title, changes, expectedTitle) => {
+  const runPlan = { targetMeters: 5000, intervals: [], repeats: 1 };
+  const values = createContentValues(buildTaskContent({ kind: 'run', title, runPlan }));
+  expect(parseContent({ ...values, runPlan: { ...values.runPlan, ...changes } }).data?.title).toBe(
+    expectedTitle,
+  );
+});
+
 test.each(LANGUAGES)('every built-in template passes through the form in language %s', async (language) => {
   await i18n.changeLanguage(language);
   const applyCircuit = (content: TaskContent) => ({ ...content, exercises: getPlannedExercises(content) });
@@ -175,14 +205,41 @@ describe('whole form', () => {
     ]);
   });
 
-  test('unchanged content is saved exactly as it was stored', () => {
-    const savedContent = buildTaskContent({ exercises: [{ name: 'Plank', sets: 1, cue: '' }] });
-    const values = createFormValues({
-      taskContent: savedContent,
-      schedule: { dueAt: Date.now() + DAY_MS, repeatDays: null, repeatUntil: null },
-    });
-    expect(createTaskFormSchema({ ...options, savedContent }).parse(values).taskContent).toStrictEqual(
-      savedContent,
-    );
+  test.each([{}, { title: 'Core' }])(
+    'with the changes %j, other content is saved exactly as it was stored',
+    (changes) => {
+      const savedContent = buildTaskContent({ exercises: [{ name: 'Plank', sets: 1, cue: '' }] });
+      const taskContent = { ...savedContent, ...changes };
+      const values = createFormValues({
+        taskContent,
+        schedule: { dueAt: Date.now() + DAY_MS, repeatDays: null, repeatUntil: null },
+      });
+      expect(createTaskFormSchema({ ...options, savedContent }).parse(values).taskContent).toStrictEqual(
+        taskContent,
+      );
+    },
+  );
+});
+
+test('a draft of the first release opens with defaults for the fields that were added since', () => {
+  const taskContent = {
+    kind: 'run',
+    title: null,
+    description: '',
+    exercises: [],
+    runPlan: { type: 'distance', targetMeters: '8', intervals: [], repeats: 4 },
+    circuit: { isEnabled: false, rounds: 3, workSec: '30', restSec: '20' },
+    painLimit: 4,
+  };
+  const { values } = taskDraftSchema.parse({
+    taskId: 'task',
+    expectedRevision: 1,
+    requestedDate: null,
+    values: {
+      ...createFormValues({ schedule: { dueAt: 0, repeatDays: null, repeatUntil: null } }),
+      taskContent,
+    },
   });
+  expect(values.taskContent.runPlan.targetSec).toBe('30');
+  expect(contentFormSchema.parse(values.taskContent).title).toBe('8 km run');
 });
