@@ -8,6 +8,7 @@ import { useRunHistory } from '@/hooks/progress/useRunHistory';
 import { ActiveTeamContext, selectTeam, useOwnMemberships, useTeam } from '@/hooks/useActiveTeam';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useTranslation } from '@/hooks/useTranslation';
+import { describeSport } from '@/i18n/describeSport';
 import type { Membership } from '@/logic/model/team';
 import { sortByValue } from '@/logic/sorting';
 import { getFirstName } from '@/logic/text';
@@ -53,7 +54,7 @@ function TeamCard({ membership: { teamId, role } }: { membership: Membership }) 
     <Card isPadded={false} isHighlighted={isActive}>
       <ListRow
         title={team.name}
-        subtitle={`${team.sport} · ${t(`common.roles.${role}`)}`}
+        subtitle={`${describeSport(team.sport, t)} · ${t(`common.roles.${role}`)}`}
         leading={<Avatar name={team.name} size={52} />}
         {...(isActive && { trailing: <Pill label={t('teams.picker.current')} /> })}
         onPress={openTeam}

@@ -1,16 +1,20 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { sort } from 'd3-array';
 import { type Ref, type RefObject, useLayoutEffect } from 'react';
-import { Platform, View, type ViewProps } from 'react-native';
+import { type LayoutChangeEvent, Platform, View, type ViewProps } from 'react-native';
 
 // Anchoring to a row would scroll the list whenever its order changes.
 const SCROLL_ANCHORING = { disabled: true };
 /** How far beyond the viewport rows are rendered. FlashList's default on web is twice this. */
 const DRAW_DISTANCE = 250;
 
+function getCellIndex(cell: Element): number {
+  return Number(cell.getAttribute('data-index'));
+}
+
 /** Moves only the cells that are out of order, and never the focused one, which would lose its focus. */
 function sortCellElements(container: Element): void {
-  const cells = sort(Array.from(container.children), (cell) => Number(cell.getAttribute('data-index')));
+  const cells = sort(Array.from(container.children), getCellIndex);
   const focusedIndex = cells.findIndex((cell) => cell.contains(document.activeElement));
   const anchorIndex = focusedIndex === -1 ? Math.floor(cells.length / 2) : focusedIndex;
   const isInOrder = (index: number) =>
@@ -25,10 +29,17 @@ function sortCellElements(container: Element): void {
 function OrderedCell({
   index,
   ref,
+  onLayout,
   ...viewProps
 }: ViewProps & { index: number; ref: RefObject<View & Element> }) {
   useLayoutEffect(() => sortCellElements(ref.current.parentElement!), [index, ref]);
-  return <View {...viewProps} {...{ dataSet: { index } }} ref={ref} />;
+
+  // A browser reports a layout asynchronously. FlashList throws if the list has lost that index meanwhile.
+  function handleLayout(event: LayoutChangeEvent): void {
+    if (ref.current && getCellIndex(ref.current) === index) onLayout?.(event);
+  }
+
+  return <View {...viewProps} {...{ dataSet: { index } }} ref={ref} onLayout={handleLayout} />;
 }
 
 /** Rows are recycled: keep their state in the parent. */
