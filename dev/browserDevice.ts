@@ -1,5 +1,7 @@
 import type { BrowserContext, BrowserContextOptions } from '@playwright/test';
 
+import { ignoreError } from '@/logic/async';
+
 import { LAUNCH_USER_KEY, PANEL_HIDDEN_KEY } from './storageKeys';
 
 export const DEVICE_OPTIONS = {
@@ -33,7 +35,8 @@ export function trackFirestoreChannels(context: BrowserContext): () => Promise<v
     await context.close();
     for (const url of urlsBySessionId.values()) {
       url.searchParams.set('TYPE', 'terminate');
-      await fetch(url);
+      // The emulator can drop the connection instead of answering.
+      await fetch(url).catch(ignoreError);
     }
   };
 }

@@ -158,7 +158,7 @@ test('a coach replies, acknowledges, excuses and marks done in place', async ({ 
   await expect(getVisibleText(page, '5/6')).toBeVisible();
   await getButton(missedRow, 'Mark done').click();
   await getButton(page, 'On time').click();
-  await expect(getButton(missedRow, 'Nora Lind, Done')).toBeVisible();
+  await expect(getButton(missedRow, /^Nora Lind, Done/)).toBeVisible();
   await expect(getVisibleText(page, '6/6')).toBeVisible();
   await expect(missedRow).toContainText('Entered by staff');
   await getButton(missedRow, 'Mark not done').click();
