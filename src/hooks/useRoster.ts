@@ -49,8 +49,9 @@ function sortGroups(groups: Group[]): Group[] {
 }
 
 /** Staff only. */
-export function useGroups() {
-  return useMappedResult(useLiveQuery(createGroupsQuery(useActiveTeam().teamId)), sortGroups);
+export function useGroups(isEnabled = true) {
+  const { teamId } = useActiveTeam();
+  return useMappedResult(useLiveQuery(isEnabled ? createGroupsQuery(teamId) : null), sortGroups);
 }
 
 /** Staff only. */

@@ -29,7 +29,7 @@ export function TaskControls({ view, filter, onViewChange, onFilterChange, onSea
   const { t } = useTranslation();
   const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const criteria = useFilterCriteria(filter, onFilterChange);
+  const criteria = useFilterCriteria(filter, onFilterChange, isSheetOpen);
   const selectedOptions = criteria.flatMap(({ options }) => options.filter(({ isSelected }) => isSelected));
   const valueCount = countFilterValues(filter);
   const hasFilter = valueCount > 0;

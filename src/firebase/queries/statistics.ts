@@ -14,8 +14,8 @@ import { createOccurrenceRangeQuery } from './core';
 /** Enough to find the best that the current one replaced. */
 const FASTEST_RUN_COUNT = 5;
 
-/** A query may make 10 look-ups; the rules make two (`exists`, `get`) for the reader and for each runner. */
-const RUNNERS_PER_QUERY = 4;
+/** A query may make 10 look-ups. For each runner the rules look up the runner and, unless it is cached, the reader. */
+const RUNNERS_PER_QUERY = 5;
 
 /** A session counts in the week of its completion, which can be before or after the week it was due. */
 const COMPLETION_MARGIN_MS = 14 * DAY_MS;

@@ -15,7 +15,7 @@ export function useAssigneesText(assignees: Assignees): string {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { teamId } = useActiveTeam();
-  const { data: groups } = useGroups();
+  const { data: groups } = useGroups(assignees.type === 'groups');
   const playerIds = assignees.type === 'players' ? assignees.playerIds : [];
   const namesPlayers = playerIds.length > 0 && playerIds.length <= MAX_NAMED_PLAYERS;
   const { data: players } = useLiveQuery(

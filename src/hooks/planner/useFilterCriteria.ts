@@ -16,13 +16,17 @@ export interface FilterCriterion {
   options: FilterOption[];
 }
 
-/** Every value that the task list can be filtered by, with its label and its state in `filter`. */
+/**
+ * Every value that the task list can be filtered by, with its label and its state in `filter`. The groups are
+ * read only while `isChoosing` or while one is selected.
+ */
 export function useFilterCriteria(
   filter: TaskFilter,
   onChange: (filter: TaskFilter) => void,
+  isChoosing: boolean,
 ): FilterCriterion[] {
   const { t } = useTranslation();
-  const { data: groups = [] } = useGroups();
+  const { data: groups = [] } = useGroups(isChoosing || filter.groupIds.length > 0);
 
   function createOption<Field extends keyof TaskFilter>(
     field: Field,
