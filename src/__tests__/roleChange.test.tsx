@@ -33,6 +33,7 @@ test("an assistant who becomes a player keeps no teammate's note in SQLite or in
     getSession().queryRegistry.getQueryState(createOccurrenceQuery(TEAM_ID, occurrence.id)).data,
   ).toBeUndefined();
   expect(screen).toHavePathname('/');
+  expect(screen.getByText('Your role has changed to Player.')).toBeOnTheScreen();
 });
 
 test('staff drafts outlast a handover but not the staff role, and other drafts stay', async () => {

@@ -41,7 +41,7 @@ export function TaskOverview({ assignment }: { assignment: Assignment }) {
         <Notice
           severity={status === 'missed' ? 'warning' : 'info'}
           title={t(`common.statuses.${status}`)}
-          message={t(`player.statusHints.${status}`)}
+          message={t(`player.statusHints.${assignment.excusal?.isRescheduled ? 'rescheduled' : status}`)}
         />
       )}
       {description !== '' && <AppText selectable>{description}</AppText>}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useRunRecovery } from '@/hooks/run/useRunRecovery';
+import { useRoleChangeToast } from '@/hooks/teams/useRoleChangeToast';
 
 import { ScreenBannersContext } from './Screen';
 import { SidebarLayout } from './SidebarLayout';
@@ -21,6 +22,7 @@ const BANNERS = (
 /** What surrounds every screen of a signed-in user. */
 export function SignedInShell({ children }: { children: ReactNode }) {
   useRunRecovery();
+  useRoleChangeToast();
   useChunkPreload();
   return (
     <ScreenBannersContext value={BANNERS}>

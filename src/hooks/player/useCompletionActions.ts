@@ -105,6 +105,11 @@ export function useCompletionActions(assignment: Assignment) {
         title: t('player.undo.title'),
         message: t(assignment.runId ? 'player.undo.messageWithRun' : 'player.undo.message'),
         confirmLabel: t('player.undo.confirm'),
+        ...(assignment.staffCompletion && {
+          title: t('player.undo.removeDetailsTitle'),
+          message: t('player.undo.removeDetailsMessage'),
+          confirmLabel: t('player.undo.removeDetailsConfirm'),
+        }),
         isDestructive: true,
       });
       if (isConfirmed) await reopenAssignment(assignment);

@@ -167,6 +167,7 @@ export const shell: typeof en.shell = {
   uploadRefused: '„{{label}}“ konnte nicht im Team gespeichert werden.',
   uploadRefusedRunKept:
     '„{{label}}“ konnte nicht im Team gespeichert werden. Dein Lauf bleibt als freier Lauf erhalten.',
+  roleChanged: 'Deine Rolle ist jetzt: {{role}}.',
   loadFailedTitle: 'Laden fehlgeschlagen',
   notCachedTitle: 'Du bist offline',
   notCachedMessage:

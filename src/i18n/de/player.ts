@@ -20,6 +20,8 @@ export const player: typeof en.player = {
   due: 'Fällig: {{dueAt}}',
   wasDue: 'War fällig: {{dueAt}}',
   statusHints: {
+    rescheduled:
+      'Dein Trainerteam hat dafür einen neuen Termin angesetzt. Diesen hier musst du nicht machen.',
     missed: 'Du kannst die Aufgabe nachholen. Sie zählt dann als verspätet.',
     excused: 'Du musst diese Aufgabe nicht machen. Machst du sie trotzdem, zählt sie wie gewohnt.',
   },
@@ -126,6 +128,11 @@ export const player: typeof en.player = {
   },
   undo: {
     action: 'Als nicht erledigt markieren',
+    removeDetails: 'Meine Angaben entfernen',
+    removeDetailsTitle: 'Deine Angaben entfernen?',
+    removeDetailsMessage:
+      'Die Aufgabe bleibt erledigt, wie dein Trainerteam sie eingetragen hat. Es kann sie danach wieder öffnen.',
+    removeDetailsConfirm: 'Entfernen',
     title: 'Als nicht erledigt markieren?',
     message:
       'Die Aufgabe ist wieder offen und behält deine Eingaben. Erledigst du sie nach der Frist, zählt sie als verspätet.',
@@ -134,7 +141,7 @@ export const player: typeof en.player = {
     confirm: 'Aufgabe wieder öffnen',
     unavailable:
       'Dein Trainerteam hat die Aufgabe von deiner Liste genommen. Sie lässt sich nicht wieder öffnen, dein Ergebnis zählt weiter.',
-    restore: 'Ergebnis wiederherstellen',
+    restore: 'Wiederherstellen',
   },
   session: {
     start: 'Mit Anleitung',

@@ -159,6 +159,7 @@ export const shell = {
   showPendingUploads: 'Show',
   uploadRefused: '“{{label}}” couldn’t be saved to the team.',
   uploadRefusedRunKept: '“{{label}}” couldn’t be saved to the team. Your run is kept as a free run.',
+  roleChanged: 'Your role has changed to {{role}}.',
   loadFailedTitle: 'This didn’t load',
   notCachedTitle: 'You’re offline',
   notCachedMessage: 'This isn’t saved on your device yet. It appears as soon as you are back online.',

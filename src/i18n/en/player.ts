@@ -17,6 +17,7 @@ export const player = {
   due: 'Due: {{dueAt}}',
   wasDue: 'Was due: {{dueAt}}',
   statusHints: {
+    rescheduled: 'Your coaches gave this task a new date. You don’t have to do this one.',
     missed: 'You can still do this task. It then counts as late.',
     excused: 'You don’t have to do this task. If you do it anyway, it counts as usual.',
   },
@@ -120,6 +121,10 @@ export const player = {
   },
   undo: {
     action: 'Mark as not done',
+    removeDetails: 'Remove my details',
+    removeDetailsTitle: 'Remove your details?',
+    removeDetailsMessage: 'The task stays done, as your coaches entered it. They can then reopen it.',
+    removeDetailsConfirm: 'Remove',
     title: 'Mark as not done?',
     message:
       'The task opens again and keeps your entries. If you finish it after the due time, it counts as late.',

@@ -49,8 +49,8 @@ export interface Assignment extends CompletionReport {
   cancelReason: 'archived' | 'unassigned' | null;
   /** Set while there is a `cancelReason` and no completion. The assignment then appears in no list or metric. */
   cancelledAt: number | null;
-  /** `absenceId` is null when staff excused this assignment alone. */
-  excusal: { absenceId: string | null; excusedAt: number } | null;
+  /** `absenceId` is null when staff excused this assignment alone, or replaced it by rescheduling. */
+  excusal: { absenceId: string | null; excusedAt: number; isRescheduled?: boolean } | null;
   staffCompletion: { completedAt: number } | null;
   /** `isCurrent` is false when the server stored the completion's last change after the review. */
   latestReview: (Pick<Review, 'authorId' | 'text' | 'createdAt'> & { isCurrent: boolean }) | null;

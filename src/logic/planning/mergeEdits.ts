@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { LIMITS } from '../limits';
 import type { Assignees, TaskSchedule } from '../model/task';
 import type { Exercise, TaskContent } from '../model/taskContent';
-import { mapValues } from '../objects';
+import { mapValues, omitNullish } from '../objects';
 import { getLocalDate, getLocalTime, getTimeMs } from '../time';
 import type { TaskDefinition } from './taskEdits';
 
@@ -37,6 +37,17 @@ function indexExercises(exercises: Exercise[]): Map<string, Exercise> {
   );
 }
 
+/** `reps`, `durationSec` and `test` exclude each other, so they are merged as one value. */
+function mergeExercise(versions: Versions<Exercise>, onConflict?: ConflictListener): Exercise {
+  const amounts = mapValues(versions, ({ reps, durationSec, test }) => ({ reps, durationSec, test }));
+  const allFields = { ...versions.preferred, ...versions.other };
+  const mergedFields = Object.keys(allFields).map((field) => [
+    field,
+    mergeValue(selectField(versions, field as keyof Exercise), onConflict),
+  ]);
+  return omitNullish({ ...Object.fromEntries(mergedFields), ...mergeValue(amounts, onConflict) }) as Exercise;
+}
+
 /** Merges the order and each exercise separately. An exercise that either edit removed stays removed. */
 function mergeExercises(versions: Versions<Exercise[]>, onConflict?: ConflictListener): Exercise[] {
   const indexes = mapValues(versions, indexExercises);
@@ -44,9 +55,10 @@ function mergeExercises(versions: Versions<Exercise[]>, onConflict?: ConflictLis
   return [...new Set([...mergeValue(keys, onConflict), ...keys.other, ...keys.preferred])]
     .flatMap((key) => {
       const exercises = mapValues(indexes, (exercisesByKey) => exercisesByKey.get(key));
-      const exercise = mergeValue(exercises, onConflict);
-      const isRemoved = exercises.base && !(exercises.preferred && exercises.other);
-      return exercise && !isRemoved ? exercise : [];
+      const { base, preferred, other } = exercises;
+      if (base && preferred && other) return mergeExercise({ base, preferred, other }, onConflict);
+      const addedExercise = mergeValue(exercises, onConflict);
+      return addedExercise && !base ? addedExercise : [];
     })
     .slice(0, LIMITS.exercisesPerTask);
 }

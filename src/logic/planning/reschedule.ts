@@ -27,5 +27,7 @@ export function isActiveCopy(copy: Occurrence | null | undefined): copy is Occur
 export function excuseIfOverdue(assignment: Assignment, currentTimeMs: number): Assignment {
   const isOverdue =
     getDisplayStatus(assignment) === 'open' && currentTimeMs < assignment.dueAt + MISSED_AFTER_MS;
-  return isOverdue ? { ...assignment, excusal: { absenceId: null, excusedAt: currentTimeMs } } : assignment;
+  return isOverdue
+    ? { ...assignment, excusal: { absenceId: null, excusedAt: currentTimeMs, isRescheduled: true } }
+    : assignment;
 }

@@ -9,7 +9,7 @@ import type { CompletionReport, ExerciseResult, RunResult } from '../model/compl
 import type { Exercise, TaskContent, TestUnit } from '../model/taskContent';
 import { omitNullish } from '../objects';
 import { MAX_SPEED_MPS } from '../run/fixFilter';
-import { getRunPlanTotals } from '../runPlan';
+import { getRunPlanTotals, getTargetSec } from '../runPlan';
 
 interface Reference {
   source: 'plan' | 'previous';
@@ -103,8 +103,16 @@ function listExerciseCandidates(
 
 function listRunCandidates({ planned, distanceM, movingSec }: RunResult): Candidate[] {
   const references = listReferences('plan', [planned && getRunPlanTotals(planned).workMeters]);
+  const targetSec = planned && getTargetSec(planned);
   const paceSecPerKm = computePace([{ sec: movingSec, meters: distanceM }]);
   return [
+    {
+      ...DURATION_TOLERANCE,
+      subject: 'durationSec',
+      unit: 'sec',
+      value: targetSec && movingSec,
+      references: listReferences('plan', [targetSec]),
+    },
     { ...DISTANCE_TOLERANCE, subject: 'distanceM', unit: 'm', value: distanceM, references },
     { ...PACE_TOLERANCE, subject: 'paceSecPerKm', unit: 'sec', value: paceSecPerKm, references: [] },
   ];

@@ -44,19 +44,34 @@ export function hasRunResult(kind: TaskKind): boolean {
   return KIND_DEFINITIONS[kind].reportFields.includes('runResult');
 }
 
+function isRenamed(exercise: Exercise, renamedExercise: Exercise): boolean {
+  const blankIdentity = { name: '', libraryId: '' };
+  return isEqual({ ...exercise, ...blankIdentity }, { ...renamedExercise, ...blankIdentity });
+}
+
 /**
  * Fits a draft's exercises to a plan that staff may have edited since. An unchanged exercise keeps
- * all its values; a changed one keeps its test value and the sets already done.
+ * all its values; a changed or renamed one keeps its test value and the sets already done.
  */
 export function mergeDraftExercises(
   initialExercises: readonly ExerciseValues[],
   draftExercises: readonly ExerciseValues[],
 ): ExerciseValues[] {
-  const unmatchedExercises = [...draftExercises];
-  return initialExercises.map((initial) => {
-    const exerciseKey = getExerciseKey(initial.planned);
-    const matchIndex = unmatchedExercises.findIndex(({ planned }) => getExerciseKey(planned) === exerciseKey);
-    const [draft] = matchIndex < 0 ? [] : unmatchedExercises.splice(matchIndex, 1);
+  const unmatchedExercises = new Set(draftExercises);
+  function takeDraft(isMatch: (draft: ExerciseValues) => boolean): ExerciseValues | undefined {
+    const draft = [...unmatchedExercises].find(isMatch);
+    if (draft) unmatchedExercises.delete(draft);
+    return draft;
+  }
+  const matchedDrafts = initialExercises.map((initial) =>
+    takeDraft(({ planned }) => getExerciseKey(planned) === getExerciseKey(initial.planned)),
+  );
+  return initialExercises.map((initial, index) => {
+    const draft =
+      matchedDrafts[index] ??
+      takeDraft(
+        (candidate) => candidate === draftExercises[index] && isRenamed(candidate.planned, initial.planned),
+      );
     if (!draft) return initial;
     if (isEqual(draft.planned, initial.planned)) return draft;
     return {

@@ -6,7 +6,7 @@ import { BETTER_DIRECTION_BY_METRIC, type MetricKey } from '../metrics';
 import type { Occurrence, PlayerResult } from '../model/assignment';
 import { DEFAULT_PAIN_LIMIT, type Exercise, type TaskContent, type TestUnit } from '../model/taskContent';
 import { indexById } from '../objects';
-import { getRunPlanTotals } from '../runPlan';
+import { getRunPlanTotals, getTargetSec } from '../runPlan';
 import { sortByValue } from '../sorting';
 
 /** Something that results are compared by: a computed metric, the effort, or one measured test. */
@@ -37,6 +37,7 @@ export function listTaskMetrics({ kind, exercises, runPlan }: TaskContent): Resu
   const metricKeys = KIND_DEFINITIONS[kind].metricKeys.filter(
     (key) => hasExercises || (key === 'planRatio' ? runPlan !== null : !EXERCISE_METRIC_KEYS.includes(key)),
   );
+  if (runPlan && getTargetSec(runPlan)) metricKeys.push('durationSec');
   return [...listTestMetrics(exercises), ...[...metricKeys, 'effort' as const].map(createResultMetric)];
 }
 
@@ -108,6 +109,7 @@ export function getMetricTarget(metric: ResultMetric, taskContent: TaskContent):
     case 'volumeKg':
       return sum(exercises, computePlannedVolumeKg) || undefined;
     case 'durationSec':
+      if (taskContent.runPlan) return getTargetSec(taskContent.runPlan);
       return exercises.length > 0 && exercises.every((exercise) => exercise.durationSec)
         ? sum(
             exercises,

@@ -114,6 +114,12 @@ export function getActiveSec({ currentTimeMs, manualPauses }: RunState, startMs:
   return getUnpausedMs({ startMs, endMs: currentTimeMs }, manualPauses) / 1000;
 }
 
+/** The time without any pause. A target time counts it, as the result's share of the plan does. */
+export function getMovingSec({ startedAt, currentTimeMs, manualPauses }: RunState, liveTrack: Track): number {
+  const pauses = [...manualPauses, ...listValues(liveTrack.autoPauses)];
+  return getUnpausedMs({ startMs: startedAt, endMs: currentTimeMs }, pauses) / 1000;
+}
+
 /** undefined for a free run and for an interval plan. */
 export function getRunTarget({ plan }: RunState): RunTarget | undefined {
   if (plan?.targetMeters) return { unit: 'm', amount: plan.targetMeters };
@@ -126,7 +132,7 @@ function hasReachedTarget(state: RunState, liveTrack: Track): boolean {
   if (!target) return false;
   return target.unit === 'm'
     ? findCrossingTime(liveTrack, target.amount) !== null
-    : getActiveSec(state, state.startedAt) >= target.amount;
+    : getMovingSec(state, liveTrack) >= target.amount;
 }
 
 /** Passes the interval, kilometre and target boundaries that the clock and the live distance have reached. */

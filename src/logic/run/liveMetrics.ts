@@ -1,5 +1,5 @@
 import { AUTO_PAUSE_SPEED_MPS } from './autoPause';
-import { getActiveSec, getRunTarget, type RunState } from './engine';
+import { getActiveSec, getMovingSec, getRunTarget, type RunState } from './engine';
 import type { GpsFix, RunTarget } from './events';
 import { MAX_ACCURACY_M } from './fixFilter';
 import { getCurrentPhase, getPhaseStartDistanceM, getPhaseTarget } from './intervals';
@@ -55,10 +55,10 @@ function computeCountdown(state: RunState, track: Track): Countdown | null {
   const target = phase ? getPhaseTarget(phase) : getRunTarget(state);
   if (!target || isTargetReached) return null;
   const { unit, amount } = target;
+  const getCompletedSec = () =>
+    phase ? getActiveSec(state, intervalProgress.phaseStartMs) : getMovingSec(state, track);
   const completedAmount =
-    unit === 'm'
-      ? getDistanceM(track) - getPhaseStartDistanceM(intervalProgress, track)
-      : getActiveSec(state, intervalProgress.phaseStartMs);
+    unit === 'm' ? getDistanceM(track) - getPhaseStartDistanceM(intervalProgress, track) : getCompletedSec();
   return { unit, amount, remainingAmount: Math.min(amount, Math.max(0, amount - completedAmount)) };
 }
 

@@ -287,6 +287,17 @@ test('a completion by staff is labelled, shows its acknowledgement and cannot be
   expect(screen.queryByRole('button', { name: 'Mark as not done' })).toBeNull();
 });
 
+test('details that were added to a staff completion can be removed', async () => {
+  const { expectCompletion } = await renderTask(
+    { kind: 'cooldown' },
+    { ...buildStaffCompletion(), completedBy: 'player', effort: 4 },
+  );
+  await pressControl('Remove my details');
+  await pressControl('Remove');
+  await expectCompletion({ undone: true });
+  expect(await screen.findByText('Entered by staff')).toBeOnTheScreen();
+});
+
 test('entries outlast staff completing and reopening the assignment', async () => {
   const { updateAssignment, expectCompletion } = await renderTask({ kind: 'cooldown' });
   await pressControl('Soreness 8', 'radio');

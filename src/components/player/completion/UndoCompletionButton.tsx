@@ -9,10 +9,12 @@ interface UndoCompletionButtonProps {
   onPress(): Promise<void>;
 }
 
-/** Offered only where undoing the player's completion reopens the assignment. */
+/** Offered only where undoing the player's completion reopens the assignment or leaves that of staff. */
 export function UndoCompletionButton({ assignment, onPress }: UndoCompletionButtonProps) {
   const { t } = useTranslation();
-  if (assignment.staffCompletion) return null;
+  if (assignment.completedBy === 'staff') return null;
+  if (assignment.staffCompletion)
+    return <Button variant="dangerText" label={t('player.undo.removeDetails')} onPress={onPress} />;
   return assignment.cancelReason ? (
     <AppText variant="caption" color="textSecondary" align="center">
       {t('player.undo.unavailable')}

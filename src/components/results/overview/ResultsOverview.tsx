@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useReschedule } from '@/hooks/planner/useReschedule';
 import type { ResultsViewState } from '@/hooks/results/useResultsViewState';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { needsAttention, type ResultRow, type RowFilter } from '@/logic/results/resultRows';
@@ -12,6 +13,7 @@ import { DateStepper } from './DateStepper';
 import { OccurrenceAlertsCard } from './OccurrenceAlertsCard';
 import { SummaryCard } from './SummaryCard';
 import { Column } from '../../ui/Flex';
+import { Notice } from '../../ui/Notice';
 
 interface ResultsOverviewProps {
   summary: ResultSummary;
@@ -27,6 +29,7 @@ export function ResultsOverview({ summary, rows, sortedRows, sortOrder, viewStat
   const isWide = useIsWideLayout();
   const { view, filter, expandedPlayerId, updateState } = viewState;
   const { occurrence } = summary;
+  const reschedule = useReschedule(occurrence);
   const hasAssignees = Object.keys(occurrence.resultsByPlayerId).length > 0;
 
   const setFilter = useCallback(
@@ -48,6 +51,7 @@ export function ResultsOverview({ summary, rows, sortedRows, sortOrder, viewStat
   return (
     <>
       <DateStepper occurrence={occurrence} />
+      {reschedule && <Notice message={reschedule.label} />}
       {hasAssignees && (
         <Column style={isWide && styles.sideBySide}>
           <SummaryCard summary={summary} filter={filter} onFilter={setFilter} />

@@ -48,6 +48,12 @@ test.each<[string, Changes, Changes, Changes]>([
     { exercises: [HEAVY_SQUAT, LONG_PLANK] },
   ],
   [
+    'the weight and the amount of one exercise',
+    { exercises: [HEAVY_SQUAT, PLANK] },
+    { exercises: [{ name: 'Squat', durationSec: 20 }, PLANK] },
+    { exercises: [{ name: 'Squat', durationSec: 20, weightKg: 40 }, PLANK] },
+  ],
+  [
     'a reordered list with a duplicate and an edited exercise',
     { exercises: [PLANK, SQUAT, SQUAT] },
     { exercises: [HEAVY_SQUAT, PLANK] },

@@ -89,6 +89,23 @@ test('indexPreviousResults selects the latest earlier result with a set done', (
   expect(getPreviousWeight(attempts[1]!)).toBe(30);
 });
 
+test.each([
+  ['sec', '3,1'],
+  ['m', ''],
+] as const)(
+  'mergeDraftExercises for a timed test that is renamed and measured in %s',
+  (unit, expectedValue) => {
+    const buildTest = (name, testUnit, testValue) => ({
+      planned: { name, test: { unit: testUnit, betterDirection: 'lower' } },
+      sets: [],
+      testValue,
+    });
+    expect(
+      mergeDraftExercises([buildTest('Flying sprint', unit, '')], [buildTest('Sprint', 'sec', '3,1')]),
+    ).toEqual([buildTest('Flying sprint', unit, expectedValue)]);
+  },
+);
+
 test('mergeDraftExercises keeps the sets done when staff reorder and change the plan', () => {
   const buildValues = (name: string, reps: number, doneFlags: boolean[]): ExerciseValues => ({
     planned: { name, reps, sets: doneFlags.length },

@@ -128,6 +128,12 @@ test.each([
   expect(findValues({ durationSec }, { exercises: [exercise] })).toHaveLength(expectedCount);
 });
 
+test('the typed time of a run is compared with its target time', () => {
+  const planned = { intervals: [{ workSec: 1800, restSec: 0 }], repeats: 1 };
+  const runResult = { planned, distanceM: 1200, movingSec: 330, workIntervals: [] };
+  expect(findValues({ runResult })).toMatchObject([{ subject: 'durationSec', reference: { value: 1800 } }]);
+});
+
 test('the distance and pace of a run are checked only if it was typed', () => {
   const planned = { targetMeters: 5000, intervals: [], repeats: 1 };
   const runResult = { planned, distanceM: 500, movingSec: 1500, workIntervals: [] };

@@ -172,3 +172,9 @@ test('chart markers stack where they overlap and merge once the lanes are full',
     { x: 5, laneIndex: 1, items: [5, 8] },
   ]);
 });
+
+test('a run with a target time is also compared by its time', () => {
+  const runPlan = { intervals: [{ workSec: 1800, restSec: 0 }], repeats: 1 };
+  const metricKeys = listTaskMetrics(buildTaskContent({ kind: 'run', runPlan })).map(({ key }) => key);
+  expect(metricKeys).toEqual(['paceSecPerKm', 'distanceM', 'planRatio', 'durationSec', 'effort']);
+});

@@ -157,6 +157,13 @@ describe('kilometres and limits', () => {
       expect(result.metrics.intervals).toEqual([]);
     });
 
+    test('is not reached by standing', () => {
+      const { state, metrics } = recordRun(buildFixes([150, 4], [100, 0], [100, 4]), plan);
+      expect(metrics.movingSec).toBeCloseTo(250, -1);
+      expect(state.isTargetReached).toBe(false);
+      expect(computeLiveMetrics(state).countdown?.remainingAmount).toBeCloseTo(50, -1);
+    });
+
     test('counts down outside manual pauses', () => {
       const { state } = recordRun(
         [buildEvent('pause', 100), buildEvent('resume', 250), buildEvent('tick', 310)],
