@@ -235,6 +235,7 @@ test('rescheduling an overdue date links both dates and excuses the open assignm
       resultsByPlayerId: { mia: { status: 'done' }, ada: { status: 'excused' }, lea: { status: 'excused' } },
     },
   ]);
+  expect((await scenario.readAssignment('task_2026-01-06_ada')).excusal.isRescheduled).toBe(true);
 
   await scenario.completeAssignment('first_2026-01-08_ada');
   expect(await rescheduleTo('second', '2026-01-11T10:00')).toEqual({ playerCount: 1 });
